@@ -1,0 +1,29 @@
+import { LIMITS } from './limits.js';
+import { Refusal } from './refusals.js';
+
+const SHOWN = 20;
+
+export const listInWords = (values) =>
+  values.slice(0, SHOWN).join(', ') + (values.length > SHOWN ? ` and ${values.length - SHOWN} more` : '');
+
+export const problemInWords = ({ line, value, cause }) => `Line ${line}, “${value}”: ${cause}`;
+
+/** Why a list from `readSerialList` cannot be registered, or null. */
+export function batchObjection({ serials, duplicates, problems }) {
+  const refuse = (code, message, details) => new Refusal(code, message, { ...details, fields: { serials: message } });
+  if (problems.length)
+    return refuse('invalid_input', problemInWords(problems[0]), { problems: problems.slice(0, SHOWN) });
+  if (!serials.length) return refuse('invalid_input', 'Enter at least one serial.');
+  if (serials.length > LIMITS.metersPerRequest) {
+    return refuse(
+      'invalid_input',
+      `A batch holds at most ${LIMITS.metersPerRequest} serials. This list has ${serials.length}.`,
+    );
+  }
+  if (!duplicates.length) return null;
+  return refuse(
+    'duplicate_serials',
+    `Duplicate serials, listed twice or already registered: ${listInWords(duplicates)}.`,
+    { duplicates },
+  );
+}

@@ -1,0 +1,35 @@
+import { THRESHOLDS } from './limits.js';
+
+export const FLAG_LABELS = {
+  low_accuracy: 'Low accuracy',
+  far_from_address: 'Far from the address',
+  mocked_location: 'Mocked location',
+  account_mismatch: 'Account mismatch',
+  seal_reused: 'Seal used before',
+  photo_reused: 'Photo used before',
+};
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+export function metresBetween(a, b) {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** Account and seal numbers are compared without case or separators. */
+export const withoutSeparators = (text) => text.replace(/[\s.,/\\_#:\u2010-\u2015-]/g, '').toUpperCase();
+
+export function flagsFor(record, customer, { sealSeen, photoSeen }) {
+  const raised = {
+    low_accuracy: record.accuracyM > THRESHOLDS.lowAccuracyM,
+    far_from_address: metresBetween(record, customer) > THRESHOLDS.farFromAddressM,
+    mocked_location: record.mocked,
+    account_mismatch: withoutSeparators(record.accountNo) !== withoutSeparators(customer.accountNo),
+    seal_reused: sealSeen,
+    photo_reused: photoSeen,
+  };
+  return Object.keys(FLAG_LABELS).filter((flag) => raised[flag]);
+}

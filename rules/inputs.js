@@ -1,0 +1,172 @@
+import * as z from 'zod';
+import { isTimeZone } from './days.js';
+import { LIMITS } from './limits.js';
+import { readReading } from './reading.js';
+import { Refusal } from './refusals.js';
+import { isSerial, normaliseSerial, SERIAL_RULE } from './serials.js';
+import { FAILURE_REASONS, ROLES, STATUSES } from './vocabulary.js';
+
+const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+
+const anyText = (label, max) =>
+  z
+    .string(`Enter the ${label}.`)
+    .trim()
+    .max(max, `The ${label} can have at most ${max} characters.`)
+    .refine((text) => !UNPRINTABLE.test(text), `The ${label} holds a character that cannot be shown.`);
+const text = (label, max = LIMITS.nameLength) => anyText(label, max).min(1, `Enter the ${label}.`);
+const note = anyText('note', LIMITS.noteLength).nullish();
+const degrees = (label, max) => {
+  const rule = `The ${label} is a number from -${max} to ${max}.`;
+  return z.number(rule).min(-max, rule).max(max, rule);
+};
+const bulk = (item) =>
+  z
+    .array(item, 'Choose the meters.')
+    .min(1, 'Choose at least one meter.')
+    .max(LIMITS.metersPerRequest, `Choose at most ${LIMITS.metersPerRequest} meters at a time.`);
+
+const id = z.guid('That is not a known id.').toLowerCase();
+const serial = z
+  .string('Enter the serial.')
+  .max(100, SERIAL_RULE)
+  .overwrite(normaliseSerial)
+  .refine(isSerial, SERIAL_RULE);
+const version = z.int32('Give the version of the meter as a whole number.').min(0);
+const moment = z.iso.datetime({ offset: true, error: 'Give the time in ISO 8601 form, with its zone.' });
+const email = z
+  .string('Enter the e-mail address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'The e-mail address is too long.')
+  .regex(z.regexes.html5Email, 'That does not look like an e-mail address.');
+const phone = z
+  .string()
+  .trim()
+  .regex(/^(\+?[\d\s().-]{5,25})?$/, 'A phone number has digits, and may start with +.')
+  .nullish();
+const lat = degrees('latitude', 90);
+const lng = degrees('longitude', 180);
+const accuracyM = z.number('Wait for a GPS fix.').min(0).max(40_000_000);
+const day = z.iso.date('Choose a real date.').regex(/^2\d{3}/, 'Choose a date from the year 2000 on.');
+
+const reading = z
+  .union([z.number(), z.string().max(40)], 'Enter the reading, even if it is 0.')
+  .transform((typed, context) => {
+    const { value, problem } = typeof typed === 'string' ? readReading(typed) : { value: typed };
+    if (problem) context.addIssue(problem);
+    return value;
+  })
+  .pipe(z.number().min(0, 'The reading must be 0 or more.').max(LIMITS.reading, 'That reading is too large.'));
+
+function checkReason({ to, reason, note: remark, installerId }, context) {
+  const complain = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+  if (to === 'failed' && !Object.keys(FAILURE_REASONS).includes(reason))
+    complain('reason', 'Choose a reason from the list.');
+  if (to === 'failed' && reason === 'other' && !remark) complain('note', 'Say what happened.');
+  if (to === 'rejected' && !reason && !remark) complain('reason', 'Say why the installation is rejected.');
+  if (to === 'assigned' && !installerId) complain('installerId', 'Choose an installer.');
+}
+
+export const fields = { id, serial, version, email, moment, day };
+
+/** Each input's rules, for the form that collects it and the route that receives it. */
+export const inputs = {
+  setup: z.object({
+    token: z.string().max(200),
+    utilityName: text('utility’s name'),
+    displayName: text('name'),
+    email,
+    timeZone: text('time zone', 64).refine(isTimeZone, 'That is not a time zone. Use a name like Africa/Lagos.'),
+  }),
+  organisation: z.object({ name: text('company’s name') }),
+  organisationChange: z.object({ name: text('company’s name').optional(), active: z.boolean().optional() }),
+  invite: z.object({
+    displayName: text('name'),
+    email,
+    phone,
+    role: z.enum(ROLES, 'Choose a role.').default('installer'),
+    orgId: id.optional(),
+  }),
+  userChange: z.object({ role: z.enum(ROLES).optional(), status: z.enum(['active', 'disabled']).optional(), phone }),
+  ownSettings: z.object({
+    notifyEnabled: z.boolean().optional(),
+    pushToken: text('push token', 1024).nullish(),
+    phone,
+  }),
+  batch: z.object({
+    manufacturer: text('manufacturer'),
+    reference: text('batch reference'),
+    model: text('model'),
+    serials: z.union(
+      [z.string().max(LIMITS.pastedListLength, 'That list is too long.'), z.array(z.string().max(200))],
+      'Give the serials as text, so that leading zeros are kept.',
+    ),
+  }),
+  allocation: z.object({ serials: bulk(serial), mapOrgId: id }),
+  assignment: z.object({ installerId: id, meters: bulk(z.object({ serial, expectedVersion: version })) }),
+  customer: z
+    .object({
+      name: text('customer’s name'),
+      accountNo: text('account number'),
+      address: text('address', LIMITS.addressLength),
+      lat: lat.nullish(),
+      lng: lng.nullish(),
+      plannedDate: day.nullish(),
+      note,
+    })
+    .refine((pin) => (pin.lat == null) === (pin.lng == null), {
+      path: ['lat'],
+      error: 'A pin needs both coordinates.',
+    }),
+  transition: z
+    .object({
+      to: z.enum(STATUSES, 'That is not a status.'),
+      expectedVersion: version,
+      reason: anyText('reason', LIMITS.noteLength).nullish(),
+      note,
+      installerId: id.nullish(),
+      mapOrgId: id.nullish(),
+      location: z.object({ lat, lng, accuracyM: accuracyM.nullish(), at: moment.nullish() }).nullish(),
+      capturedAt: moment.nullish(),
+      // The capture time of an install that waits behind this action, so that a refusal can be noted.
+      queuedInstallAt: moment.nullish(),
+    })
+    .superRefine(checkReason),
+  installation: z
+    .object({
+      meterSerial: serial,
+      expectedVersion: version,
+      confirmedSerial: text('serial on the meter', 100).overwrite(normaliseSerial),
+      reading,
+      sealNo: text('seal number'),
+      accountNo: text('account number'),
+      lat,
+      lng,
+      accuracyM,
+      capturedAt: moment,
+      mocked: z.boolean().default(false),
+    })
+    .refine((record) => !record.confirmedSerial || record.confirmedSerial === record.meterSerial, {
+      path: ['confirmedSerial'],
+      error: 'This serial does not match the meter for this job.',
+      // Shown together with the other fields' errors, not after them.
+      when: ({ value }) => typeof value?.confirmedSerial === 'string',
+    }),
+  geocode: z.object({ address: text('address', LIMITS.addressLength) }),
+};
+
+/** One refusal for a failed parse, with the first error of each field. */
+export function refusalOf(issues) {
+  const errors = {};
+  for (const { path, message } of issues.slice(0, 50)) errors[path.join('.') || 'body'] ??= message;
+  const [[field, message]] = Object.entries(errors);
+  // Our own messages are sentences that name their field; the library's are not.
+  return new Refusal('invalid_input', message.endsWith('.') ? message : `${field}: ${message}`, { fields: errors });
+}
+
+export function parseInput(schema, value) {
+  const { data, error } = schema.safeParse(value);
+  if (error) throw refusalOf(error.issues);
+  return data;
+}

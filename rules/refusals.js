@@ -1,0 +1,38 @@
+/** Every way a request can be refused: its HTTP status and what the user is told by default. */
+const CATALOGUE = {
+  bad_request: [400, 'The request could not be read.'],
+  not_signed_in: [401, 'Sign in to continue.'],
+  wrong_code: [401, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  session_ended: [401, 'Your sign-in has ended. Sign in again.'],
+  account_disabled: [401, 'Account not activated'],
+  account_not_activated: [403, 'Account not activated'],
+  not_allowed: [403, 'You are not allowed to do that.'],
+  not_found: [404, 'That was not found.'],
+  version_changed: [409, 'This meter has changed since you loaded it.'],
+  too_large: [413, 'That is too large to send.'],
+  invalid_input: [422, 'Something in the form is not right.'],
+  duplicate_serials: [422, 'Some serials are duplicates.'],
+  customer_required: [422, 'Save the customer’s name, account number, address and pin before assigning.'],
+  too_fast: [429, 'Too many requests. Wait a moment and try again.'],
+  server_fault: [500, 'Something went wrong on the server.'],
+  unavailable: [503, 'The server cannot do that just now. Try again shortly.'],
+};
+
+export const REASSIGNED_MESSAGE = 'This meter was reassigned; your record was not saved.';
+
+export class Refusal extends Error {
+  /** `details` go into the reply beside `code` and `message`; `details.fields` maps a form field to its error. */
+  constructor(code, message, details = {}) {
+    const [status, standardMessage] = CATALOGUE[code];
+    super(message ?? standardMessage);
+    Object.assign(this, { name: 'Refusal', code, status, details });
+  }
+
+  static ofField(field, message) {
+    return new Refusal('invalid_input', message, { fields: { [field]: message } });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, ...this.details };
+  }
+}

@@ -1,0 +1,7 @@
+/** A serial as it is stored: upper case, without the spaces and hyphens printed on a meter's face. */
+export const normaliseSerial = (text) =>
+  text.replace(/[\s\u200B-\u200D\u2060\u00AD\u2010-\u2015\u2212-]/g, '').toUpperCase();
+
+export const isSerial = (normalised) => /^[A-Z0-9]{6,20}$/.test(normalised);
+
+export const SERIAL_RULE = 'A serial has 6 to 20 letters and digits.';
