@@ -1,0 +1,65 @@
+import { createHash } from 'node:crypto';
+import * as z from 'zod';
+import { APP_REDIRECT, fields, Refusal, WEB_REDIRECT_PATH } from '#rules';
+import { PUBLIC } from '#platform/http/guard.js';
+import { DONE, Done, Tokens } from '#platform/http/records.js';
+import { checkCode, mailCode } from './codes.js';
+import { endSession, refreshSession, signIn } from './sessions.js';
+
+const { email } = fields;
+const code = z
+  .string('Enter the code.')
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''));
+const codeChallenge = z.string().regex(/^[\w-]{43}$/, 'The code challenge must be a SHA-256 hash in base64url.');
+const token = z.string().max(1024);
+
+export default function authRoutes(app, platform) {
+  const post = (path, body, response, handler, options) =>
+    app.post(path, { config: PUBLIC, schema: { body: z.object(body), response }, ...options }, handler);
+
+  const querystring = z.object({
+    redirect_uri: z.string(),
+    state: z.string().max(200),
+    code_challenge: codeChallenge,
+    code_challenge_method: z.literal('S256'),
+  });
+  app.get('/auth/authorize', { config: PUBLIC, schema: { querystring } }, (request, reply) => {
+    if (![APP_REDIRECT, app.publicUrl() + WEB_REDIRECT_PATH].includes(request.query.redirect_uri)) {
+      throw Refusal.ofField('redirect_uri', `Sign-in returns only to the app, at ${app.publicUrl()}/app.`);
+    }
+    return reply.sendFile('sign-in.html');
+  });
+
+  post(
+    '/auth/code',
+    { email, codeChallenge },
+    { 202: Done },
+    async ({ body }, reply) => {
+      await mailCode(platform, body);
+      return reply.code(202).send(DONE);
+    },
+    { preHandler: app.signInLimits },
+  );
+
+  // Lets the sign-in page catch a typo before it hands the code to the app.
+  post('/auth/check', { email, code, codeChallenge }, { 200: Done }, async ({ body }) => {
+    await checkCode(platform, body, { spend: false });
+    return DONE;
+  });
+
+  post('/auth/login', { email, code, codeVerifier: token }, { 200: Tokens }, async ({ body }) => {
+    const challenge = createHash('sha256').update(body.codeVerifier).digest('base64url');
+    await checkCode(platform, { ...body, codeChallenge: challenge }, { spend: true });
+    return signIn(platform, body.email);
+  });
+
+  post('/auth/refresh', { refreshToken: token }, { 200: Tokens }, ({ body }) =>
+    refreshSession(platform, body.refreshToken),
+  );
+
+  post('/auth/logout', { refreshToken: token, pushToken: token.nullish() }, { 200: Done }, async ({ body }) => {
+    await endSession(platform, body);
+    return DONE;
+  });
+}

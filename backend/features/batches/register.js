@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { batchObjection, readSerialList } from '#rules';
+import { meterUpdated } from '../meters/events.js';
+
+export const toBatch = (cipher, row) => ({
+  id: row.id,
+  ...cipher.open('batch', row.origin),
+  model: row.model,
+  meterCount: row.meter_count,
+  createdBy: row.created_by,
+  createdAt: row.created_at,
+});
+
+export async function registerBatch(
+  { db, cipher, live, now },
+  account,
+  { manufacturer, reference, model, serials: pasted },
+) {
+  const list = readSerialList(pasted);
+  const objection = batchObjection({ ...list, duplicates: [] });
+  if (objection) throw objection;
+
+  const batch = await db.as(account).transaction(async (tx) => {
+    const [row] = await tx.query('insert into batches values ($1, $2, $3, $4, $5, $6) returning *', [
+      randomUUID(),
+      cipher.seal('batch', { manufacturer, reference }),
+      model,
+      list.serials.length,
+      account.uid,
+      now(),
+    ]);
+    // Sorted, so that two batches that share serials wait for each other and do not deadlock.
+    const added = await tx.query(
+      `insert into meters (serial, batch_id, model, updated_at)
+       select serial, $2, $3, $4 from unnest($1::text[]) serial order by serial on conflict do nothing returning serial`,
+      [list.serials, row.id, model, row.created_at],
+    );
+    const fresh = new Set(added.map(({ serial }) => serial));
+    const duplicates = [...new Set([...list.duplicates, ...list.serials.filter((serial) => !fresh.has(serial))])];
+    if (duplicates.length) throw batchObjection({ ...list, duplicates });
+    return toBatch(cipher, row);
+  });
+  live.publish(
+    list.serials.map((serial) => meterUpdated({ serial, status: 'registered', version: 1, installerId: null })),
+  );
+  return batch;
+}

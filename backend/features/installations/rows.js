@@ -1,0 +1,14 @@
+export const toInstallation = (cipher, row) => ({
+  id: row.id,
+  meterSerial: row.serial,
+  installerId: row.installer_id,
+  ...cipher.open('installation', row.record),
+  photoUrls: Array.from({ length: row.photo_count }, (_, index) => `/installations/${row.id}/photos/${index + 1}`),
+  flags: row.flags,
+  capturedAt: row.captured_at,
+  syncedAt: row.synced_at,
+  reviewStatus: row.review_status,
+  reviewNote: cipher.open('review', row.review_note),
+  reviewedBy: row.reviewed_by ?? null,
+  reviewedAt: row.reviewed_at ?? null,
+});

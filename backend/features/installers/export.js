@@ -1,0 +1,85 @@
+import { dayIn, FAILURE_REASONS, FLAG_LABELS, timeIn } from '#rules';
+import { toInstallation } from '../installations/rows.js';
+import { toStatusEvent } from '../meters/rows.js';
+import { periodEndingToday, requireInstaller } from './profile.js';
+
+const CUSTOMER = '(select customer from meters m where m.serial = work.serial) as customer';
+
+const INSTALLS = `
+  select work.*, ${CUSTOMER},
+    (select minutes_on_site from status_events e where e.serial = work.serial and e.version = work.version) as minutes
+  from installations work where installer_id = $1 and work_day >= $2 order by captured_at`;
+
+const FAILURES = `
+  select work.*, ${CUSTOMER} from status_events work
+  where installer_id = $1 and to_status = 'failed' and work_day >= $2 order by captured_at`;
+
+// A text cell keeps a leading zero, and is never taken for a formula.
+const toCell = (value) =>
+  typeof value === 'number' ? { type: Number, value } : { type: String, value: value ?? '', format: '@' };
+
+const toSheet = (sheet, items, columns) => ({
+  sheet,
+  stickyRowsCount: 1,
+  columns: Object.keys(columns).map(() => ({ width: 22 })),
+  data: [
+    Object.keys(columns).map((heading) => ({ ...toCell(heading), fontWeight: 'bold' })),
+    ...items.map((item) => Object.values(columns).map((read) => toCell(read(item)))),
+  ],
+});
+
+/** One installer's work in a period, as the bytes of an .xlsx file. */
+export async function exportWork(platform, account, uid, length) {
+  const { default: writeExcelFile } = await import('write-excel-file/node');
+  const { db, cipher } = platform;
+  const installer = await requireInstaller(platform, account, uid);
+  const days = periodEndingToday(platform, account, length);
+  const read = async (text, toItem) =>
+    (await db.as(account).query(text, [uid, days[0]])).map((row) => ({
+      ...toItem(cipher, row),
+      customer: cipher.open('customer', row.customer),
+      minutes: row.minutes,
+    }));
+  const [installs, failures] = await Promise.all([read(INSTALLS, toInstallation), read(FAILURES, toStatusEvent)]);
+
+  const local = (moment) => `${dayIn(moment, account.timeZone)} ${timeIn(moment, account.timeZone)}`;
+  const reviewedAs = (status) => installs.filter(({ reviewStatus }) => reviewStatus === status).length;
+  const visit = {
+    Serial: (work) => work.meterSerial,
+    Customer: (work) => work.customer.name,
+    Address: (work) => work.customer.address,
+    Captured: (work) => local(work.capturedAt),
+  };
+  const summary = {
+    Installer: installer.displayName,
+    Company: installer.orgName,
+    From: days[0],
+    To: days.at(-1),
+    'Time zone': account.timeZone,
+    Installs: installs.length,
+    Verified: reviewedAs('verified'),
+    Rejected: reviewedAs('rejected'),
+    'Awaiting review': reviewedAs('pending'),
+    'Failed visits': failures.length,
+  };
+  return writeExcelFile([
+    toSheet('Installs', installs, {
+      ...visit,
+      Arrived: (work) => local(work.syncedAt),
+      Review: (work) => work.reviewStatus,
+      'Review note': (work) => work.reviewNote,
+      Reading: (work) => work.reading,
+      Seal: (work) => work.sealNo,
+      Account: (work) => work.accountNo,
+      'Minutes on site': (work) => work.minutes,
+      Flags: (work) => work.flags.map((flag) => FLAG_LABELS[flag]).join(', '),
+    }),
+    toSheet('Failed visits', failures, {
+      ...visit,
+      Reason: (work) => FAILURE_REASONS[work.reason].label,
+      Side: (work) => FAILURE_REASONS[work.reason].side,
+      Note: (work) => work.note,
+    }),
+    toSheet('Summary', Object.entries(summary), { Figure: ([name]) => name, Value: ([, value]) => value }),
+  ]).toBuffer();
+}

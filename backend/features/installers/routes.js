@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
+import { OVERSEERS } from '#platform/http/guard.js';
+import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
+import { DONE, Done, StatusEvent } from '#platform/http/records.js';
+import { installerUpdated } from '#platform/live/presence.js';
+import { activityOf } from './activity.js';
+import { exportWork } from './export.js';
+import { installerProfile, requireInstaller } from './profile.js';
+import { listInstallers } from './roster.js';
+import { Installer, InstallerProfile } from './schemas.js';
+
+const params = z.object({ uid: fields.id });
+const period = z.object({
+  days: z.coerce
+    .number()
+    .pipe(z.literal(RECORD_PERIODS, 'The period is 7, 14 or 30 days.'))
+    .default(RECORD_PERIODS.at(-1)),
+});
+
+export default function installerRoutes(app, platform) {
+  const get = (path, schema, handler) => app.get(path, { config: OVERSEERS, schema }, handler);
+
+  get(
+    '/installers',
+    { querystring: pageQuery(fields.id, { mapOrgId: fields.id.optional() }), response: { 200: pageOf(Installer) } },
+    async ({ account, query }) => {
+      const installers = await listInstallers(platform, account, {
+        cursor: FIRST_ID,
+        ...query,
+        limit: query.limit + 1,
+      });
+      return toPage(
+        installers,
+        query.limit,
+        ({ uid }) => uid,
+        (installer) => installer,
+      );
+    },
+  );
+
+  get('/installers/:uid', { params, querystring: period, response: { 200: InstallerProfile } }, (request) =>
+    installerProfile(platform, request.account, request.params.uid, request.query.days),
+  );
+
+  get(
+    '/installers/:uid/activity',
+    { params, querystring: pageQuery(serialNumber), response: { 200: pageOf(StatusEvent) } },
+    async ({ account, params: { uid }, query }) => {
+      await requireInstaller(platform, account, uid);
+      return activityOf(platform, account, uid, query);
+    },
+  );
+
+  get('/installers/:uid/work.xlsx', { params, querystring: period }, async (request, reply) => {
+    const workbook = await exportWork(platform, request.account, request.params.uid, request.query.days);
+    return reply.type(XLSX_TYPE).header('content-disposition', 'attachment; filename="work.xlsx"').send(workbook);
+  });
+
+  app.post(
+    '/refused-records/:id/checked',
+    { config: OVERSEERS, schema: { params: z.object({ id: fields.id }), response: { 200: Done } } },
+    async ({ account, params: { id } }) => {
+      const [record] = await platform.db
+        .as(account)
+        .query('update refused_records set checked_at = $2 where id = $1 returning installer_id, map_org_id', [
+          id,
+          platform.now(),
+        ]);
+      if (!record) throw new Refusal('not_found', 'That record was not found.');
+      platform.live.publish([installerUpdated(record.installer_id, record.map_org_id)]);
+      return DONE;
+    },
+  );
+}

@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { Counts, DayCount, Flags, Meter, StatusEvent, UserProfile } from '#platform/http/records.js';
+
+const text = z.string();
+const number = z.number();
+
+export const Installer = UserProfile.extend({
+  counts: Counts,
+  presence: z.object({
+    online: z.boolean(),
+    lastContactAt: text.nullable(),
+    unsent: number,
+    unsentReportedAt: text.nullable(),
+  }),
+  workload: z.object({
+    doneToday: number,
+    plannedToday: number,
+    overdue: number,
+    undelivered: number,
+    refused: number,
+    longestStartedAt: text.nullable(),
+  }),
+});
+
+const TrackRecord = z.object({
+  installs: number,
+  verified: number,
+  rejected: number,
+  failures: number,
+  reviewed: number,
+  firstTimePasses: number,
+  passRate: number.nullable(),
+  timedVisits: number,
+  medianMinutes: number.nullable(),
+  workedDays: number,
+  installsPerDay: z.array(DayCount),
+  failureReasons: z.array(z.object({ reason: text, side: z.enum(['customer', 'ours']), count: number })),
+});
+
+export const InstallerProfile = Installer.extend({
+  started: z.array(Meter),
+  refusedRecords: z.array(z.object({ id: text, serial: text, capturedAt: text, arrivedAt: text })),
+  nextPendingSerial: text.nullable(),
+  days: number,
+  record: TrackRecord,
+  companyRecord: TrackRecord,
+  flagged: z.array(z.object({ id: text, serial: text, flags: Flags, capturedAt: text, reviewStatus: text })),
+  flaggedTotal: number,
+  activity: z.array(StatusEvent),
+  activityCursor: text.nullable(),
+});

@@ -1,0 +1,55 @@
+import { CLOSE_CODES, LIVE_TIMING, Refusal, SECOND } from '#rules';
+
+const FRAMES_PER_SECOND = 20;
+// A client that ignores the close frame is cut off after this long.
+const CLOSE_GRACE_MS = 500;
+
+/** Serves one socket: nothing is sent to it until its first frame has proved who it is. */
+export function serveConnection({ config, accessTokens, accounts, live }, socket, wire) {
+  const member = { socket, wire, account: null, heardAt: Date.now() };
+  let deadline = setTimeout(close, LIVE_TIMING.authMs, CLOSE_CODES.notSignedIn);
+  let recent = { since: 0, frames: 0 };
+
+  function close(code) {
+    live.leave(member);
+    socket.close(code);
+    clearTimeout(deadline);
+    deadline = setTimeout(() => socket.terminate(), CLOSE_GRACE_MS);
+  }
+
+  async function authenticate(token) {
+    const { uid, expiresAt } = accessTokens.read(token);
+    if (member.account && member.account.uid !== uid) throw new Refusal('not_signed_in');
+    const account = await accounts.find(uid);
+    if (socket.readyState !== socket.OPEN) return;
+    if (!member.account) {
+      if (live.hub.socketsOf(uid).size >= config.socketsPerUser) return close(CLOSE_CODES.tooMany);
+      live.join(member, account);
+    }
+    clearTimeout(deadline);
+    deadline = setTimeout(close, expiresAt - Date.now(), CLOSE_CODES.notSignedIn);
+    live.hub.send([member], { type: 'ready' });
+  }
+
+  async function onFrame(bytes) {
+    member.heardAt = Date.now();
+    if (member.heardAt - recent.since > SECOND) recent = { since: member.heardAt, frames: 0 };
+    if ((recent.frames += 1) > FRAMES_PER_SECOND) return close(CLOSE_CODES.tooMany);
+    const frame = JSON.parse(bytes);
+    if (frame?.type === 'auth') await authenticate(frame.token);
+    else if (!member.account) close(CLOSE_CODES.notSignedIn);
+    else if (frame?.type === 'ping') live.hub.send([member], { type: 'pong' });
+  }
+
+  socket.on('message', (bytes) =>
+    onFrame(bytes).catch((error) => {
+      if (error instanceof SyntaxError) close(CLOSE_CODES.badFrame);
+      else close(error instanceof Refusal ? CLOSE_CODES.notSignedIn : CLOSE_CODES.restarting);
+    }),
+  );
+  socket.on('pong', () => (member.heardAt = Date.now()));
+  socket.on('close', () => {
+    clearTimeout(deadline);
+    live.leave(member);
+  });
+}

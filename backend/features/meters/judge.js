@@ -1,0 +1,66 @@
+import { captureTime, listInWords, objectionTo, Refusal } from '#rules';
+import { installerUpdated } from '#platform/live/presence.js';
+import { NOT_YOURS } from './customer.js';
+
+/** One refusal for a whole request: the first fault, with every serial that shares it. */
+function refusalFor(faults, requested) {
+  const { code, message, details } = faults[0].refusal;
+  const serials = faults.filter(({ refusal }) => refusal.code === code).map(({ serial }) => serial);
+  const atFault = requested > 1 ? ` Nothing was changed. At fault: ${listInWords(serials)}.` : '';
+  return new Refusal(code, message + atFault, { ...details, serials });
+}
+
+/** An installer who has lost the meter learns only that it changed, and their supervisors learn of the install. */
+async function refuseInstaller(
+  { db, live },
+  account,
+  { meters: [{ serial, expectedVersion }], installCapturedAt },
+  at,
+) {
+  const { query } = db.as(account);
+  const [{ held }] = await query('select once_held($1) as held', [serial]);
+  if (!held) return new Refusal('not_allowed', NOT_YOURS);
+  if (installCapturedAt) {
+    const captured = captureTime(installCapturedAt, at).at;
+    const [{ noted }] = await query('select note_refused_record($1, $2, $3, $4) as noted', [
+      serial,
+      expectedVersion,
+      captured,
+      at,
+    ]);
+    if (noted) live.publish([installerUpdated(account.uid, account.orgId)]);
+  }
+  return new Refusal('version_changed');
+}
+
+function targetFault({ to }, { assignable, allocatable }) {
+  if (to === 'assigned' && !assignable)
+    return Refusal.ofField('installerId', 'Choose an active installer of your company.');
+  if (to === 'allocated' && !allocatable) return Refusal.ofField('mapOrgId', 'Choose an active provider company.');
+  return null;
+}
+
+/** Throws unless the whole command may go ahead. Visibility comes first, then versions, then the rules. */
+export async function judge(platform, account, command, { meters, target, at }) {
+  const missing = () =>
+    account.role === 'staff'
+      ? new Refusal('not_found', 'That serial is not registered.')
+      : new Refusal('not_allowed', NOT_YOURS);
+  const isStale = (meter, expected) => expected !== undefined && meter.version !== expected;
+  const checks = [
+    (meter) => !meter && missing(),
+    (meter, { expectedVersion }) => isStale(meter, expectedVersion) && new Refusal('version_changed'),
+    (meter) => objectionTo(account, meter, command),
+  ];
+  for (const check of checks) {
+    const faults = command.meters
+      .map((wanted) => ({ serial: wanted.serial, refusal: check(meters.get(wanted.serial), wanted) }))
+      .filter(({ refusal }) => refusal);
+    if (!faults.length) continue;
+    if (account.role === 'installer' && check !== checks.at(-1))
+      throw await refuseInstaller(platform, account, command, at);
+    throw refusalFor(faults, command.meters.length);
+  }
+  const fault = targetFault(command, target);
+  if (fault) throw fault;
+}

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+import { audience, LIMITS } from '#rules';
+import { NEWEST, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
+import { DONE, Done, Notification } from '#platform/http/records.js';
+
+const READ_UP_TO = '(select read_up_to from users where uid = actor_uid())';
+
+const LIST = `
+  select id::text, to_uid as "toUid", type, meter_serial as "meterSerial", meter_count as count, text, at,
+    read or n.id <= ${READ_UP_TO} as read
+  from notifications n where n.id < $1 order by n.id desc limit $2`;
+
+const UNREAD = `
+  select count(*) from (
+    select from notifications where id > ${READ_UP_TO} and not read order by id desc limit ${LIMITS.unreadShown + 1}
+  ) unread`;
+
+const READ_ALL = `
+  update users set read_up_to = greatest(read_up_to, (select max(id) from notifications where id <= $1)) where uid = actor_uid()`;
+
+export default function notificationRoutes(app, { db, live }) {
+  async function markRead(account, statement, id) {
+    await db.as(account).query(statement, [id]);
+    live.publish([{ to: [audience.user(account.uid)], frame: { type: 'notification.read' } }]);
+    return DONE;
+  }
+
+  app.get(
+    '/notifications',
+    { schema: { querystring: pageQuery(serialNumber), response: { 200: pageOf(Notification) } } },
+    async ({ account, query: { limit, cursor = NEWEST } }) =>
+      toPage(
+        await db.as(account).query(LIST, [cursor, limit + 1]),
+        limit,
+        ({ id }) => id,
+        (row) => row,
+      ),
+  );
+
+  app.get(
+    '/notifications/unread',
+    { schema: { description: 'Counting stops at 100.', response: { 200: z.object({ count: z.number() }) } } },
+    async ({ account }) => (await db.as(account).query(UNREAD))[0],
+  );
+
+  app.post(
+    '/notifications/read-all',
+    { schema: { body: z.object({ upTo: serialNumber.nullish() }).nullish(), response: { 200: Done } } },
+    ({ account, body }) => markRead(account, READ_ALL, body?.upTo ?? NEWEST),
+  );
+
+  app.post(
+    '/notifications/:id/read',
+    { schema: { params: z.object({ id: serialNumber }), response: { 200: Done } } },
+    ({ account, params }) => markRead(account, 'update notifications set read = true where id = $1', params.id),
+  );
+}

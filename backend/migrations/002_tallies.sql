@@ -1,0 +1,109 @@
+-- Running totals, kept by triggers, so that no screen counts meters or events. The all-zero id stands for
+-- "nobody" in meter_counts and for "the whole company" in work_tallies. Every upsert is sorted, and the tables
+-- are always written in the order they appear here: otherwise two changes could deadlock.
+
+create function nobody() returns uuid language sql immutable
+return '00000000-0000-0000-0000-000000000000'::uuid;
+
+create table meter_counts (
+  map_org_id uuid,
+  installer_id uuid,
+  status text,
+  count int not null,
+  primary key (map_org_id, installer_id, status)
+) with (fillfactor = 70);
+
+-- Assigned and started jobs. A job with no planned date is kept under 'infinity'.
+create table open_job_counts (
+  map_org_id uuid,
+  installer_id uuid,
+  planned_date date,
+  delivered boolean,
+  count int not null,
+  primary key (map_org_id, installer_id, planned_date, delivered)
+) with (fillfactor = 70);
+
+create table work_tallies (
+  map_org_id uuid,
+  installer_id uuid,
+  measure text,
+  day date,
+  detail text,
+  count int not null,
+  primary key (map_org_id, installer_id, measure, day, detail)
+) with (fillfactor = 70);
+
+create function count_new_meters() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into serial_search select serial from after;
+  perform count_meters(array(select a::meters from after a), '{}');
+  return null;
+end $$;
+
+create function count_changed_meters() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform count_meters(array(select a::meters from after a), array(select b::meters from before b));
+  return null;
+end $$;
+
+create function count_meters(added meters[], removed meters[]) returns void language plpgsql as $$
+begin
+  insert into meter_counts as c
+  select coalesce(map_org_id, nobody()), coalesce(installer_id, nobody()), status, sum(step)
+  from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m
+  group by 1, 2, 3 having sum(step) <> 0 order by 1, 2, 3
+  on conflict (map_org_id, installer_id, status) do update set count = c.count + excluded.count;
+
+  insert into open_job_counts as c
+  select map_org_id, installer_id, coalesce(planned_date, 'infinity'), delivered_at is not null, sum(step)
+  from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m
+  where status in ('assigned', 'in_progress')
+  group by 1, 2, 3, 4 having sum(step) <> 0 order by 1, 2, 3, 4
+  on conflict (map_org_id, installer_id, planned_date, delivered) do update set count = c.count + excluded.count;
+end $$;
+
+create function tally_work() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if not exists (select from after where to_status in ('installed', 'failed', 'verified', 'rejected')) then
+    return null;
+  end if;
+
+  with tallied as (
+    insert into work_tallies as t
+    select e.map_org_id, whose.id, tally.measure, e.work_day, tally.detail, count(*)
+    from after e,
+      lateral (values (e.installer_id), (nobody())) whose (id),
+      lateral (values
+        (e.to_status, coalesce(e.failure_reason, ''), true),
+        ('minutes', e.minutes_on_site::text, e.to_status = 'installed' and e.minutes_on_site is not null),
+        ('first_review', e.to_status, e.to_status in ('verified', 'rejected') and e.first_attempt)
+      ) tally (measure, detail, applies)
+    where e.to_status in ('installed', 'failed', 'verified', 'rejected') and tally.applies
+    group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5
+    on conflict (map_org_id, installer_id, measure, day, detail) do update set count = t.count + excluded.count
+    returning t.*
+  )
+  -- A worked day is one on which an installer fitted a meter. It is new when this statement made its whole count.
+  insert into work_tallies as t
+  select n.map_org_id, whose.id, 'worked', n.day, '', count(*)
+  from tallied n
+    join (select installer_id, work_day, count(*) from after where to_status = 'installed' group by 1, 2) e
+      on (e.installer_id, e.work_day, e.count) = (n.installer_id, n.day, n.count),
+    lateral (values (n.installer_id), (nobody())) whose (id)
+  where n.measure = 'installed'
+  group by 1, 2, 4 order by 1, 2, 4
+  on conflict (map_org_id, installer_id, measure, day, detail) do update set count = t.count + excluded.count;
+  return null;
+end $$;
+
+create trigger count_new after insert on meters referencing new table as after
+for each statement execute function count_new_meters();
+
+create trigger count_changed after update on meters referencing old table as before new table as after
+for each statement execute function count_changed_meters();
+
+create trigger tally after insert on status_events referencing new table as after
+for each statement execute function tally_work();

@@ -1,0 +1,28 @@
+export const byId = (id) => document.getElementById(id);
+export const query = Object.fromEntries(new URLSearchParams(location.search));
+
+export async function post(path, body) {
+  const response = await fetch(path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  }).catch(() => Promise.reject(new Error('The server cannot be reached. Check your connection and try again.')));
+  if (!response.ok) throw new Error((await response.json()).message);
+}
+
+export function show(id) {
+  for (const card of document.querySelectorAll('.card')) card.hidden = card.id !== id;
+  byId(id).querySelector('input')?.focus();
+}
+
+export function onSubmit(id, handle) {
+  const form = byId(id);
+  const [button, alert] = [form.querySelector('button'), document.querySelector('[role=alert]')];
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    button.disabled = true;
+    alert.textContent = '';
+    await handle(Object.fromEntries(new FormData(form))).catch((error) => (alert.textContent = error.message));
+    button.disabled = false;
+  });
+}

@@ -1,0 +1,21 @@
+import { byId, onSubmit, post, query, show } from './forms.js';
+
+const codeChallenge = query.code_challenge;
+let email;
+
+onSubmit('ask', async (typed) => {
+  await post('/auth/code', { email: typed.email, codeChallenge });
+  email = typed.email;
+  byId('address').textContent = email;
+  show('prove');
+});
+
+// The server has checked redirect_uri before serving this page.
+onSubmit('prove', async ({ code }) => {
+  await post('/auth/check', { email, code, codeChallenge });
+  const answer = { code, email, state: query.state };
+  const pairs = Object.entries(answer).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  location.replace(`${query.redirect_uri}?${pairs.join('&')}`);
+});
+
+byId('again').addEventListener('click', () => show('ask'));

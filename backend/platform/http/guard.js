@@ -1,0 +1,20 @@
+import { Refusal } from '#rules';
+
+/** Every route needs a signed-in user unless its config says `public: true`; `roles` narrows it further. */
+export function addGuard(app, { accessTokens, accounts }) {
+  app.decorateRequest('account', null);
+  app.addHook('onRequest', async (request, reply) => {
+    const { public: isPublic, roles } = request.routeOptions.config;
+    if (isPublic || request.is404) return;
+    reply.header('cache-control', 'no-store');
+    const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    request.account = await accounts.find(accessTokens.read(token).uid);
+    if (roles && !roles.includes(request.account.role)) throw new Refusal('not_allowed');
+  });
+}
+
+export const PUBLIC = { public: true };
+export const STAFF = { roles: ['staff'] };
+export const SUPERVISORS = { roles: ['map_user'] };
+export const OVERSEERS = { roles: ['staff', 'map_user'] };
+export const INSTALLERS = { roles: ['installer'] };

@@ -1,0 +1,56 @@
+import { audience, audiencesOf } from '#rules';
+
+// Room for several 500-meter bursts. A client further behind than this has stopped reading.
+const MOST_UNSENT_BYTES = 512 * 1024;
+
+/** This process's signed-in sockets, by audience. A member is `{ socket, wire, account }`; `wire` is its TCP socket. */
+export function createHub() {
+  const rooms = new Map();
+  const members = new Set();
+  const corked = new Set();
+
+  function flush() {
+    for (const wire of corked) wire.uncork();
+    corked.clear();
+  }
+
+  function write({ socket, wire }, bytes) {
+    if (socket.bufferedAmount > MOST_UNSENT_BYTES) return socket.terminate();
+    // Frames made in one turn of the event loop leave in one system call.
+    if (!corked.has(wire)) {
+      if (!corked.size) setImmediate(flush);
+      corked.add(wire);
+      wire.cork();
+    }
+    socket.send(bytes, { binary: false });
+  }
+
+  function send(recipients, frame) {
+    const bytes = Buffer.from(JSON.stringify(frame));
+    for (const member of recipients) write(member, bytes);
+  }
+
+  return {
+    members,
+    send,
+    socketsOf: (uid) => rooms.get(audience.user(uid)) ?? new Set(),
+
+    join(member) {
+      members.add(member);
+      for (const name of audiencesOf(member.account)) rooms.set(name, (rooms.get(name) ?? new Set()).add(member));
+    },
+
+    leave(member) {
+      if (!members.delete(member)) return;
+      for (const name of audiencesOf(member.account)) {
+        rooms.get(name).delete(member);
+        if (!rooms.get(name).size) rooms.delete(name);
+      }
+    },
+
+    deliver({ to, frame }) {
+      const recipients = to.flatMap((name) => [...(rooms.get(name) ?? [])]);
+      if (recipients.length) send(recipients, frame);
+    },
+  };
+}

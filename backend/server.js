@@ -1,0 +1,27 @@
+import { StartError } from '#platform/config.js';
+import { openPlatform } from '#platform/index.js';
+import { startUpkeep } from '#platform/upkeep.js';
+import { buildApp } from './app.js';
+
+/** Opens the database and listens. `options` go to `openPlatform` and `buildApp`. */
+export async function startServer(config, options) {
+  const platform = await openPlatform(config, options);
+  const stopUpkeep = startUpkeep(platform);
+  const app = await buildApp(platform, options);
+
+  async function close() {
+    await app.close();
+    await stopUpkeep();
+    await platform.close();
+  }
+
+  try {
+    await app.listen({ host: config.host, port: config.port, backlog: 4096 });
+  } catch (error) {
+    await close();
+    throw new StartError(
+      `Cannot listen on ${config.host}:${config.port} (${error.code}). Choose another HOST or PORT.`,
+    );
+  }
+  return { app, platform, url: app.publicUrl(), close };
+}
