@@ -6,6 +6,7 @@ export * from './evidence.js';
 export * from './inputs.js';
 export * from './limits.js';
 export * from './live.js';
+export * from './meter-face.js';
 export * from './people.js';
 export * from './reading.js';
 export * from './recipients.js';
