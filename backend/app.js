@@ -11,6 +11,7 @@ import { addRateLimits } from '#platform/http/rates.js';
 import authRoutes from './features/auth/routes.js';
 import batchRoutes from './features/batches/routes.js';
 import dashboardRoutes from './features/dashboard/routes.js';
+import geocodingRoutes from './features/geocoding/routes.js';
 import installationRoutes from './features/installations/routes.js';
 import installerRoutes from './features/installers/routes.js';
 import jobRoutes from './features/jobs/routes.js';
@@ -30,6 +31,7 @@ const FEATURES = [
   organisationRoutes,
   batchRoutes,
   meterRoutes,
+  geocodingRoutes,
   installationRoutes,
   jobRoutes,
   installerRoutes,
@@ -100,8 +102,7 @@ export async function buildApp(platform, { https, extras = [] } = {}) {
       return { url, schema: { ...schema, security: route.route.config?.public ? [] : [{ accessToken: [] }] } };
     },
   });
-  addGuard(app, platform);
-  await addRateLimits(app, platform);
+  addGuard(app, platform, await addRateLimits(app, platform));
   for (const feature of [...extras, ...FEATURES]) await feature(app, platform);
   return app;
 }
