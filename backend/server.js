@@ -10,7 +10,9 @@ export async function startServer(config, options) {
   const app = await buildApp(platform, options);
 
   async function close() {
-    await app.close();
+    // Node closes idle connections only once, so one that finishes its request later would hold up the stop.
+    const sweeping = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close().finally(() => clearInterval(sweeping));
     await stopUpkeep();
     await platform.close();
   }

@@ -6,16 +6,27 @@ export class StartError extends Error {}
 
 const count = (fallback) => z.coerce.number().int().positive().default(fallback);
 
+const network = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'List addresses or CIDR ranges, with commas.');
+const networks = z
+  .string()
+  .transform((list) => list.split(',').map((item) => item.trim()))
+  .pipe(z.array(network));
+const url = (protocol, example) =>
+  z.url({ protocol, hostname: /./, error: `Give a URL such as ${example}` }).optional();
+
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   DATA_DIR: z.string().default('./data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://USER:PASSWORD@HOST/DATABASE'),
   DATABASE_CONNECTIONS: count(10),
   ENCRYPTION_KEY: z.string().optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtp://USER:PASSWORD@HOST:587'),
   MAIL_FROM: z.string().optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: url(/^https?$/, 'https://meters.example.com'),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  TRUSTED_PROXY: networks.optional(),
   TILE_URL: z.string().optional(),
   TILE_CREDIT: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -1,6 +1,7 @@
 import { createAccessTokens } from './access-tokens.js';
 import { createAccounts } from './accounts.js';
 import { openDatabase } from './database/index.js';
+import { explainOpenError } from './database/open-errors.js';
 import { unlock } from './keys.js';
 import { startLive } from './live/index.js';
 import { createLog } from './log.js';
@@ -9,7 +10,7 @@ import { createSocketPush } from './push.js';
 
 /** The database and its key, for a command that serves nobody. */
 export async function openStore(config, { engine, log = createLog(config) } = {}) {
-  const db = await openDatabase(config, log, engine);
+  const db = await openDatabase(config, log, engine).catch((error) => Promise.reject(explainOpenError(config, error)));
   try {
     return { config, log, db, cipher: await unlock(config, db) };
   } catch (error) {

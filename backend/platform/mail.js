@@ -1,15 +1,19 @@
 import nodemailer from 'nodemailer';
-import { Refusal } from '#rules';
+import { Refusal, SECOND } from '#rules';
 import { isLoopback } from './config.js';
+
+// Somebody is waiting on the sign-in page.
+const TIMEOUTS = { connectionTimeout: 10 * SECOND, greetingTimeout: 15 * SECOND, socketTimeout: 30 * SECOND };
 
 /** Gives `send({ to, subject, text })`. Mail is plain text, so nothing a user typed can become markup. */
 export function createMailer(config, log) {
   if (!config.smtpUrl) {
     return { send: async ({ to, subject, text }) => console.log(`\nMail to ${to}\nSubject: ${subject}\n\n${text}\n`) };
   }
-  const local = isLoopback(new URL(config.smtpUrl).hostname);
   const url = new URL(config.smtpUrl);
-  url.searchParams.set(local ? 'ignoreTLS' : 'requireTLS', 'true');
+  const local = isLoopback(url.hostname);
+  const options = { ...TIMEOUTS, ignoreTLS: local, requireTLS: !local, opportunisticTLS: false };
+  for (const [name, value] of Object.entries(options)) url.searchParams.set(name, value);
   const transport = nodemailer.createTransport(url.href);
   const from =
     config.mailFrom ?? `Meter Tracker <no-reply@${new URL(config.publicUrl ?? 'http://localhost').hostname}>`;

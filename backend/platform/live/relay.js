@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { SECOND } from '#rules';
 
+export const LISTENER_NAME = 'meter-tracker listener';
 const CHANNEL = 'meter_tracker';
 // PostgreSQL refuses a payload of 8,000 bytes.
 const PAYLOAD_BYTES = 7500;
@@ -69,7 +70,7 @@ export async function startListener({ databaseUrl, processId, log, onMessage }) 
   async function connect() {
     const next = new pg.Client({
       connectionString: databaseUrl,
-      application_name: 'meter-tracker listener',
+      application_name: LISTENER_NAME,
       connectionTimeoutMillis: PROBE_MS,
       query_timeout: PROBE_MS,
     });

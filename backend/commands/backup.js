@@ -1,0 +1,12 @@
+import { readConfig } from '#platform/config.js';
+import { keySourceOf } from '#platform/keys.js';
+import { backUp } from '../features/backup/back-up.js';
+
+export default async function backup(file) {
+  const config = readConfig(process.env);
+  await backUp(config, file);
+  console.log(`Wrote ${file}.`);
+  console.log(
+    `Keep the encryption key too (${keySourceOf(config)}), in another place: without it nobody can restore this.`,
+  );
+}
