@@ -34,7 +34,7 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   org uuid;
 begin
-  if who is not null then
+  if who is not null or claimed_role is distinct from 'service' then
     select u.org_id into org from users u join organisations o on o.id = u.org_id
     where u.uid = who and u.role = claimed_role and u.status = 'active' and o.active;
     if not found then

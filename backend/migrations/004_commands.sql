@@ -84,7 +84,8 @@ begin
         lateral (
           select * from users where n.kind = 'staff' and role = 'staff'
           union all select * from users where n.kind = 'company' and role = 'map_user' and org_id = n.target
-          union all select * from users where n.kind = 'user' and uid = n.target
+          -- A holder who has since become a supervisor is told with the company.
+          union all select * from users where n.kind = 'user' and uid = n.target and role = 'installer'
         ) u
       where u.status <> 'disabled'
     ), recorded as (

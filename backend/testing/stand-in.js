@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
+import { createPgConfig } from '@electric-sql/pglite/node-postgres';
 import { readConfig } from '#platform/config.js';
 import { openInMemory } from '#platform/database/embedded.js';
 import { setupToken } from '../features/setup/setup.js';
@@ -18,8 +19,14 @@ export const freshSettings = async () => ({
 async function memoryDatabase() {
   const snapshot = process.env.TEST_SNAPSHOT && new Blob([fs.readFileSync(process.env.TEST_SNAPSHOT)]);
   const engine = await openInMemory(snapshot);
-  // The data outlives a restart of the server; only its session starts anew.
-  return { ...engine, close: () => engine.pglite.exec('discard all'), discard: engine.close };
+  const standing = { ...engine, discard: engine.close };
+  // The data outlives a restart of the server. Its session starts anew, and so must the connection that
+  // remembers which statements are prepared.
+  standing.close = async () => {
+    await engine.pglite.exec('discard all');
+    standing.poolConfig = { ...engine.poolConfig, ...createPgConfig(engine.pglite) };
+  };
+  return standing;
 }
 
 /**

@@ -3,11 +3,12 @@ import { Refusal } from '#rules';
 
 /**
  * Faults for the real backend to show. Each switch takes a pattern for `METHOD /path`, and options
- * `{ times = 1, uid }`. `requests` lists what has arrived.
+ * `{ times = 1, uid }`. `requests` lists what has arrived, and `routes` holds each route by `METHOD /path`.
  */
 export function createSwitchboard() {
   const switches = new Set();
   const requests = [];
+  const routes = new Map();
   const set = (kind, more) => (pattern, options) => switches.add({ kind, pattern, times: 1, ...more, ...options });
 
   function take(kind, request) {
@@ -21,6 +22,7 @@ export function createSwitchboard() {
 
   return {
     requests,
+    routes,
     /** Holds back the reply, already computed, for `ms`. */
     delay: set('delay', { ms: 100 }),
     fail: set('refuse', { code: 'server_fault' }),
@@ -30,6 +32,9 @@ export function createSwitchboard() {
     clear: () => switches.clear(),
 
     feature(app) {
+      app.addHook('onRoute', (route) => {
+        for (const method of [route.method].flat()) routes.set(`${method} ${route.url}`, route);
+      });
       app.addHook('preHandler', async (request) => {
         requests.push({ line: `${request.method} ${request.url}`, uid: request.account?.uid });
         const fault = take('refuse', request);

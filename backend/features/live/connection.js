@@ -3,12 +3,15 @@ import { CLOSE_CODES, LIVE_TIMING, Refusal, SECOND } from '#rules';
 const FRAMES_PER_SECOND = 20;
 // A client that ignores the close frame is cut off after this long.
 const CLOSE_GRACE_MS = 500;
+// A timer set for longer than this fires at once.
+const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 /** Serves one socket: nothing is sent to it until its first frame has proved who it is. */
 export function serveConnection({ config, accessTokens, accounts, live }, socket, wire) {
   const member = { socket, wire, account: null, heardAt: Date.now() };
   let deadline = setTimeout(close, LIVE_TIMING.authMs, CLOSE_CODES.notSignedIn);
   let recent = { since: 0, frames: 0 };
+  let earlierFrames = Promise.resolve();
 
   function close(code) {
     live.leave(member);
@@ -27,26 +30,31 @@ export function serveConnection({ config, accessTokens, accounts, live }, socket
       live.join(member, account);
     }
     clearTimeout(deadline);
-    deadline = setTimeout(close, expiresAt - Date.now(), CLOSE_CODES.notSignedIn);
+    deadline = setTimeout(close, Math.min(expiresAt - Date.now(), LONGEST_TIMER_MS), CLOSE_CODES.notSignedIn);
     live.hub.send([member], { type: 'ready' });
   }
 
   async function onFrame(bytes) {
-    member.heardAt = Date.now();
-    if (member.heardAt - recent.since > SECOND) recent = { since: member.heardAt, frames: 0 };
-    if ((recent.frames += 1) > FRAMES_PER_SECOND) return close(CLOSE_CODES.tooMany);
+    if (socket.readyState !== socket.OPEN) return;
     const frame = JSON.parse(bytes);
     if (frame?.type === 'auth') await authenticate(frame.token);
     else if (!member.account) close(CLOSE_CODES.notSignedIn);
     else if (frame?.type === 'ping') live.hub.send([member], { type: 'pong' });
   }
 
-  socket.on('message', (bytes) =>
-    onFrame(bytes).catch((error) => {
-      if (error instanceof SyntaxError) close(CLOSE_CODES.badFrame);
-      else close(error instanceof Refusal ? CLOSE_CODES.notSignedIn : CLOSE_CODES.restarting);
-    }),
-  );
+  function onFault(error) {
+    if (error instanceof SyntaxError) close(CLOSE_CODES.badFrame);
+    else close(error instanceof Refusal ? CLOSE_CODES.notSignedIn : CLOSE_CODES.restarting);
+  }
+
+  socket.on('message', (bytes) => {
+    if (socket.readyState !== socket.OPEN) return;
+    member.heardAt = Date.now();
+    if (member.heardAt - recent.since > SECOND) recent = { since: member.heardAt, frames: 0 };
+    if ((recent.frames += 1) > FRAMES_PER_SECOND) return close(CLOSE_CODES.tooMany);
+    // In turn, so that a frame sent right behind the token finds the socket signed in.
+    earlierFrames = earlierFrames.then(() => onFrame(bytes)).catch(onFault);
+  });
   socket.on('pong', () => (member.heardAt = Date.now()));
   socket.on('close', () => {
     clearTimeout(deadline);

@@ -5,7 +5,7 @@ import { NOT_YOURS } from './customer.js';
 /** One refusal for a whole request: the first fault, with every serial that shares it. */
 function refusalFor(faults, requested) {
   const { code, message, details } = faults[0].refusal;
-  const serials = faults.filter(({ refusal }) => refusal.code === code).map(({ serial }) => serial);
+  const serials = [...new Set(faults.filter(({ refusal }) => refusal.code === code).map(({ serial }) => serial))];
   const atFault = requested > 1 ? ` Nothing was changed. At fault: ${listInWords(serials)}.` : '';
   return new Refusal(code, message + atFault, { ...details, serials });
 }

@@ -5,12 +5,12 @@ import { NAME_COLUMNS } from './rows.js';
 const MOST_LISTED_MATCHES = 2000;
 
 async function searchFilter(reader, search) {
-  if (!/^[A-Z0-9]+$/.test(search)) return { serials: [] };
+  if (!/^[A-Z0-9]+$/.test(search)) return { matches: [] };
   // The trigram index needs three characters, so fewer match the start of a serial.
   if (search.length < 3) return { prefix: search };
   const pattern = `%${search}%`;
-  const [{ serials }] = await reader.query('select find_serials($1, $2) as serials', [pattern, MOST_LISTED_MATCHES]);
-  return serials ? { serials } : { pattern };
+  const [{ matches }] = await reader.query('select find_serials($1, $2) as matches', [pattern, MOST_LISTED_MATCHES]);
+  return matches ? { matches } : { pattern };
 }
 
 /** Meter rows in serial order, so that a change never moves a row. The policies scope them to the reader. */
@@ -19,7 +19,7 @@ export async function selectMeters(
   { status = STATUSES, search, cursor = '', limit, ...filters },
   columns = `m.*, ${NAME_COLUMNS}`,
 ) {
-  const { installerId, mapOrgId, plannedBefore, undelivered, serials, prefix, pattern } = {
+  const { installerId, mapOrgId, plannedBefore, undelivered, serials, matches, prefix, pattern } = {
     ...filters,
     ...(search && (await searchFilter(reader, search))),
   };
@@ -30,15 +30,17 @@ export async function selectMeters(
     [plannedBefore, (value) => `planned_date < ${value}`],
     [undelivered, (value) => `(delivered_at is null) = ${value}`],
     [serials, (value) => `serial = any (${value})`],
+    [matches, (value) => `serial = any (${value})`],
     [prefix, (value) => `serial >= ${value} and serial < ${value} || '~'`],
     [pattern, (value) => `serial like ${value}`],
   ].flatMap(([value, condition]) => (value ? ` and ${condition(`$${values.push(value)}`)}` : []));
   const where = `serial > $2${conditions.join('')}`;
 
   // One short index scan per status, merged, costs the same on the last page as on the first.
-  const found = serials
-    ? `select * from meters where status = any ($1) and ${where}`
-    : `select page.* from unnest($1::text[]) wanted,
+  const found =
+    serials || matches
+      ? `select * from meters where status = any ($1) and ${where}`
+      : `select page.* from unnest($1::text[]) wanted,
          lateral (select * from meters where status = wanted and ${where} order by serial limit $3) page`;
   return reader.query(`select ${columns} from (${found} order by serial limit $3) m order by serial`, values);
 }

@@ -36,7 +36,10 @@ export default async function systemRoutes(app, { config, db }) {
 
   page('/openapi.json', () => app.swagger());
   page('/', (request, reply) => reply.redirect('/app'));
-  page('/pages/:file', (request, reply) => reply.sendFile(request.params.file));
+  // Never the pages themselves: the sign-in page trusts the redirect that its own route has checked.
+  page('/pages/:file', ({ params: { file } }, reply) =>
+    /^[\w-]+\.(js|css)$/.test(file) ? reply.sendFile(file) : reply.callNotFound(),
+  );
 
   function sendApp(request, reply) {
     const file = request.params['*'] ?? '';

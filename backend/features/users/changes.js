@@ -56,22 +56,30 @@ export async function changeUser(platform, account, uid, { role, status, phone }
   return profile;
 }
 
+/** On a shared phone the token passes from its previous user. */
+async function takePushToken(cipher, tx, uid, pushToken) {
+  const hash = pushToken && cipher.hash('push token', pushToken);
+  // Claims to one token take turns, and rows are locked in order, so that an exchange cannot deadlock.
+  if (hash) await tx.query('select pg_advisory_xact_lock($1)', [hash.readInt32BE()]);
+  await tx.service.query('select from users where uid = $1 or push_token_hash = $2 order by uid for update', [
+    uid,
+    hash,
+  ]);
+  await tx.service.query('update users set push_token = null, push_token_hash = null where push_token_hash = $1', [
+    hash,
+  ]);
+  await tx.query('update users set push_token = $2, push_token_hash = $3 where uid = $1', [
+    uid,
+    cipher.seal('push token', pushToken),
+    hash,
+  ]);
+}
+
 export async function changeOwnSettings(platform, account, { notifyEnabled, pushToken, phone }) {
   const { db, cipher, live } = platform;
   const { uid } = account;
   const profile = await db.as(account).transaction(async (tx) => {
-    if (pushToken !== undefined) {
-      const hash = pushToken && cipher.hash('push token', pushToken);
-      // On a shared phone the token passes from its previous user.
-      await tx.service.query('update users set push_token = null, push_token_hash = null where push_token_hash = $1', [
-        hash,
-      ]);
-      await tx.query('update users set push_token = $2, push_token_hash = $3 where uid = $1', [
-        uid,
-        cipher.seal('push token', pushToken),
-        hash,
-      ]);
-    }
+    if (pushToken !== undefined) await takePushToken(cipher, tx, uid, pushToken);
     if (notifyEnabled !== undefined)
       await tx.query('update users set notify_enabled = $2 where uid = $1', [uid, notifyEnabled]);
     if (phone !== undefined) await savePhone(cipher, tx, await findProfile(platform, tx, uid), phone);

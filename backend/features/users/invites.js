@@ -26,11 +26,16 @@ export async function checkRoleFits(reader, role, orgId) {
 
 async function renewInvite({ cipher, now }, writer, invite) {
   const [user] = await writer.query(
-    `update users set invited_at = $4, person = $5
-     where email_hash = $1 and org_id = $2 and role = $3 and status = 'invited' returning uid`,
-    [cipher.hash('email', invite.email), invite.orgId, invite.role, now(), sealPerson(cipher, invite)],
+    `select uid, person from users where email_hash = $1 and org_id = $2 and role = $3 and status = 'invited'`,
+    [cipher.hash('email', invite.email), invite.orgId, invite.role],
   );
   if (!user) throw Refusal.ofField('email', 'That e-mail address already has an account.');
+  const { phone = cipher.open('person', user.person).phone } = invite;
+  await writer.query('update users set invited_at = $2, person = $3 where uid = $1', [
+    user.uid,
+    now(),
+    sealPerson(cipher, { ...invite, phone }),
+  ]);
   return user.uid;
 }
 

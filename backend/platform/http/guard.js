@@ -1,14 +1,21 @@
 import { Refusal } from '#rules';
 
-/** Every route needs a signed-in user unless its config says `public: true`; `roles` narrows it further. */
-export function addGuard(app, { accessTokens, accounts }) {
+/**
+ * Every route needs a signed-in user unless its config says `public: true`; `roles` narrows it further.
+ * `countRequest` is the rate limit, which counts refused requests too.
+ */
+export function addGuard(app, { accessTokens, accounts }, countRequest) {
   app.decorateRequest('account', null);
   app.addHook('onRequest', async (request, reply) => {
     const { public: isPublic, roles } = request.routeOptions.config;
-    if (isPublic || request.is404) return;
+    if (isPublic || request.is404) return countRequest(request, reply);
     reply.header('cache-control', 'no-store');
     const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    request.account = await accounts.find(accessTokens.read(token).uid);
+    try {
+      request.account = await accounts.find(accessTokens.read(token).uid);
+    } finally {
+      await countRequest(request, reply);
+    }
     if (roles && !roles.includes(request.account.role)) throw new Refusal('not_allowed');
   });
 }

@@ -5,14 +5,14 @@ import { HOUR, MINUTE, Refusal } from '#rules';
 const PEOPLE_PER_ADDRESS = 25;
 
 /**
- * Counts requests per account, and per address where there is no account yet. The `app.signInLimits` hooks
- * also count mailed codes, per e-mail address first.
+ * Gives the hook that counts a request: per account, and per address where there is no account. The
+ * `app.signInLimits` hooks also count mailed codes, per e-mail address first.
  */
 export async function addRateLimits(app, { config }) {
-  await app.register(rateLimit, { global: false, cache: 50_000 });
+  await app.register(rateLimit, { global: false });
 
   function limit(max, timeWindow, keyGenerator) {
-    const count = app.createRateLimit({ max, timeWindow, keyGenerator });
+    const count = app.createRateLimit({ max, timeWindow, keyGenerator, cache: 50_000 });
     return async (request, reply) => {
       const { isExceeded, ttlInSeconds } = await count(request);
       if (!isExceeded) return;
@@ -23,10 +23,10 @@ export async function addRateLimits(app, { config }) {
 
   const perAccount = limit(config.requestsPerMinute, MINUTE, (request) => request.account.uid);
   const perAddress = limit(config.requestsPerMinute * PEOPLE_PER_ADDRESS, MINUTE, (request) => request.ip);
-  app.addHook('onRequest', (request, reply) => (request.account ? perAccount : perAddress)(request, reply));
 
   app.decorate('signInLimits', [
     limit(config.signInsPerHour, HOUR, (request) => request.body.email),
     limit(config.signInsPerHour * PEOPLE_PER_ADDRESS, HOUR, (request) => request.ip),
   ]);
+  return (request, reply) => (request.account ? perAccount : perAddress)(request, reply);
 }

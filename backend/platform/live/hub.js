@@ -49,8 +49,8 @@ export function createHub() {
     },
 
     deliver({ to, frame }) {
-      const recipients = to.flatMap((name) => [...(rooms.get(name) ?? [])]);
-      if (recipients.length) send(recipients, frame);
+      const recipients = new Set(to.flatMap((name) => [...(rooms.get(name) ?? [])]));
+      if (recipients.size) send(recipients, frame);
     },
   };
 }

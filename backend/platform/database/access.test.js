@@ -1,0 +1,124 @@
+import { beforeAll, expect, test } from 'vitest';
+import { CUSTOMER, install, move } from '#testing/rollout.js';
+import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
+
+const world = sharedRollout();
+const PEOPLE = ['staff', 'supervisor', 'rivalSupervisor', 'installer', 'colleague', 'rivalInstaller'];
+const DENIED = '42501';
+const as = (user) => world.backend.platform.db.as(user);
+const asText = (rows) => rows.map((row) => JSON.stringify(row)).sort();
+const rowsUnlessDenied = (reading) => reading.catch((error) => (error.code === DENIED ? [] : Promise.reject(error)));
+const tableNames = async () =>
+  (await world.backend.sql(`select tablename from pg_tables where schemaname = 'public'`)).map((row) => row.tablename);
+
+// For each table, the rows that staff, a supervisor and an installer may read.
+const COMPANY = 'map_org_id = :org';
+const HELD = 'serial in (select serial from meters where installer_id = :uid)';
+const photosOf = (condition) => `installation_id in (select id from installations where ${condition})`;
+const NOBODY = ['false', 'false', 'false'];
+const VISIBLE = {
+  organisations: ['true', 'id = :org', 'id = :org'],
+  users: ['true', 'org_id = :org', 'uid = :uid'],
+  phones: ['true', 'org_id = :org', 'uid = :uid'],
+  connected_phones: ['true', 'uid in (select uid from users where org_id = :org)', 'false'],
+  batches: ['true', 'false', 'false'],
+  meters: ['true', COMPANY, HELD],
+  status_events: ['true', COMPANY, HELD],
+  installations: ['true', COMPANY, HELD],
+  photos: ['true', photosOf(COMPANY), photosOf(HELD)],
+  refused_records: ['true', COMPANY, 'false'],
+  meter_counts: ['true', COMPANY, 'installer_id = :uid'],
+  open_job_counts: ['true', COMPANY, 'false'],
+  work_tallies: ['true', COMPANY, 'false'],
+  notifications: Array(3).fill('to_uid = :uid'),
+  idempotency_keys: Array(3).fill('uid = :uid'),
+};
+
+beforeAll(async () => {
+  const { supervisor, installer, colleague, rivalSupervisor, rivalInstaller, meterIn, backend } = world;
+  await meterIn('registered');
+  for (const crew of [
+    { installer },
+    { installer: colleague },
+    { supervisor: rivalSupervisor, installer: rivalInstaller },
+  ]) {
+    await meterIn('verified', crew);
+    const { serial, version } = await meterIn('assigned', crew);
+    const start = { to: 'in_progress', expectedVersion: version };
+    await crew.installer.post(`/meters/${serial}/transitions`, start, { 'idempotency-key': serial });
+    await crew.installer.listen();
+  }
+  const handOver = (meter) => move(supervisor, meter, 'assigned', { installerId: colleague.uid });
+  await handOver(await meterIn('rejected'));
+  const taken = await meterIn('in_progress');
+  await handOver(taken);
+  await refusalOf(install(installer, taken));
+  while ((await backend.sql('select from connected_phones')).length < 3) await world.anyone.get('/health');
+});
+
+test.each(PEOPLE)('an unfiltered SELECT on each table gives %s exactly their rows', async (name) => {
+  const { uid, orgId, role } = world[name];
+  for (const table of await tableNames()) {
+    const condition = (VISIBLE[table] ?? NOBODY)[['staff', 'map_user', 'installer'].indexOf(role)];
+    const owned = (where) => world.backend.sql(`select * from ${table} where ${where}`);
+    const expected = await owned(condition.replace(':uid', `'${uid}'`).replace(':org', `'${orgId}'`));
+    const seen = await rowsUnlessDenied(as(world[name]).query(`select * from ${table}`));
+    expect(asText(seen), table).toEqual(asText(expected));
+    if (VISIBLE[table]) expect(await owned('true'), `${table} has rows to hide`).not.toEqual([]);
+  }
+});
+
+test('the idle role can read no table, and the service role nothing about meters', async () => {
+  const { db } = world.backend.platform;
+  for (const table of await tableNames()) {
+    const asIdle = db.withOwner((owner) => owner.query(`set local role meter_idle; select from ${table}`));
+    await expect(asIdle, table).rejects.toMatchObject({ code: DENIED });
+  }
+  for (const table of ['meters', 'status_events', 'installations', 'photos', 'notifications', 'idempotency_keys'])
+    await expect(db.service.query(`select * from ${table}`), table).rejects.toMatchObject({ code: DENIED });
+});
+
+test.each([
+  `update meters set status = 'verified'`,
+  'update meters set installer_id = null',
+  'update meters set version = 1',
+  `insert into meters (serial, status) values ('FORGED1', 'verified')`,
+  `update installations set review_status = 'verified'`,
+  'delete from status_events',
+  'delete from meters',
+  'update work_tallies set count = 0',
+])('no role may run: %s', async (statement) => {
+  for (const user of [world.staff, world.supervisor, world.installer, { role: 'service' }])
+    await expect(as(user).query(statement), user.role).rejects.toMatchObject({ code: DENIED });
+});
+
+test('a refused identity reads nothing, and spoils neither the connection nor its prepared statements', async () => {
+  const { staff, installer } = world;
+  const text = 'select current_user::text as role, actor_uid() as uid';
+  const impostors = [{ uid: installer.uid, role: 'staff' }, { role: 'staff' }, { uid: staff.uid, role: 'service' }];
+  for (const identity of impostors) {
+    await expect(as(identity).query(text)).rejects.toMatchObject({ code: 'not_signed_in' });
+    await expect(as(identity).transaction((tx) => tx.query(text))).rejects.toMatchObject({ code: 'not_signed_in' });
+    await expect(as(staff).query('select 1 / $1::int', [0])).rejects.toMatchObject({ code: '22012' });
+    expect(await as(staff).query(text)).toEqual([{ role: 'meter_staff', uid: staff.uid }]);
+    expect(await world.backend.platform.db.service.query(text)).toEqual([{ role: 'meter_service', uid: null }]);
+  }
+});
+
+test('no table holds a name, address or account number in the clear', async () => {
+  const { installer, company } = world;
+  const secrets = [
+    CUSTOMER.name,
+    CUSTOMER.address,
+    CUSTOMER.accountNo,
+    installer.displayName,
+    installer.email,
+    company.name,
+    installer.refreshToken,
+  ];
+  for (const table of await tableNames()) {
+    const stored = (await world.backend.sql(`select t::text as row from ${table} t`)).map(({ row }) => row).join();
+    const readable = (secret) => stored.includes(secret) || stored.includes(Buffer.from(secret).toString('hex'));
+    expect(secrets.filter(readable), table).toEqual([]);
+  }
+});

@@ -1,0 +1,221 @@
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+import { pkcePair } from '#testing/caller.js';
+import { CUSTOMER, install, installForm, move } from '#testing/rollout.js';
+import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
+
+const world = sharedRollout();
+const PUBLIC = null;
+const [STAFF, SUPERVISORS, INSTALLERS] = [['staff'], ['map_user'], ['installer']];
+const OVERSEERS = [...STAFF, ...SUPERVISORS];
+const EVERYONE = [...OVERSEERS, ...INSTALLERS];
+let routes, secrets;
+
+/** Every route: who may call it, and a well-formed request for something of `installer`'s. */
+function describeRoutes({ meter, record, refusedId }) {
+  const { installer, company } = world;
+  const { serial, version: expectedVersion } = meter;
+  const { uid, email } = installer;
+  const { codeChallenge, codeVerifier } = pkcePair();
+  const page = { limit: 500 };
+  const filtered = {
+    ...page,
+    status: 'in_progress',
+    search: serial,
+    serials: serial,
+    installerId: uid,
+    mapOrgId: company.id,
+  };
+  const location = { lat: 6, lng: 3, accuracyM: 5, at: meter.updatedAt };
+  const authorize = {
+    redirect_uri: 'metertracker://signed-in',
+    state: 'x',
+    code_challenge: codeChallenge,
+    code_challenge_method: 'S256',
+  };
+  const setup = { token: 'x', utilityName: 'Other', displayName: 'Other', email, timeZone: 'UTC' };
+  const pages = ['/', '/app', '/events', '/health', '/openapi.json', '/settings', '/setup'];
+  return {
+    ...Object.fromEntries(pages.map((path) => [`GET ${path}`, [PUBLIC]])),
+    'GET /app/*': [PUBLIC, { params: { '*': 'assets/x' } }],
+    'GET /pages/:file': [PUBLIC, { params: { file: 'page.css' } }],
+    'POST /setup': [PUBLIC, { body: setup }],
+    'GET /auth/authorize': [PUBLIC, { query: authorize }],
+    'POST /auth/code': [PUBLIC, { body: { email, codeChallenge } }],
+    'POST /auth/check': [PUBLIC, { body: { email, code: '1', codeChallenge } }],
+    'POST /auth/login': [PUBLIC, { body: { email, code: '1', codeVerifier } }],
+    'POST /auth/refresh': [PUBLIC, { body: { refreshToken: 'x' } }],
+    'POST /auth/logout': [PUBLIC, { body: { refreshToken: 'x', pushToken: 'x' } }],
+    'GET /me': [EVERYONE],
+    'PATCH /me': [EVERYONE, { body: { notifyEnabled: true, pushToken: 'x', phone: '0800 555' } }],
+    'GET /users': [OVERSEERS, { query: page }],
+    'POST /users': [
+      OVERSEERS,
+      { body: { displayName: 'New', email: 'new@people.example', role: 'installer', orgId: company.id } },
+    ],
+    'PATCH /users/:uid': [OVERSEERS, { params: { uid }, body: { phone: '0800 555' } }],
+    'GET /organisations': [OVERSEERS, { query: page }],
+    'POST /organisations': [STAFF, { body: { name: 'New' } }],
+    'PATCH /organisations/:id': [STAFF, { params: { id: company.id }, body: { name: 'Renamed' } }],
+    'GET /batches': [STAFF, { query: page }],
+    'POST /batches': [STAFF, { body: { manufacturer: 'V', reference: '1', model: 'V', serials: ['NEW0001'] } }],
+    'POST /allocations': [STAFF, { body: { serials: [serial], mapOrgId: company.id } }],
+    'POST /assignments': [
+      SUPERVISORS,
+      { body: { installerId: world.rivalInstaller.uid, meters: [{ serial, expectedVersion }] } },
+    ],
+    'GET /meters': [EVERYONE, { query: filtered }],
+    'GET /pins': [EVERYONE, { query: { ...page, plannedBefore: '2099-01-01', undelivered: false } }],
+    'GET /meters/:serial': [EVERYONE, { params: { serial } }],
+    'PUT /meters/:serial/customer': [
+      SUPERVISORS,
+      { params: { serial }, body: { ...CUSTOMER, plannedDate: '2031-01-01', note: 'x' } },
+    ],
+    'POST /meters/:serial/transitions': [
+      EVERYONE,
+      {
+        params: { serial },
+        body: { to: 'failed', expectedVersion, reason: 'other', note: 'x', location, queuedInstallAt: location.at },
+      },
+    ],
+    'POST /installations': [
+      INSTALLERS,
+      { record: { reading: 1, sealNo: 'x', lat: 6, capturedAt: location.at, mocked: false }, meter },
+    ],
+    'GET /installations/:id/photos/:position': [EVERYONE, { params: { id: record.id, position: 1 } }],
+    'POST /jobs/sync': [INSTALLERS, { body: { held: [['NEW0001', 1]] } }],
+    'POST /jobs/report': [INSTALLERS, { body: { unsent: 1, stored: [[serial, meter.revision]] } }],
+    'GET /installers': [OVERSEERS, { query: { ...page, mapOrgId: company.id } }],
+    'GET /installers/:uid': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
+    'GET /installers/:uid/activity': [OVERSEERS, { params: { uid }, query: page }],
+    'GET /installers/:uid/work.xlsx': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
+    'POST /refused-records/:id/checked': [OVERSEERS, { params: { id: refusedId } }],
+    'GET /dashboard': [OVERSEERS],
+    'GET /notifications': [EVERYONE, { query: page }],
+    'GET /notifications/unread': [EVERYONE],
+    'POST /notifications/read-all': [EVERYONE, { body: { upTo: 1 } }],
+    'POST /notifications/:id/read': [EVERYONE, { params: { id: 1 } }],
+    'POST /geocode': [OVERSEERS, { body: { address: '1 Nowhere Lane' } }],
+  };
+}
+
+const realRoutes = () => [...world.backend.switchboard.routes.keys()].filter((name) => !name.startsWith('HEAD'));
+const guardedRoutes = () => realRoutes().filter((name) => routes[name][0] !== PUBLIC);
+const asText = (value) => (typeof value === 'string' ? value.toWellFormed() : (JSON.stringify(value) ?? ''));
+
+async function send(user, name, { params, query = {}, body, record, meter } = routes[name][1] ?? {}) {
+  const [method, pattern] = name.split(' ');
+  const path = pattern.replace(/:(\w+)|\*/g, (star, key) => encodeURIComponent(asText(params[key ?? star])));
+  const search = new URLSearchParams(Object.entries(query).map(([key, value]) => [key, asText(value)]));
+  return user.call(method, `${path}?${search}`, meter ? await installForm(meter, record) : body);
+}
+
+beforeAll(async () => {
+  const { installer, supervisor, meterIn, join, company } = world;
+  const record = await install(installer, await meterIn('in_progress'));
+  const taken = await meterIn('in_progress');
+  await move(supervisor, taken, 'assigned', { installerId: (await join('Third Hand', 'installer', company.id)).uid });
+  await refusalOf(install(installer, taken));
+  const [refused] = (await supervisor.get(`/installers/${installer.uid}`)).refusedRecords;
+  const meter = await meterIn('in_progress', { customer: { plannedDate: '2031-01-01' } });
+  routes = describeRoutes({ meter, record, refusedId: refused.id });
+  const { uid, displayName, email } = installer;
+  secrets = [uid, displayName, email, meter.serial, record.meterSerial, ...Object.values(CUSTOMER).map(String)];
+});
+
+test('every route is accounted for here, and described at /openapi.json unless it is a page', async () => {
+  expect(realRoutes().filter((name) => !routes[name])).toEqual([]);
+  const { paths } = await world.anyone.get('/openapi.json');
+  for (const [method, path] of guardedRoutes().map((name) => name.split(' ')))
+    expect(paths[path.replace(/:(\w+)/g, '{$1}')], path).toHaveProperty(method.toLowerCase());
+});
+
+test('every route but the public ones refuses a caller with no token, or with another role', async () => {
+  for (const name of guardedRoutes()) {
+    expect(await send(world.anyone, name), name).toMatchObject({ status: 401, body: { code: 'not_signed_in' } });
+    for (const user of [world.staff, world.supervisor, world.installer].filter(
+      ({ role }) => !routes[name][0].includes(role),
+    ))
+      expect((await send(user, name)).status, `${user.role} ${name}`).toBe(403);
+  }
+});
+
+test.each(['rivalSupervisor', 'rivalInstaller', 'colleague'])(
+  'no route gives %s the installer’s data, or changes it',
+  async (who) => {
+    const { staff, installer } = world;
+    const state = () => Promise.all(['/meters', `/installers/${installer.uid}`].map((path) => staff.get(path)));
+    const before = await state();
+    for (const name of guardedRoutes()) {
+      const request = routes[name][1] ?? {};
+      for (const query of [request.query, {}]) {
+        const { status, body } = await send(world[who], name, { ...request, query });
+        // A refusal may repeat the serials that were asked for.
+        const shown = JSON.stringify({ ...body, serials: undefined });
+        expect(
+          secrets.filter((secret) => shown.includes(secret)),
+          name,
+        ).toEqual([]);
+        if (request.params && !name.includes('notifications')) expect([403, 404], name).toContain(status);
+      }
+    }
+    expect(await state()).toEqual(before);
+  },
+);
+
+const AWKWARD = [
+  ...['', ' ', '\0', 'a\0b', '\ud800', "'; --", '%', '../..', 'constructor', '__proto__', 'x'.repeat(3000)],
+  ...['0000-01-01', '2031-02-30', '0000-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '1e400', 'assets/\0'],
+  ...[undefined, null, true, -1, 0, 0.5, 2 ** 31, 2 ** 53, 1e308, [], [null], [[]], {}, { toString: 1, length: 1e9 }],
+];
+const junk = fc.oneof({ arbitrary: fc.constantFrom(...AWKWARD), weight: 4 }, fc.jsonValue({ maxDepth: 2 }));
+
+/** The paths to every value within a request. */
+const pathsIn = (value, path) => [
+  path,
+  ...(value && typeof value === 'object'
+    ? Object.entries(value).flatMap(([key, inner]) => pathsIn(inner, [...path, key]))
+    : []),
+];
+
+function withValue(request, path, value) {
+  const copy = structuredClone(request);
+  path.slice(0, -1).reduce((inner, key) => inner[key], copy)[path.at(-1)] = value;
+  return copy;
+}
+
+test('no malformed body, query or parameter gives a 500', async () => {
+  for (const name of realRoutes().filter((name) => routes[name][1])) {
+    const [roles, request] = routes[name];
+    const callers = { staff: world.staff, map_user: world.supervisor, installer: world.installer };
+    const { meter, ...parts } = request;
+    const paths = pathsIn(parts, []).filter((path) => path.length > 1 || path[0] === 'body');
+    if (request.query) paths.push(['query', 'cursor']);
+    const neverFaults = fc.asyncProperty(fc.constantFrom(...paths), junk, async (path, value) => {
+      const { status, body } = await send(
+        callers[roles?.at(-1)] ?? world.anyone,
+        name,
+        withValue(request, path, value),
+      );
+      expect(status, name).toBeLessThan(500);
+      if (status >= 400) expect(body, name).toMatchObject({ code: expect.any(String), message: expect.any(String) });
+    });
+    await fc.assert(neverFaults, { seed: 20270106, numRuns: 12 * paths.length, endOnFailure: true });
+  }
+});
+
+test.each([
+  ['application/json', '{"name":'],
+  ['application/json', ''],
+  ['application/json', '{"__proto__":{}}'],
+  ['text/plain', 'words'],
+  ['application/xml', '<a/>'],
+  ['multipart/form-data', 'no boundary'],
+  ['multipart/form-data; boundary=b', '--b\r\nContent-Disposition: form-data; name="photos"; filename="a"\r\n\r\ncut'],
+])('a body of type %s that reads %j is refused', async (type, body) => {
+  for (const path of ['/jobs/report', '/installations']) {
+    const headers = { 'content-type': type, authorization: `Bearer ${world.installer.accessToken}` };
+    const response = await fetch(world.backend.url + path, { method: 'POST', headers, body });
+    expect([response.status, (await response.json()).code], path).toEqual([422, 'invalid_input']);
+  }
+});
