@@ -11,8 +11,7 @@ const networks = z
   .string()
   .transform((list) => list.split(',').map((item) => item.trim()))
   .pipe(z.array(network));
-const url = (protocol, example) =>
-  z.url({ protocol, hostname: /./, error: `Give a URL such as ${example}` }).optional();
+const url = (protocol, example) => z.url({ protocol, error: `Give a URL such as ${example}` }).optional();
 
 const settings = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -27,7 +26,7 @@ const settings = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXY: networks.optional(),
-  TILE_URL: z.string().optional(),
+  TILE_URL: url(/^https?$/, 'https://tiles.example.com/{z}/{x}/{y}.png'),
   TILE_CREDIT: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ACCESS_TOKEN_SECONDS: count(900),
