@@ -18,20 +18,17 @@ const closeTogether = (points) =>
 
 /** A stretch is a street within one town and postcode, together with the reading of the address that named it. */
 async function findStretches(db, readings) {
-  const rows = await db.query('select street, place from streets where street = any($1)', [
-    readings.map(({ street }) => street),
-  ]);
-  const named = new Set(rows.map(({ street }) => street));
-  return readings
-    .filter(({ street }) => named.has(street))
-    .flatMap((reading) =>
-      rows
-        .filter(({ street }) => street === reading.street)
-        .map(({ place }) => {
-          const [town, district, region, postcode] = place.split('|');
-          return { ...reading, place, town, district, region, postcode };
-        }),
-    );
+  const rows = await db.query(
+    'select street, json_agg(place) as places from streets where street = any($1) group by 1',
+    [readings.map(({ street }) => street)],
+  );
+  const places = new Map(rows.map(({ street, places }) => [street, places]));
+  return readings.flatMap(({ street, number, completed, runsOn, rest }) =>
+    (places.get(street) ?? []).map((place) => {
+      const [town, district, region, postcode] = place.split('|');
+      return { street, number, completed, runsOn, rest, place, town, district, region, postcode };
+    }),
+  );
 }
 
 /** In “Oak Ct” and “Main St NE” the street goes on: those words are not Connecticut and Nebraska. */

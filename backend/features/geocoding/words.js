@@ -58,8 +58,9 @@ export const houseNumberOf = (text) => nameOf(text).replace(/ (?=[A-Z]$)/, '');
 
 /** Where `name` stands in `words`, spaced in any way, as `[start, end]`; or null. */
 function spanOf(words, name) {
+  if (!words.some((word) => name.startsWith(word[0]))) return null;
   const wanted = name.replaceAll(' ', '');
-  for (let start = 0; wanted && start < words.length; start += 1) {
+  for (let start = 0; start < words.length; start += 1) {
     let [text, end] = ['', start];
     while (end < words.length && text.length < wanted.length) text += words[end++];
     if (text === wanted) return [start, end];
