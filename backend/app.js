@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { CLOSE_CODES, LIMITS, MINUTE, Refusal, refusalOf } from '#rules';
 import { answerError } from '#platform/http/errors.js';
 import { addGuard } from '#platform/http/guard.js';
@@ -47,6 +47,11 @@ const validatorCompiler =
     return error ? { error: refusalOf(error.issues) } : { value: data };
   };
 
+const serializerCompiler =
+  ({ schema }) =>
+  (reply) =>
+    JSON.stringify(schema.parse(reply));
+
 function securityHeaders({ tileUrl, publicUrl }) {
   const tiles = tileUrl ? [new URL(tileUrl.replace('{s}', '*')).origin] : [];
   return {
@@ -83,7 +88,9 @@ export async function buildApp(platform, { https, extras = [] } = {}) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'There is no such route.')));
 
-  await app.register(helmet, securityHeaders(config));
+  // Built once: Fastify's helmet plugin would build it again for every request.
+  const setSecurityHeaders = helmet(securityHeaders(config));
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
   await app.register(multipart);
   await app.register(websocket, {
     options: { maxPayload: LIMITS.frameBytes, closeTimeout: 1000 },

@@ -1,16 +1,18 @@
--- Running totals, kept by triggers, so that no screen counts meters or events. The all-zero id stands for
--- "nobody" in meter_counts and for "the whole company" in work_tallies. Every upsert is sorted, and the tables
--- are always written in the order they appear here: otherwise two changes could deadlock.
+-- Running totals, kept by triggers, so that no screen counts meters or events. The all-zero id stands for "the whole
+-- company" as an installer, and for "none yet" as a company. Every upsert is sorted, and the tables are always
+-- written in the order they appear here: otherwise two changes could deadlock.
 
 create function nobody() returns uuid language sql immutable
 return '00000000-0000-0000-0000-000000000000'::uuid;
 
+-- A company's count is the sum of its slots. A connection keeps to one slot, so that changes seldom queue on a row.
 create table meter_counts (
-  map_org_id uuid,
   installer_id uuid,
+  map_org_id uuid,
   status text,
+  slot int,
   count int not null,
-  primary key (map_org_id, installer_id, status)
+  primary key (installer_id, map_org_id, status, slot)
 ) with (fillfactor = 70);
 
 -- Assigned and started jobs. A job with no planned date is kept under 'infinity'.
@@ -36,7 +38,7 @@ create table work_tallies (
 create function count_new_meters() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  insert into serial_search select serial from after;
+  insert into serial_search select left(serial, -3), string_agg(serial, ' ') from after group by 1 order by 1;
   perform count_meters(array(select a::meters from after a), '{}');
   return null;
 end $$;
@@ -51,10 +53,12 @@ end $$;
 create function count_meters(added meters[], removed meters[]) returns void language plpgsql as $$
 begin
   insert into meter_counts as c
-  select coalesce(map_org_id, nobody()), coalesce(installer_id, nobody()), status, sum(step)
-  from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m
-  group by 1, 2, 3 having sum(step) <> 0 order by 1, 2, 3
-  on conflict (map_org_id, installer_id, status) do update set count = c.count + excluded.count;
+  select whose.id, coalesce(map_org_id, nobody()), status, whose.slot, sum(step)
+  from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m,
+    lateral (values (installer_id, 0), (nobody(), pg_backend_pid() % 11)) whose (id, slot)
+  where whose.id is not null
+  group by 1, 2, 3, 4 having sum(step) <> 0 order by 1, 2, 3, 4
+  on conflict (installer_id, map_org_id, status, slot) do update set count = c.count + excluded.count;
 
   insert into open_job_counts as c
   select map_org_id, installer_id, coalesce(planned_date, 'infinity'), delivered_at is not null, sum(step)

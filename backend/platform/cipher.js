@@ -1,8 +1,11 @@
 import { createCipheriv, createDecipheriv, createHmac, createSecretKey, hkdfSync, randomBytes } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 export const KEY_VERSION = 1;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
+// The same few names recur on every row of a list.
+const RECURRING = ['person', 'organisation'];
 
 /** Sealed bytes are: key version (1), IV (12), ciphertext, tag (16). `purpose` binds a value to its column. */
 export function createCipher(masterKey) {
@@ -25,12 +28,22 @@ export function createCipher(masterKey) {
     return plain;
   }
 
+  // Keyed by the sealed bytes, so it cannot go stale.
+  const recurring = new LRUCache({ max: 5000, memoMethod: (key, stale, { context }) => context() });
+
+  function openText(purpose, sealed) {
+    const open = () => openBytes(purpose, sealed).toString();
+    return RECURRING.includes(purpose)
+      ? recurring.memo(purpose + sealed.toString('latin1'), { context: open })
+      : open();
+  }
+
   return {
     derive,
     sealBytes,
     openBytes,
     seal: (purpose, value) => (value == null ? null : sealBytes(purpose, JSON.stringify(value))),
-    open: (purpose, sealed) => (sealed == null ? null : JSON.parse(openBytes(purpose, sealed).toString())),
+    open: (purpose, sealed) => (sealed == null ? null : JSON.parse(openText(purpose, sealed))),
     hash: (purpose, value) => createHmac('sha256', hashKey).update(`${purpose}\0`).update(value).digest(),
   };
 }

@@ -3,13 +3,14 @@ import { DASHBOARD_DAYS, everyStatus, perDay } from '#rules';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { Counts, DayCount, Flags } from '#platform/http/records.js';
 import { periodEndingToday } from '../installers/profile.js';
+import { companyCounts } from '../organisations/organisations.js';
 import { nameIn } from '../users/profiles.js';
 
 const OLDEST_PENDING = 10;
 
 const FIGURES = `
   select
-    (select json_object_agg(status, count) from (select status, sum(count) as count from meter_counts group by 1) c) as counts,
+    ${companyCounts()} as counts,
     (select json_agg(d) from (
        select day as detail, sum(count) as count from organisations o, lateral (
          select day, count from work_tallies

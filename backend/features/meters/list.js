@@ -1,46 +1,57 @@
 import { STATUSES } from '#rules';
 import { NAME_COLUMNS } from './rows.js';
 
-// Up to this many matches are fetched by serial. A commoner search soon fills a page from the status indexes.
-const MOST_LISTED_MATCHES = 2000;
+// With more stems than this to visit, matches are so common that reading on from the cursor soon fills a page.
+const MOST_STEMS = 10_000;
+const EVERYWHERE = '{["",~)}';
+// These operators compare as the plain ones do, but belong to the status indexes.
+const IN_STRETCH = 'serial ~>~ greatest($2, lower(stretch)) and serial ~<~ upper(stretch)';
+const FIRST_PAGE = 'order by serial using ~<~ limit $3';
 
-async function searchFilter(reader, search) {
-  if (!/^[A-Z0-9]+$/.test(search)) return { matches: [] };
+/** A search as a LIKE `pattern`, and the `stretches` of the serial order in which to try it. */
+async function narrow(db, search, isShortList) {
+  if (!/^[A-Z0-9]+$/.test(search)) return { stretches: '{}' };
   // The trigram index needs three characters, so fewer match the start of a serial.
-  if (search.length < 3) return { prefix: search };
+  if (search.length < 3) return { stretches: `{[${search},${search}~)}` };
   const pattern = `%${search}%`;
-  const [{ matches }] = await reader.query('select find_serials($1, $2) as matches', [pattern, MOST_LISTED_MATCHES]);
-  return matches ? { matches } : { pattern };
+  if (isShortList) return { pattern };
+  const [found] = await db.service.query('select stretches_matching($1, $2) as stretches', [pattern, MOST_STEMS]);
+  return { pattern, ...found };
 }
 
-/** Meter rows in serial order, so that a change never moves a row. The policies scope them to the reader. */
+/** Meter rows in serial order, so that a change never moves a row. The policies scope them to the account. */
 export async function selectMeters(
-  reader,
-  { status = STATUSES, search, cursor = '', limit, ...filters },
+  db,
+  account,
+  { status = STATUSES, search, cursor = '', limit, installerId, mapOrgId, plannedBefore, undelivered, serials },
   columns = `m.*, ${NAME_COLUMNS}`,
 ) {
-  const { installerId, mapOrgId, plannedBefore, undelivered, serials, matches, prefix, pattern } = {
-    ...filters,
-    ...(search && (await searchFilter(reader, search))),
-  };
-  const values = [[...new Set(status)], cursor, limit];
+  const isShortList = account.role === 'installer' || installerId || serials;
+  const { pattern, stretches } = search ? await narrow(db, search, isShortList) : {};
+  const values = [[...new Set(status)], cursor, limit, stretches ?? EVERYWHERE];
   const conditions = [
     [installerId, (value) => `installer_id = ${value}`],
     [mapOrgId, (value) => `map_org_id = ${value}`],
     [plannedBefore, (value) => `planned_date < ${value}`],
-    [undelivered, (value) => `(delivered_at is null) = ${value}`],
     [serials, (value) => `serial = any (${value})`],
-    [matches, (value) => `serial = any (${value})`],
-    [prefix, (value) => `serial >= ${value} and serial < ${value} || '~'`],
     [pattern, (value) => `serial like ${value}`],
-  ].flatMap(([value, condition]) => (value ? ` and ${condition(`$${values.push(value)}`)}` : []));
-  const where = `serial > $2${conditions.join('')}`;
+  ].flatMap(([value, condition]) => (value ? condition(`$${values.push(value)}`) : []));
+  if (undelivered) conditions.push('delivered_at is null');
+  const where = [IN_STRETCH, ...conditions].join(' and ');
 
   // One short index scan per status, merged, costs the same on the last page as on the first.
-  const found =
-    serials || matches
-      ? `select * from meters where status = any ($1) and ${where}`
-      : `select page.* from unnest($1::text[]) wanted,
-         lateral (select * from meters where status = wanted and ${where} order by serial limit $3) page`;
-  return reader.query(`select ${columns} from (${found} order by serial limit $3) m order by serial`, values);
+  const found = serials
+    ? `select * from meters where status = any ($1) and ${where}`
+    : `select page.* from unnest($1::text[]) wanted,
+         lateral (select * from meters where status = wanted and ${where} ${FIRST_PAGE}) page`;
+  return db.as(account).query(
+    `select ${columns} from (
+       select found.* from unnest($4::serial_multirange) with ordinality s (stretch, position),
+         lateral (${found} ${FIRST_PAGE}) found
+       where upper(stretch) > $2 order by position, serial limit $3
+     ) m order by serial`,
+    values,
+    // Only the date itself tells whether few meters or most are planned before it.
+    { planAnew: Boolean(plannedBefore) },
+  );
 }

@@ -36,7 +36,7 @@ export default function meterRoutes(app, platform) {
   function list(path, item, toItem, columns) {
     const schema = { querystring: pageQuery(fields.serial, filters), response: { 200: pageOf(item) } };
     app.get(path, { schema }, async ({ account, query }) => {
-      const rows = await selectMeters(db.as(account), { ...query, limit: query.limit + 1 }, columns);
+      const rows = await selectMeters(db, account, { ...query, limit: query.limit + 1 }, columns);
       const { items, nextCursor } = toPage(rows, query.limit, ({ serial }) => serial, toItem);
       return { items: items.filter(Boolean), nextCursor };
     });

@@ -10,13 +10,18 @@ const toOrganisation = (cipher, row) => ({
   createdAt: row.created_at,
 });
 
+/** SQL for the number of meters in each status, over the visible companies that meet `condition`. */
+export const companyCounts = (condition = 'true') => `(
+  select json_object_agg(status, count) from (
+    select status, sum(count) as count from meter_counts where installer_id = nobody() and ${condition} group by 1
+  ) totals)`;
+
 const organisationUpdated = (id) => ({ to: [audience.staff], frame: { type: 'organisation.updated', id } });
 
 export async function listOrganisations({ db, cipher }, account, { cursor, limit }) {
   const rows = await db.as(account).query(
     `select o.*,
-       (select json_object_agg(status, count)
-        from (select status, sum(count) as count from meter_counts where map_org_id = o.id group by 1) c) as counts,
+       ${companyCounts('map_org_id = o.id')} as counts,
        (select count(*) from users where role = 'installer' and org_id = o.id and status = 'active') as installers
      from organisations o where id > $1 order by id limit $2`,
     [cursor, limit + 1],
