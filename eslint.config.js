@@ -16,7 +16,7 @@ const NATIVE = ['react-native', 'react-native-*', '@react-native*', 'expo', 'exp
 const ONE_WAY = 'Imports run one way: app → components → stores → services → rules, and features → platform → rules.';
 
 export default defineConfig([
-  { ignores: ['dist', 'data', 'test-results', 'frontend/{.expo,android,ios}'] },
+  { ignores: ['dist', 'data', 'test-results', 'frontend/{.expo,android,ios,dist}'] },
   js.configs.recommended,
   { ignores: ['frontend/**', 'rules/**', 'backend/pages/**'], languageOptions: { globals: globals.node } },
   { files: ['backend/pages/**', 'acceptance/**', 'bench/browser/**'], languageOptions: { globals: globals.browser } },

@@ -5,7 +5,7 @@ import { findPostgres } from './backend/testing/cluster.js';
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 
 const project = (name, include, env) => ({
-  resolve: { alias: { '@': here('frontend'), '#rules': here('rules/index.js'), '#testing': here('backend/testing') } },
+  resolve: { alias: { '@': here('frontend'), '@rules': here('rules/index.js'), '#testing': here('backend/testing') } },
   test: {
     name,
     include: [include],

@@ -50,7 +50,7 @@ export default async function systemRoutes(app, { config, db }) {
     if (!fs.existsSync(path.join(WEB_APP, 'index.html')))
       throw new Refusal('not_found', 'The browser app is not built. Run: npm run build');
     return reply
-      .header('cache-control', 'no-cache')
+      .headers({ 'cache-control': 'no-cache', 'service-worker-allowed': '/app' })
       .sendFile(['offline.js', 'favicon.ico'].includes(file) ? file : 'index.html', WEB_APP, options);
   }
   page('/app', sendApp);

@@ -1,0 +1,69 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, useState } from 'react';
+import { useIsDesk } from '@/components/hooks/useIsDesk';
+import { useMe } from '@/components/hooks/useWorkspace';
+import Toast from '@/components/live/Toast';
+import { linkingRoot } from '@/services/host';
+import { palette } from '@/styles/tokens';
+import { SCREENS } from './screens';
+import TabBar from './TabBar';
+import { useNotices } from './useNotices';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.page, primary: palette.emerald } };
+
+const pathsOf = (screens) => Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+
+// A link can open another meter in the screen that is showing one. It must not inherit what was typed there.
+const ownState = ({ route: { params }, children }) => (
+  <Fragment key={params?.serial ?? params?.uid}>{children}</Fragment>
+);
+
+function linkingFor({ tabs, details }) {
+  const { prefixes, path } = linkingRoot;
+  return {
+    prefixes,
+    config: { path, initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(details) } },
+  };
+}
+
+function RoleTabs() {
+  const { tabs } = SCREENS[useMe().role];
+  const tabBarPosition = useIsDesk() ? 'left' : 'bottom';
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition }}
+      tabBar={(props) => <TabBar {...props} tabs={tabs} />}
+    >
+      {Object.entries(tabs).map(([name, { component }]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export default function RoleNavigator({ role }) {
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  useNotices(navigation, ready);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linkingFor(SCREENS[role])}
+      documentTitle={{ formatter: () => 'Meter Tracker' }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenLayout={ownState} screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={RoleTabs} />
+        {Object.entries(SCREENS[role].details).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      <Toast />
+    </NavigationContainer>
+  );
+}

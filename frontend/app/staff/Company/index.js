@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useLive } from '@/components/hooks/useLive';
+import { useWorkspace } from '@/components/hooks/useWorkspace';
+import Roster from '@/components/installers/Roster';
+import Screen from '@/components/live/Screen';
+import { Button, ConfirmSheet, Row } from '@/components/ui';
+import { resources } from '@/stores/resources';
+
+export default function Company({ navigation, route: { params } }) {
+  const { commands } = useWorkspace();
+  const company = useLive(resources.organisations).data?.items.find(({ id }) => id === params.id);
+  const [confirming, setConfirming] = useState(null);
+  const change = company?.active
+    ? {
+        action: 'Make inactive',
+        kind: 'danger',
+        message:
+          'Its people are signed out and cannot sign in, and it gets no allocations. Its meters stay as they are.',
+        active: false,
+      }
+    : { action: 'Make active', message: 'Its people can sign in again, and it can be allocated meters.', active: true };
+  const header = company && (
+    <Row wrap>
+      <Button
+        small
+        grow
+        kind="plain"
+        icon="speedometer-outline"
+        label="Its meters"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Meters', params: { mapOrgId: company.id } })}
+      />
+      <Button small grow kind="plain" icon="power" label={change.action} onPress={() => setConfirming(change)} />
+    </Row>
+  );
+  return (
+    <Screen wide title={company?.name ?? 'Company'} subtitle={company?.active === false ? 'Inactive' : 'Installers'}>
+      <Roster orgId={params.id} header={header} />
+      {confirming && (
+        <ConfirmSheet
+          {...confirming}
+          title={company.name}
+          onConfirm={() => commands.changeCompany(company.id, { active: confirming.active })}
+          onClose={() => setConfirming(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { format, parseISO } from 'date-fns';
+import { useSyncExternalStore } from 'react';
+import { createStore } from 'zustand/vanilla';
+import { dayIn, MINUTE, SECOND, shiftDay, spanInWords, timeIn } from '@rules';
+import { useMe } from './useWorkspace';
+
+const TICK_MS = 20 * SECOND;
+
+const ticks = createStore(() => ({ now: Date.now() }));
+let readers = 0;
+let ticker;
+
+function subscribe(listener) {
+  if ((readers += 1) === 1) ticker = setInterval(() => ticks.setState({ now: Date.now() }), TICK_MS);
+  const unsubscribe = ticks.subscribe(listener);
+  return () => {
+    unsubscribe();
+    if ((readers -= 1) === 0) clearInterval(ticker);
+  };
+}
+
+/** Times in words, in the utility's time zone. Ages keep moving while they are on screen. */
+export function useClock() {
+  const { timeZone } = useMe();
+  const now = useSyncExternalStore(subscribe, () => ticks.getState().now);
+  const today = dayIn(now, timeZone);
+  const nearDays = { [today]: 'Today', [shiftDay(today, -1)]: 'Yesterday', [shiftDay(today, 1)]: 'Tomorrow' };
+
+  const dayName = (day) =>
+    nearDays[day] ?? format(parseISO(day), day.startsWith(today.slice(0, 4)) ? 'EEE d MMM' : 'd MMM yyyy');
+  const dayOf = (moment) => dayName(dayIn(moment, timeZone));
+  const timeOf = (moment) => timeIn(moment, timeZone);
+  const elapsed = (moment) => now - new Date(moment);
+  return {
+    now,
+    today,
+    timeZone,
+    dayName,
+    dayOf,
+    timeOf,
+    when: (moment) => (dayIn(moment, timeZone) === today ? timeOf(moment) : `${dayOf(moment)}, ${timeOf(moment)}`),
+    since: (moment) => spanInWords(elapsed(moment)),
+    ago: (moment) => (elapsed(moment) < MINUTE ? 'just now' : `${spanInWords(elapsed(moment))} ago`),
+  };
+}

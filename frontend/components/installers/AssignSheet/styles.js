@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { corners, gaps } from '@/styles/tokens';
+
+export default StyleSheet.create({
+  candidate: { padding: gaps.ms, borderRadius: corners.md },
+  headline: { rowGap: 0 },
+});

@@ -1,0 +1,41 @@
+import { FAILURE_REASONS, inputs, parseInput } from '@rules';
+import { useForm } from '@/components/hooks/useForm';
+import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { Field, FormSheet, SelectField } from '@/components/ui';
+
+const REASONS = Object.entries(FAILURE_REASONS).map(([value, { label }]) => ({ value, label }));
+
+export default function FailureSheet({ job, gps, onClose }) {
+  const { queue } = useWorkspace();
+  const form = useForm({ reason: null, note: '' });
+
+  function report() {
+    const { reason, note } = parseInput(inputs.transition, {
+      ...form.values,
+      to: 'failed',
+      expectedVersion: job.version,
+    });
+    return queue.add('fail', job, { reason, note, location: gps.inHand() });
+  }
+
+  return (
+    <FormSheet
+      title="Report failure"
+      subtitle="Your supervisor decides what happens next."
+      form={form}
+      action="Send report"
+      kind="danger"
+      onSubmit={report}
+      onClose={onClose}
+    >
+      <SelectField
+        label="Reason"
+        icon="alert-circle-outline"
+        placeholder="Choose a reason"
+        options={REASONS}
+        {...form.field('reason')}
+      />
+      <Field label="Note" multiline autoCorrect {...form.field('note')} />
+    </FormSheet>
+  );
+}

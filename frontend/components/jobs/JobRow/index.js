@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { isOverdue, OPEN_STATUSES } from '@rules';
+import { useClock } from '@/components/hooks/useClock';
+import { AppText, Card, Pill, Row, StatusPill } from '@/components/ui';
+import styles from './styles';
+
+export default function JobRow({ job }) {
+  const navigation = useNavigation();
+  const clock = useClock();
+  const { serial, customer, plannedDate, pending } = job;
+  const assignedAt = job.history?.findLast(({ to }) => to === 'assigned')?.at;
+  const overdue = isOverdue(job, clock.today);
+  return (
+    <Card testID={`job-${serial}`} onPress={() => navigation.navigate('Meter', { serial })} style={styles.card}>
+      <Row spread wrap>
+        <AppText kind="strong">{serial}</AppText>
+        <StatusPill status={job.status} />
+      </Row>
+      <View>
+        <AppText numberOfLines={1}>{customer.name}</AppText>
+        <AppText kind="small" tone="quiet" numberOfLines={2}>
+          {customer.address}
+        </AppText>
+      </View>
+      <Row spread wrap style={styles.dates}>
+        <AppText kind="small" tone="quiet">
+          {assignedAt ? `Assigned: ${clock.dayOf(assignedAt)}` : clock.when(job.updatedAt)}
+        </AppText>
+        {pending && <Pill icon="cloud-upload-outline" tone="info" label="Waiting to send" />}
+        {!pending && plannedDate && OPEN_STATUSES.includes(job.status) && (
+          <AppText kind="smallStrong" tone={overdue ? 'warning' : 'neutral'}>
+            {overdue ? 'Overdue' : 'Planned'}: {clock.dayName(plannedDate)}
+          </AppText>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { corners, gaps } from '@/styles/tokens';
+
+export default StyleSheet.create({
+  card: { gap: gaps.sm, borderRadius: corners.md },
+  dates: { rowGap: 0 },
+});

@@ -1,0 +1,16 @@
+import { AppText, Button, Sheet } from '@/components/ui';
+import { openSystemSettings, settingsHint } from '@/services/host';
+
+export default function PermissionPrompt({ what, why, onClose }) {
+  const footer = openSystemSettings ? (
+    <Button icon="settings-outline" label="Open settings" onPress={openSystemSettings} />
+  ) : (
+    <Button label="OK" onPress={onClose} />
+  );
+  return (
+    <Sheet title={`Allow ${what} in settings`} onClose={onClose} footer={footer}>
+      <AppText>{why}</AppText>
+      <AppText tone="quiet">{settingsHint}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { plural } from '@rules';
+import { useClock } from '@/components/hooks/useClock';
+import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { Notice, Tappable } from '@/components/ui';
+import { isUnreadDrop } from '@/stores/queue/ledger';
+
+function StaleBanner() {
+  const staleSince = useStore(useWorkspace().cache.store, (cache) => cache.staleSince);
+  const clock = useClock();
+  if (!staleSince) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      text={`Showing saved data from ${clock.when(staleSince)} (${clock.ago(staleSince)}).`}
+    />
+  );
+}
+
+function QueueBanner() {
+  const { actions, finished } = useStore(useWorkspace().queue.store);
+  const navigation = useNavigation();
+  const route = useRoute();
+  const failed = actions.filter((action) => action.failed).length;
+  const dropped = finished.filter(isUnreadDrop).length;
+  // Jobs and the outbox show each dropped record's message in full.
+  const toRead = route.name === 'Jobs' ? 0 : dropped;
+  if ((!actions.length && !toRead) || route.name === 'Outbox') return null;
+  const title = [
+    actions.length && `${actions.length} pending`,
+    failed && `${failed} failed`,
+    toRead && `${plural(toRead, 'record')} not saved`,
+  ];
+  const inTrouble = failed || toRead;
+  return (
+    <Tappable onPress={() => navigation.navigate('Outbox')}>
+      <Notice
+        tone={inTrouble ? 'danger' : 'info'}
+        icon="cloud-upload-outline"
+        title={title.filter(Boolean).join(' · ')}
+        text={inTrouble ? 'Tap to see why.' : 'Saved on this phone. It is sent as soon as there is signal.'}
+      />
+    </Tappable>
+  );
+}
+
+/** What every screen must say when it is not simply live. */
+export default function Banners() {
+  return (
+    <>
+      <QueueBanner />
+      <StaleBanner />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import Constants from 'expo-constants';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Linking, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+import { AppText, Column, Icon, IconButton, LinkRow, Row } from '@/components/ui';
+import { palette, tones } from '@/styles/tokens';
+import { useMarks } from '../geometry';
+import { mapLinkTo } from '../links';
+import styles from './styles';
+
+const MOST_LISTED = 50;
+
+const regionOf = ({ south, north, west, east }) => ({
+  latitude: (south + north) / 2,
+  longitude: (west + east) / 2,
+  latitudeDelta: north - south,
+  longitudeDelta: east - west,
+});
+
+function viewOf({ latitude, longitude, latitudeDelta, longitudeDelta }) {
+  const box = {
+    south: latitude - latitudeDelta,
+    north: latitude + latitudeDelta,
+    west: longitude - longitudeDelta,
+    east: longitude + longitudeDelta,
+  };
+  return { box, zoom: Math.log2(360 / longitudeDelta) };
+}
+
+function GoogleMap({ pins, box, onMark, onPlace }) {
+  const map = useRef(null);
+  const [view, setView] = useState(() => viewOf(regionOf(box)));
+  const marks = useMarks(pins, view);
+  const fit = useEffectEvent(() => map.current?.animateToRegion(regionOf(box), 250));
+  const boxKey = JSON.stringify(box);
+  useEffect(() => {
+    fit();
+  }, [boxKey]);
+
+  return (
+    <MapView
+      ref={map}
+      provider="google"
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(box)}
+      toolbarEnabled={false}
+      onRegionChangeComplete={(region) => setView(viewOf(region))}
+      onPress={({ nativeEvent: { coordinate } }) => onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude })}
+    >
+      {marks.map((mark) => (
+        // Android does not repaint a marker whose colour changes, so the colour is in its key.
+        <Marker
+          key={`${mark.id} ${mark.tone}`}
+          coordinate={{ latitude: mark.lat, longitude: mark.lng }}
+          pinColor={tones[mark.tone].solid}
+          opacity={mark.dimmed ? 0.5 : 1}
+          accessibilityLabel={mark.label}
+          onPress={() => onMark(mark)}
+        >
+          {(mark.count || mark.person) && (
+            <View style={[styles.badge, { backgroundColor: tones[mark.tone].ink }]}>
+              {mark.person ? (
+                <Icon name="person" color={palette.onBright} />
+              ) : (
+                <AppText kind="tag" style={styles.count}>
+                  {mark.count}
+                </AppText>
+              )}
+            </View>
+          )}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
+
+/** Without a key, react-native-maps would crash the app. */
+function Coordinates({ pins, onMark }) {
+  const shown = [...pins.filter(({ person }) => person), ...pins.filter(({ person }) => !person)].slice(0, MOST_LISTED);
+  return (
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.list}>
+      <AppText kind="small" tone="quiet">
+        This build has no map key, so places are given as coordinates.
+      </AppText>
+      {shown.map((pin) => (
+        <Row key={pin.id}>
+          <Column grow>
+            <LinkRow
+              title={pin.label}
+              text={`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`}
+              onPress={() => onMark(pin)}
+            />
+          </Column>
+          <IconButton
+            label={`Open ${pin.label} in a maps app`}
+            icon="open-outline"
+            onPress={() => Linking.openURL(mapLinkTo(pin))}
+          />
+        </Row>
+      ))}
+      {pins.length > MOST_LISTED && (
+        <AppText kind="small" tone="quiet">
+          And {pins.length - MOST_LISTED} more.
+        </AppText>
+      )}
+    </ScrollView>
+  );
+}
+
+export default function MapCanvas(props) {
+  return Constants.expoConfig.extra.mapKeys[Platform.OS] ? <GoogleMap {...props} /> : <Coordinates {...props} />;
+}

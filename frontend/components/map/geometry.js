@@ -1,0 +1,54 @@
+import { useMemo } from 'react';
+import Supercluster from 'supercluster';
+import { plural, STATUS_LABELS } from '@rules';
+import { statusLooks } from '@/styles/tokens';
+
+const CLOSEST_SPAN = 0.004;
+
+/** The box around some points, with room to spare. */
+export function boxAround(points) {
+  if (!points.length) return { south: -60, north: 70, west: -170, east: 170 };
+  const extent = (name) => {
+    const [low, high] = points.reduce(
+      ([min, max], point) => [Math.min(min, point[name]), Math.max(max, point[name])],
+      [Infinity, -Infinity],
+    );
+    const margin = Math.max((high - low) * 0.1, CLOSEST_SPAN / 2);
+    return [low - margin, high + margin];
+  };
+  const [[south, north], [west, east]] = [extent('lat'), extent('lng')];
+  return { south, north, west, east };
+}
+
+export const pinOf = ({ serial, status, lat, lng }) => ({
+  id: serial,
+  lat,
+  lng,
+  tone: statusLooks[status].tone,
+  label: `${serial}, ${STATUS_LABELS[status]}`,
+});
+
+function indexOf(pins) {
+  const features = pins
+    .filter(({ person }) => !person)
+    .map((pin) => ({ type: 'Feature', properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } }));
+  return new Supercluster({ radius: 90, maxZoom: 22 }).load(features);
+}
+
+/**
+ * The marks to draw in a view `{ box, zoom }`. Crowded pins become one mark with a `count`, so that a map of
+ * thousands draws a few dozen. A `person` is never merged.
+ */
+export function useMarks(pins, view) {
+  const index = useMemo(() => indexOf(pins), [pins]);
+  if (!view) return [];
+  const { west, south, east, north } = view.box;
+  const marks = index.getClusters([west, south, east, north], view.zoom).map(({ properties, geometry }) => {
+    if (!properties.cluster) return properties;
+    const [lng, lat] = geometry.coordinates;
+    const { cluster_id: id, point_count: count } = properties;
+    const members = () => index.getLeaves(id, Infinity).map((leaf) => leaf.properties);
+    return { id: `${lat} ${lng} ${count}`, lat, lng, count, members, tone: 'neutral', label: plural(count, 'meter') };
+  });
+  return [...marks, ...pins.filter(({ person }) => person)];
+}

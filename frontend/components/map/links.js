@@ -1,0 +1,1 @@
+export const mapLinkTo = ({ lat, lng }) => `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { plural, Refusal } from '@rules';
+import { useForm } from '@/components/hooks/useForm';
+import { useLive } from '@/components/hooks/useLive';
+import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { FormSheet, Notice, SelectField } from '@/components/ui';
+import { resources } from '@/stores/resources';
+import { announce } from '@/stores/toasts';
+import { companyOptions } from '../options';
+import SelectionBar from '../SelectionBar';
+
+function AllocateSheet({ meters, onAllocated, onClose }) {
+  const { commands } = useWorkspace();
+  const organisations = useLive(resources.organisations);
+  const form = useForm({ mapOrgId: null });
+  const options = companyOptions(organisations.data?.items.filter(({ active }) => active));
+  const company = options.find(({ value }) => value === form.values.mapOrgId);
+  const count = plural(meters.length, 'meter');
+
+  async function allocate() {
+    if (!company) throw Refusal.ofField('mapOrgId', 'Choose a company.');
+    await commands.allocate(
+      meters.map(({ serial }) => serial),
+      company.value,
+    );
+    announce(`${count} allocated to ${company.label}.`);
+    onAllocated();
+  }
+
+  return (
+    <FormSheet
+      title={`Allocate ${count}`}
+      form={form}
+      action="Confirm allocation"
+      onSubmit={allocate}
+      onClose={onClose}
+    >
+      <SelectField
+        label="Company"
+        icon="business-outline"
+        placeholder="Choose a company"
+        options={options}
+        {...form.field('mapOrgId')}
+      />
+      {organisations.data && !options.length && (
+        <Notice text="There is no active company yet. Add one under Companies." />
+      )}
+      {company && (
+        <Notice tone="warning" text={`${count} will go to ${company.label}. An allocation cannot be undone.`} />
+      )}
+    </FormSheet>
+  );
+}
+
+export default function AllocateBar({ selection, filter }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <SelectionBar
+      selection={selection}
+      filter={filter}
+      verb="allocated"
+      action={{ label: 'Allocate', onPress: () => setOpen(true) }}
+    >
+      {open && <AllocateSheet meters={selection.ready} onAllocated={selection.clear} onClose={() => setOpen(false)} />}
+    </SelectionBar>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { hasCustomerDetails, listInWords, needsAnotherInstaller } from '@rules';
+import { AssignSheet } from '@/components/installers/AssignSheet';
+import { Button, Notice } from '@/components/ui';
+import SelectionBar from '../SelectionBar';
+
+export default function AssignBar({ selection, filter }) {
+  const navigation = useNavigation();
+  const [picking, setPicking] = useState(false);
+  const { ready } = selection;
+  const incomplete = ready.filter((meter) => !hasCustomerDetails(meter));
+  const label = ready.length && ready.every(needsAnotherInstaller) ? 'Reassign' : 'Assign';
+  return (
+    <SelectionBar
+      selection={selection}
+      filter={filter}
+      verb="assigned"
+      action={{ label, disabled: incomplete.length > 0, onPress: () => setPicking(true) }}
+    >
+      {incomplete.length > 0 && (
+        <Notice
+          tone="warning"
+          title="Customer details are needed before assigning"
+          text={listInWords(incomplete.map(({ serial }) => serial))}
+        >
+          <Button
+            small
+            kind="plain"
+            label="Add details"
+            onPress={() => navigation.navigate('Meter', { serial: incomplete[0].serial })}
+          />
+        </Notice>
+      )}
+      {picking && <AssignSheet meters={ready} onAssigned={selection.clear} onClose={() => setPicking(false)} />}
+    </SelectionBar>
+  );
+}

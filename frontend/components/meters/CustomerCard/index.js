@@ -1,0 +1,20 @@
+import { AppText, Card, Column, Fact, Notice, Section } from '@/components/ui';
+
+export default function CustomerCard({ meter: { customer, note }, children }) {
+  if (!customer) return null;
+  return (
+    <Section title="Customer">
+      <Card>
+        <Column gap="xs">
+          <AppText kind="heading" selectable>
+            {customer.name}
+          </AppText>
+          <AppText selectable>{customer.address}</AppText>
+        </Column>
+        <Fact label="Account number">{customer.accountNo}</Fact>
+        {!!note && <Notice icon="chatbox-ellipses-outline" title="Note for the installer" text={note} />}
+        {children}
+      </Card>
+    </Section>
+  );
+}

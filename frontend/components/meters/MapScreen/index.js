@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { STATUSES } from '@rules';
+import Screen from '@/components/live/Screen';
+import { pinOf } from '@/components/map/geometry';
+import PinMap from '@/components/map/PinMap';
+import { Awaiting, Blank } from '@/components/ui';
+import MapLegend from '../MapLegend';
+
+/** A Map tab. `places` are `{ serial, status, lat, lng }`, and each pin opens its meter. */
+export default function MapScreen({ live, places, subtitle }) {
+  const navigation = useNavigation();
+  const pins = useMemo(() => places?.map(pinOf), [places]);
+  const present = STATUSES.filter((status) => places?.some((place) => place.status === status));
+  return (
+    <Screen wide title="Map" subtitle={subtitle} toolbar={<MapLegend statuses={present} />}>
+      {!pins && <Awaiting live={live} />}
+      {pins?.length === 0 && (
+        <Blank icon="map-outline" title="No jobs to show" text="Jobs appear here as soon as they are assigned." />
+      )}
+      {pins?.length > 0 && (
+        <PinMap fill label="Map of jobs" pins={pins} onOpen={(serial) => navigation.navigate('Meter', { serial })} />
+      )}
+    </Screen>
+  );
+}

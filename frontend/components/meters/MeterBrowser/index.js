@@ -1,0 +1,91 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useIsDesk } from '@/components/hooks/useIsDesk';
+import { useLive } from '@/components/hooks/useLive';
+import { useSettled } from '@/components/hooks/useSettled';
+import { useMe } from '@/components/hooks/useWorkspace';
+import LiveList from '@/components/live/LiveList';
+import Screen from '@/components/live/Screen';
+import { Blank, Chips, Column, Row, SearchField } from '@/components/ui';
+import { resources } from '@/stores/resources';
+import AllocateBar from '../AllocateBar';
+import AssignBar from '../AssignBar';
+import { MeterRow, TableHeading } from '../MeterRow';
+import { statusOptions } from '../options';
+import { useSelection } from '../useSelection';
+
+/**
+ * A whole screen of meters: search, a status filter kept in the route, and the selection that the role can act on.
+ * `scope` narrows the list further; `tools` stand beside the search and `extra` above the rows.
+ */
+export default function MeterBrowser({ title, subtitle, statuses, scope, tools, extra, emptyText }) {
+  const me = useMe();
+  const navigation = useNavigation();
+  const { status } = useRoute().params ?? {};
+  const isDesk = useIsDesk();
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed.trim());
+  const filter = { ...scope, search, statuses: status ? [status] : scope?.statuses };
+  const meters = useLive(resources.meters(filter), { hold: true });
+
+  const isStaff = me.role === 'staff';
+  const selection = useSelection(isStaff ? 'allocated' : 'assigned');
+  const SelectionActions = isStaff ? AllocateBar : AssignBar;
+  const selectable = {
+    ...filter,
+    statuses: (filter.statuses ?? statuses).filter((one) => selection.accepts({ status: one, mapOrgId: me.orgId })),
+  };
+
+  const toolbar = (
+    <>
+      <Row>
+        <Column grow>
+          <SearchField label="Search by serial" value={typed} onChange={setTyped} />
+        </Column>
+        {tools}
+      </Row>
+      <Chips
+        label="Status"
+        options={statusOptions(statuses)}
+        value={status}
+        onChange={(chosen) => navigation.setParams({ status: chosen })}
+      />
+      {isDesk && extra}
+      {isDesk && <TableHeading />}
+    </>
+  );
+  const empty =
+    search || status ? (
+      <Blank icon="search" title="No meters match" text="Try another serial or status." />
+    ) : (
+      <Blank icon="cube-outline" title="No meters here" text={emptyText} />
+    );
+
+  return (
+    <Screen
+      wide
+      title={title}
+      subtitle={subtitle}
+      toolbar={toolbar}
+      footer={selection.size > 0 && <SelectionActions selection={selection} filter={selectable} />}
+    >
+      <LiveList
+        live={meters}
+        keyOf={({ serial }) => serial}
+        stampOf={({ revision }) => revision}
+        header={!isDesk && extra ? extra : undefined}
+        empty={empty}
+        renderRow={(meter) => {
+          const checked = selection.has(meter.serial);
+          return (
+            <MeterRow
+              meter={meter}
+              checked={checked}
+              onToggle={checked || selection.accepts(meter) ? () => selection.toggle(meter) : undefined}
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

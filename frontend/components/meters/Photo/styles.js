@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { corners, palette } from '@/styles/tokens';
+
+export default StyleSheet.create({
+  thumbnail: {
+    width: 92,
+    height: 112,
+    borderRadius: corners.sm,
+    backgroundColor: palette.raised,
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  image: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { LIMITS, plural } from '@rules';
+import { useTask } from '@/components/hooks/useTask';
+import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { AppText, Button, IconButton, Notice, Problem, Row } from '@/components/ui';
+
+const SHOWN = 3;
+
+/** The footer under a list with meters selected. `children` are notices; `action` is the button's props. */
+export default function SelectionBar({ selection, filter, verb, action, children }) {
+  const { commands } = useWorkspace();
+  const task = useTask();
+  const { size, lost } = selection;
+  const reasons = lost.slice(0, SHOWN).map(({ meter, reason }) => `${meter.serial} ${reason}.`);
+  const selectAll = () => task.run(async () => selection.add(await commands.firstMeters(filter)));
+  return (
+    <>
+      {lost.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${plural(lost.length, 'meter')} can no longer be ${verb}`}
+          text={[...reasons, lost.length > SHOWN ? '…' : ''].join(' ').trim()}
+        />
+      )}
+      {children}
+      <Problem error={task.error} />
+      <Row wrap gap="xs">
+        <IconButton label="Clear selection" icon="close" onPress={selection.clear} />
+        <AppText kind="smallStrong">{size} selected</AppText>
+        {size < LIMITS.metersPerRequest && (
+          <Button small kind="quiet" label="All" aria-label="Select all" busy={task.busy} onPress={selectAll} />
+        )}
+        <Button grow {...action} disabled={action.disabled || !selection.ready.length} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+import { STATUS_LABELS } from '@rules';
+
+export const companyOptions = (organisations = []) =>
+  organisations
+    .filter(({ type }) => type === 'map')
+    .map(({ id, name }) => ({ value: id, label: name }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+export const statusOptions = (statuses) => [
+  { value: undefined, label: 'All' },
+  ...statuses.map((value) => ({ value, label: STATUS_LABELS[value] })),
+];
+
+/** The statuses that a meter can have once it is with an installer, in the order of the work. */
+export const HELD_STATUSES = ['assigned', 'in_progress', 'installed', 'verified', 'failed', 'rejected'];

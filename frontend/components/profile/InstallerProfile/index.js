@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { OPEN_STATUSES, plural, RECORD_PERIODS } from '@rules';
+import { useLive } from '@/components/hooks/useLive';
+import { useMe } from '@/components/hooks/useWorkspace';
+import { AssignAllSheet } from '@/components/installers/AssignSheet';
+import { openJobsOf } from '@/components/installers/presence';
+import { LivePage } from '@/components/live/LivePage';
+import CountTiles from '@/components/meters/CountTiles';
+import { HELD_STATUSES } from '@/components/meters/options';
+import { Button, Section } from '@/components/ui';
+import { resources } from '@/stores/resources';
+import { RecentActivity } from '../Activity';
+import EvidenceFlags from '../EvidenceFlags';
+import NeedsAction from '../NeedsAction';
+import Now from '../Now';
+import TrackRecord from '../TrackRecord';
+import Where from '../Where';
+import Who from '../Who';
+
+/** One installer, most urgent first. Everything on it is live. */
+export default function InstallerProfile({ uid }) {
+  const navigation = useNavigation();
+  const mayAssign = useMe().role === 'map_user';
+  const [days, setDays] = useState(RECORD_PERIODS[1]);
+  const [moving, setMoving] = useState(null);
+  const profile = useLive(resources.installer(uid, days), { hold: true });
+  const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
+  const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, ...params });
+
+  return (
+    <>
+      <LivePage live={profile}>
+        {(installer) => (
+          <>
+            <Who installer={installer} />
+            <Now installer={installer} />
+            <Section
+              title="Meters held"
+              action={
+                <Button small kind="quiet" label="See all" aria-label="See all meters" onPress={() => showMeters()} />
+              }
+            >
+              <CountTiles
+                counts={installer.counts}
+                statuses={HELD_STATUSES}
+                onOpen={(status) => showMeters({ status })}
+              />
+              <MainAction installer={installer} assignAll={assignAll} />
+            </Section>
+            <NeedsAction installer={installer} assignAll={assignAll} showMeters={showMeters} />
+            <Where installer={installer} />
+            <TrackRecord installer={installer} days={days} onDays={setDays} />
+            <EvidenceFlags installer={installer} />
+            <RecentActivity installer={installer} />
+          </>
+        )}
+      </LivePage>
+      {moving && <AssignAllSheet filter={moving} onClose={() => setMoving(null)} />}
+    </>
+  );
+}
+
+function MainAction({ installer, assignAll }) {
+  const navigation = useNavigation();
+  const { uid, counts, nextPendingSerial } = installer;
+  const open = openJobsOf(installer);
+  if (assignAll) {
+    return (
+      open > 0 && (
+        <Button
+          kind="plain"
+          icon="swap-horizontal"
+          label={`Reassign all open jobs (${open.toLocaleString('en')})`}
+          onPress={() => assignAll({ statuses: OPEN_STATUSES })}
+        />
+      )
+    );
+  }
+  const review = () => navigation.push('Meter', { serial: nextPendingSerial, reviewing: uid });
+  return (
+    nextPendingSerial && (
+      <Button
+        icon="shield-checkmark-outline"
+        label={`Review ${plural(counts.installed, 'pending record')}`}
+        onPress={review}
+      />
+    )
+  );
+}

@@ -1,0 +1,40 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import AppText from '../AppText';
+import { IconButton } from '../Button';
+import { FieldFrame } from '../Field';
+import Tappable from '../Tappable';
+
+/** A plain date, `2027-01-31`, or null. */
+export default function DateField({ label, value, onChange, error }) {
+  const [open, setOpen] = useState(false);
+  const clear = !!value && <IconButton label={`Clear ${label}`} icon="close" onPress={() => onChange(null)} />;
+
+  function onPicked({ type }, date) {
+    setOpen(false);
+    if (type === 'set') onChange(format(date, 'yyyy-MM-dd'));
+  }
+
+  return (
+    <>
+      <FieldFrame label={label} icon="calendar-outline" error={error} trailing={clear}>
+        <Tappable aria-label={label} onPress={() => setOpen(!open)}>
+          <AppText tone={value ? undefined : 'quiet'}>
+            {value ? format(parseISO(value), 'EEE d MMM yyyy') : 'Choose a date'}
+          </AppText>
+        </Tappable>
+      </FieldFrame>
+      {open && (
+        <DateTimePicker
+          mode="date"
+          display={Platform.select({ ios: 'inline' })}
+          themeVariant="dark"
+          value={value ? parseISO(value) : new Date()}
+          onChange={onPicked}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import Picker from 'react-native-picker-select';
+import { FieldFrame } from '../Field';
+import styles from './styles';
+
+/** `options` are `{ value, label }`. Values are strings, because that is what a browser gives back. */
+export default function SelectField({ label, name = label, placeholder, options, value, onChange, ...frame }) {
+  return (
+    <FieldFrame label={label} {...frame}>
+      <Picker
+        items={options}
+        value={value ?? ''}
+        onValueChange={(chosen) => onChange(chosen || null)}
+        placeholder={{ label: placeholder, value: '' }}
+        pickerProps={{ 'aria-label': name }}
+        touchableWrapperProps={{ role: 'combobox', 'aria-label': name }}
+        useNativeAndroidPickerStyle={false}
+        darkTheme
+        style={styles}
+      />
+    </FieldFrame>
+  );
+}

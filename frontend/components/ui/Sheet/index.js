@@ -1,0 +1,66 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDesk } from '@/components/hooks/useIsDesk';
+import { gaps } from '@/styles/tokens';
+import AppText from '../AppText';
+import { IconButton } from '../Button';
+import { Column, Row } from '../Layout';
+import { useMotion } from '../motion';
+import styles from './styles';
+
+/** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, only its buttons close it. */
+export default function Sheet({ title, subtitle, onClose, holdsText, footer, children, scrolls = true }) {
+  const insets = useSafeAreaInsets();
+  const isDesk = useIsDesk();
+  const slideUp = useMotion('slideUp');
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isDesk && styles.centred, { paddingTop: insets.top + gaps.lg }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => !holdsText}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            isDesk && styles.dialog,
+            !scrolls && styles.fixed,
+            { paddingBottom: insets.bottom + gaps.md },
+            slideUp,
+          ]}
+        >
+          <Row style={styles.heading}>
+            <Column gap="xs" grow>
+              <AppText kind="heading" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              {!!subtitle && (
+                <AppText kind="small" tone="quiet">
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Row>
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!!footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

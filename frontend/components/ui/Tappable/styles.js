@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { measures } from '@/styles/tokens';
+
+export default StyleSheet.create({
+  target: { minHeight: measures.target, minWidth: measures.target, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

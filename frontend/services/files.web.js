@@ -1,0 +1,11 @@
+import { MINUTE } from '@rules';
+
+export const asUpload = (bytes) => ({ part: new Blob([bytes], { type: 'image/jpeg' }), release() {} });
+
+export const discardFile = (uri) => URL.revokeObjectURL(uri);
+
+export async function offerFile(name, type, bytes) {
+  const href = URL.createObjectURL(new Blob([bytes], { type }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => discardFile(href), MINUTE);
+}

@@ -1,0 +1,100 @@
+import axios from 'axios';
+import { MINUTE, Refusal, SECOND } from '@rules';
+
+const TIMEOUT_MS = 15 * SECOND;
+const PROBE_TIMEOUT_MS = 5 * SECOND;
+const RENEW_AT = 0.7;
+
+/** A request that did not succeed. `status` is 0 when our server gave no answer. */
+export class RequestFailure extends Error {
+  constructor(status, { code, message, ...details } = {}, retryAfter) {
+    super(message ?? 'The server cannot be reached. Check your connection and try again.');
+    Object.assign(this, { status, code, details, retryAfter });
+  }
+}
+
+function failureOf({ status, data, headers }) {
+  // A request for bytes is refused in bytes too.
+  const isBytes = typeof data?.byteLength === 'number' && headers['content-type']?.includes('json');
+  const body = isBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
+  if (body?.code) return new RequestFailure(status, body, Number(headers['retry-after']));
+  // Without a code it came from something in between, such as a proxy or a Wi-Fi sign-in page.
+  return status === 413 ? new RequestFailure(status, new Refusal('too_large').toJSON()) : new RequestFailure(0);
+}
+
+/** One request, with no sign-in and no retry. */
+export async function send(baseURL, request) {
+  const response = await axios.request({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, ...request }).catch(() => {
+    throw new RequestFailure(0);
+  });
+  if (response.status < 300 && typeof response.data === 'object') return response.data;
+  throw failureOf(response);
+}
+
+/** Tokens as they are stored. `renewAt` is by this device's clock, which may be wrong. */
+export function credentialsFrom({ accessToken, refreshToken }) {
+  const { sub, iat, exp } = JSON.parse(atob(accessToken.split('.')[1].replace(/-/g, '+').replace(/_/g, '/')));
+  return { uid: sub, accessToken, refreshToken, renewAt: Date.now() + (exp - iat) * SECOND * RENEW_AT };
+}
+
+/** The API as one signed-in user. Only the server's explicit refusal of a refresh calls `onRefused`. */
+export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused, onUnreachable }) {
+  let credentials = initial;
+  let renewal = null;
+  let closed = false;
+
+  async function refresh() {
+    try {
+      const data = { refreshToken: credentials.refreshToken };
+      const renewed = credentialsFrom(await send(baseUrl, { method: 'post', url: '/auth/refresh', data }));
+      // Saved before it is used: using it ends the life of the token that is on disk.
+      if (!closed) await onRenewed(renewed);
+      credentials = renewed;
+    } catch (failure) {
+      if (failure.status === 401 && !closed) onRefused(failure);
+      throw failure;
+    } finally {
+      renewal = null;
+    }
+  }
+
+  /** An access token that is not about to expire, and is not the `refused` one. */
+  async function accessToken(refused) {
+    if (credentials.accessToken === refused || Date.now() >= credentials.renewAt) await (renewal ??= refresh());
+    return credentials.accessToken;
+  }
+
+  async function request(config) {
+    const sendWith = (token) => {
+      if (closed) throw new RequestFailure(401, new Refusal('not_signed_in').toJSON());
+      return send(baseUrl, { ...config, headers: { ...config.headers, authorization: `Bearer ${token}` } });
+    };
+    try {
+      const token = await accessToken();
+      return await sendWith(token).catch(async (failure) => {
+        if (failure.status !== 401) throw failure;
+        return sendWith(await accessToken(token));
+      });
+    } catch (failure) {
+      if (failure.status === 0) onUnreachable();
+      throw failure;
+    }
+  }
+
+  const withBody =
+    (method) =>
+    (url, data = {}, options) =>
+      request({ method, url, data, ...options });
+  return {
+    accessToken,
+    credentials: () => credentials,
+    get: (url, params) => request({ url, params }),
+    getBytes: async (url, params) =>
+      new Uint8Array(await request({ url, params, responseType: 'arraybuffer', timeout: MINUTE })),
+    post: withBody('post'),
+    put: withBody('put'),
+    patch: withBody('patch'),
+    isReachable: () => send(baseUrl, { url: '/health', timeout: PROBE_TIMEOUT_MS }).then(Boolean, () => false),
+    close: () => (closed = true),
+  };
+}

@@ -1,0 +1,2 @@
+// The recogniser is native code, so in a browser the serial is typed.
+export const canReadText = () => false;

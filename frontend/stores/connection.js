@@ -1,0 +1,123 @@
+import { createStore } from 'zustand/vanilla';
+import { CLOSE_CODES, HOUR } from '@rules';
+import { backoffMs } from '@/services/backoff';
+import { openSocket } from '@/services/socket';
+
+/**
+ * The live connection, and an honest word for it: `live`, `reconnecting`, `polling` or `offline`.
+ * `onResync` is called whenever events may have been missed, always after subscribing.
+ */
+export function createConnection({ device, http, timing, onResync }) {
+  const store = createStore(() => ({ state: 'reconnecting', offlineSince: null }));
+  const frameHandlers = new Set();
+  const isLive = () => store.getState().state === 'live';
+  let socket = null;
+  let attempt = 0;
+  let failures = 0;
+  let refusedToken;
+  let reachedAt = Date.now();
+  let stopped = false;
+  let retryTimer, renewTimer, pollTimer;
+
+  async function poll() {
+    clearTimeout(pollTimer);
+    pollTimer = setTimeout(poll, timing.pollMs);
+    const reachable = await http.isReachable();
+    if (isLive() || stopped) return;
+    if (!reachable) return store.setState({ state: 'offline', offlineSince: reachedAt });
+    reachedAt = Date.now();
+    store.setState({ state: 'polling', offlineSince: null });
+    onResync();
+  }
+
+  /** The token is renewed before it expires, over the same socket, so there is no gap. */
+  function scheduleRenewal(waitMs = http.credentials().renewAt - Date.now()) {
+    clearTimeout(renewTimer);
+    if (stopped || !isLive()) return;
+    renewTimer = setTimeout(
+      () => http.accessToken().then(renew, () => scheduleRenewal(timing.reconnectFirstMs * 4)),
+      Math.min(waitMs, HOUR),
+    );
+  }
+
+  function renew(token) {
+    socket?.renew(token);
+    scheduleRenewal();
+  }
+
+  function onReady(token) {
+    failures = 0;
+    clearTimeout(pollTimer);
+    pollTimer = null;
+    store.setState({ state: 'live', offlineSince: null });
+    scheduleRenewal(token === http.credentials().accessToken ? undefined : 0);
+    onResync();
+  }
+
+  function onEnd() {
+    if (isLive()) {
+      reachedAt = socket.heardAt();
+      store.setState({ state: 'reconnecting' });
+    } else if (!pollTimer) poll();
+    socket = null;
+    retryTimer = setTimeout(connect, backoffMs(failures, timing.reconnectFirstMs, timing.reconnectMostMs));
+    failures += 1;
+  }
+
+  async function connect() {
+    const mine = (attempt += 1);
+    clearTimeout(retryTimer);
+    socket?.close();
+    socket = null;
+    const token = await http.accessToken(refusedToken).catch(() => null);
+    if (stopped || mine !== attempt) return;
+    if (!token) return onEnd();
+    socket = openSocket({
+      url: `${device.baseUrl.replace(/^http/, 'ws')}/events`,
+      WebSocket: device.WebSocket,
+      token,
+      heartbeatMs: timing.heartbeatMs,
+      onReady: () => onReady(token),
+      onFrame: (frame) => (frame.type === 'resync' ? onResync() : frameHandlers.forEach((handler) => handler(frame))),
+      onEnd(code) {
+        if (code === CLOSE_CODES.notSignedIn) refusedToken = http.credentials().accessToken;
+        onEnd();
+      },
+    });
+  }
+
+  /** Something suggests that the socket is dead: it gets half a beat to show otherwise. */
+  const doubt = () => socket?.challenge(timing.heartbeatMs / 2);
+
+  return {
+    store,
+    isLive,
+    doubt,
+    start: connect,
+    onFrame(handler) {
+      frameHandlers.add(handler);
+      return () => frameHandlers.delete(handler);
+    },
+    /** The app came to the front, or the network changed. */
+    wake() {
+      if (stopped) return;
+      // After a sleep the socket may be long dead without having said so.
+      if (isLive() && Date.now() - socket.heardAt() > 2 * timing.heartbeatMs) {
+        socket.close();
+        onEnd();
+      }
+      if (isLive()) {
+        doubt();
+        return onResync();
+      }
+      failures = 0;
+      connect();
+      poll();
+    },
+    stop() {
+      stopped = true;
+      [retryTimer, renewTimer, pollTimer].forEach(clearTimeout);
+      socket?.close();
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { device } from '@/services/device';
+import { createSession } from './session';
+
+export const session = createSession(device);

@@ -1,0 +1,120 @@
+import { ACTION_STATUS, THRESHOLDS } from '@rules';
+
+// What the queue keeps on disk, as one record, and each change to it. Every function gives a new ledger.
+//   actions:  PendingActions in order: { id, kind, serial, payload, photos, expectedVersion, attempts, lastError, failed }
+//   finished: actions that were sent, dropped or discarded, kept with their photos for 7 days
+//   drafts:   half-filled install forms, by serial
+
+export const EMPTY_LEDGER = { actions: [], finished: [], drafts: {} };
+
+const finish = ({ id, kind, serial, photos }, outcome, more) => ({
+  id,
+  kind,
+  serial,
+  photos,
+  outcome,
+  at: Date.now(),
+  ...more,
+});
+
+/**
+ * The first action on a meter carries the version the installer saw. A later one takes the version from its
+ * predecessor's reply, which may have come since the installer saw it waiting (`seenPendingId`).
+ */
+export function withAction(ledger, { seenVersion, seenPendingId, ...action }) {
+  const { serial, kind } = action;
+  const predecessor = ledger.actions.findLast((other) => other.serial === serial);
+  // A double tap, or the same tap in a second tab.
+  if (predecessor?.kind === kind && kind === 'start') return ledger;
+  const answered = ledger.finished.find(({ id }) => id === seenPendingId);
+  const expectedVersion = predecessor ? null : (answered?.version ?? seenVersion);
+  const { [serial]: submitted, ...otherDrafts } = ledger.drafts;
+  return {
+    ...ledger,
+    actions: [...ledger.actions, { ...action, expectedVersion, attempts: 0, lastError: null, failed: false }],
+    drafts: kind === 'install' ? otherDrafts : ledger.drafts,
+  };
+}
+
+export const withChangedAction = (ledger, id, change) => ({
+  ...ledger,
+  actions: ledger.actions.map((action) => (action.id === id ? { ...action, ...change } : action)),
+});
+
+export function afterSending(ledger, action, { status, version }) {
+  const actions = ledger.actions.filter(({ id }) => id !== action.id);
+  const next = {
+    ...ledger,
+    actions,
+    finished: [...ledger.finished, finish(action, 'sent', { status, version, awaitsSync: true })],
+  };
+  return withChangedAction(next, actions.find(({ serial }) => serial === action.serial)?.id, {
+    expectedVersion: version,
+  });
+}
+
+/** Ends an action and those behind it on the same meter, leaving one record with all their photos. */
+export function withoutChain(ledger, action, outcome) {
+  const position = ledger.actions.findIndex(({ id }) => id === action.id);
+  if (position < 0) return ledger;
+  const chain = ledger.actions.slice(position).filter(({ serial }) => serial === action.serial);
+  const record = finish({ ...chain.at(-1), photos: chain.flatMap(({ photos }) => photos) }, outcome, {
+    dismissed: outcome !== 'dropped',
+  });
+  return {
+    ...ledger,
+    actions: ledger.actions.filter((other) => !chain.includes(other)),
+    finished: [...ledger.finished, record],
+  };
+}
+
+/** Jobs fetched after a reply show its outcome themselves, so the reply need no longer be laid over them. */
+export function afterSync(ledger, askedAt) {
+  const isCovered = ({ awaitsSync, at }) => awaitsSync && at < askedAt;
+  if (!ledger.finished.some(isCovered)) return ledger;
+  return {
+    ...ledger,
+    finished: ledger.finished.map((done) => (isCovered(done) ? { ...done, awaitsSync: false } : done)),
+  };
+}
+
+export const withDismissed = (ledger, id) => ({
+  ...ledger,
+  finished: ledger.finished.map((done) => (done.id === id ? { ...done, dismissed: true } : done)),
+});
+
+export function withDraft(ledger, serial, change) {
+  const draft = { fields: {}, photos: [], ...ledger.drafts[serial] };
+  return { ...ledger, drafts: { ...ledger.drafts, [serial]: { ...draft, ...change(draft), at: Date.now() } } };
+}
+
+export const isUnreadDrop = ({ outcome, dismissed }) => outcome === 'dropped' && !dismissed;
+
+/** Unsent work never expires. A message stays until it is dismissed, though its photos go. */
+export function withoutExpired(ledger, isHeld) {
+  const isRecent = ({ at }) => Date.now() - at < THRESHOLDS.keptPhotosMs;
+  return {
+    ...ledger,
+    finished: ledger.finished.flatMap((done) =>
+      isRecent(done) ? done : isUnreadDrop(done) ? { ...done, photos: [] } : [],
+    ),
+    drafts: Object.fromEntries(
+      Object.entries(ledger.drafts).filter(([serial, draft]) => isHeld(serial) || isRecent(draft)),
+    ),
+  };
+}
+
+export const photosIn = ({ actions, finished, drafts }) =>
+  [...actions, ...finished, ...Object.values(drafts)].flatMap(({ photos }) => photos);
+
+/** The first action of each meter, unless it has failed: a failure holds back only its own meter. */
+export const sendable = ({ actions }) =>
+  actions.filter((action) => !action.failed && actions.find(({ serial }) => serial === action.serial) === action);
+
+/** A job as its installer sees it: the server's state, with their own work laid over it. */
+export function withOwnWork(job, ledger) {
+  const sent = ledger.finished.findLast(({ serial, awaitsSync }) => awaitsSync && serial === job.serial);
+  const pending = ledger.actions.filter(({ serial }) => serial === job.serial);
+  const confirmed = sent?.version > job.version ? { ...job, status: sent.status, version: sent.version } : job;
+  return pending.length ? { ...confirmed, status: ACTION_STATUS[pending.at(-1).kind], pending } : confirmed;
+}

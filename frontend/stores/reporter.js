@@ -1,0 +1,51 @@
+/** Tells supervisors, through the server, what is waiting on this phone and which jobs it has stored. */
+export function createReporter({ http, queue, timing }) {
+  const reported = new Set();
+  let stored = [];
+  let lastUnsent = null;
+  let timer = null;
+  let turn = Promise.resolve();
+
+  async function report() {
+    const unsent = queue.store.getState().actions.length;
+    const fresh = stored.filter((pair) => !reported.has(String(pair)));
+    if (unsent === lastUnsent && !fresh.length) return;
+    try {
+      await http.post('/jobs/report', { unsent, stored: fresh });
+      lastUnsent = unsent;
+      for (const pair of fresh) reported.add(String(pair));
+    } catch (failure) {
+      lastUnsent = null;
+      // With no signal, the next resync is the retry.
+      if (failure.status !== 401) soon(failure.status ? timing.reloadAfterFailureMs : timing.pollMs);
+    }
+  }
+
+  // Not at once: an action that is sent straight away is no news.
+  function soon(ms = timing.reportMs) {
+    timer ??= setTimeout(() => {
+      timer = null;
+      turn = turn.then(report);
+    }, ms);
+  }
+
+  const stopWatching = queue.store.subscribe(() => soon());
+
+  return {
+    jobsStored(jobs) {
+      stored = jobs.filter(({ deliveredAt }) => !deliveredAt).map(({ serial, revision }) => [serial, revision]);
+      if (stored.length) turn = turn.then(report);
+    },
+    /** Reports even when nothing has changed, since a report is also contact. */
+    checkIn() {
+      lastUnsent = null;
+      clearTimeout(timer);
+      timer = null;
+      soon();
+    },
+    stop() {
+      stopWatching();
+      clearTimeout(timer);
+    },
+  };
+}

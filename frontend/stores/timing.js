@@ -1,0 +1,16 @@
+import { LIVE_TIMING, MINUTE, SECOND } from '@rules';
+
+export const TIMING = {
+  ...LIVE_TIMING,
+  reconnectFirstMs: SECOND / 2,
+  reconnectMostMs: 10 * SECOND,
+  resendFirstMs: 2 * SECOND,
+  resendMostMs: MINUTE,
+  reloadAfterFailureMs: 5 * SECOND,
+  slowReadMs: 2 * SECOND,
+  saveCacheMs: SECOND,
+  reportMs: SECOND,
+  // Refetches caused by events: this many at once, and then this many a second.
+  refetchBurst: 8,
+  refetchesPerSecond: 3,
+};
