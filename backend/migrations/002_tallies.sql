@@ -35,23 +35,18 @@ create table work_tallies (
   primary key (map_org_id, installer_id, measure, day, detail)
 ) with (fillfactor = 70);
 
-create function count_new_meters() returns trigger
+create function count_meters() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  added meters[] := array(select a::meters from after a);
+  removed meters[];
 begin
-  insert into serial_search select left(serial, -3), string_agg(serial, ' ') from after group by 1 order by 1;
-  perform count_meters(array(select a::meters from after a), '{}');
-  return null;
-end $$;
+  if tg_op = 'UPDATE' then
+    removed := array(select b::meters from before b);
+  else
+    insert into serial_search select left(serial, -3), string_agg(serial, ' ') from after group by 1 order by 1;
+  end if;
 
-create function count_changed_meters() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  perform count_meters(array(select a::meters from after a), array(select b::meters from before b));
-  return null;
-end $$;
-
-create function count_meters(added meters[], removed meters[]) returns void language plpgsql as $$
-begin
   insert into meter_counts as c
   select whose.id, coalesce(map_org_id, nobody()), status, whose.slot, sum(step)
   from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m,
@@ -66,6 +61,7 @@ begin
   where status in ('assigned', 'in_progress')
   group by 1, 2, 3, 4 having sum(step) <> 0 order by 1, 2, 3, 4
   on conflict (map_org_id, installer_id, planned_date, delivered) do update set count = c.count + excluded.count;
+  return null;
 end $$;
 
 create function tally_work() returns trigger
@@ -104,10 +100,10 @@ begin
 end $$;
 
 create trigger count_new after insert on meters referencing new table as after
-for each statement execute function count_new_meters();
+for each statement execute function count_meters();
 
 create trigger count_changed after update on meters referencing old table as before new table as after
-for each statement execute function count_changed_meters();
+for each statement execute function count_meters();
 
 create trigger tally after insert on status_events referencing new table as after
 for each statement execute function tally_work();

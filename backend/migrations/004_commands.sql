@@ -134,8 +134,7 @@ begin
   );
 end $$;
 
-revoke execute on function apply_changes, once_held, note_refused_record, evidence_seen, stretches_matching, count_meters
-  from public;
+revoke execute on function apply_changes, once_held, note_refused_record, evidence_seen, stretches_matching from public;
 grant execute on function apply_changes, once_held to meter_staff, meter_map_user, meter_installer;
 grant execute on function note_refused_record, evidence_seen to meter_installer;
 grant execute on function stretches_matching to meter_service;

@@ -59,3 +59,13 @@ test('a search that thousands of serials match is still complete and scoped', as
   expect(await everyPage(world.staff, '/meters?limit=500&search=0400')).toHaveLength(2506);
   expect(await listed('installer', 'search=0400')).toEqual(['early', 'started']);
 });
+
+test('a search finds what a plain scan finds, whatever the serials look like', async () => {
+  const serials = ['77Z999', '77Z9990', '77Z999ZZZ', '77ZZZZ', '779999', '7799990001', '780000', 'ZZZZZZ', 'A77Z99900'];
+  for (const part of [serials.slice(0, 4), serials.slice(4)])
+    await world.staff.post('/batches', { manufacturer: 'Odd Works', reference: 'OW-1', model: 'OW1', serials: part });
+  for (const search of ['77Z', 'ZZZ', '9990', '779999', '77Z999Z', '80000']) {
+    const found = await everyPage(world.staff, `/meters?limit=2&search=${search}`);
+    expect(found.map(({ serial }) => serial)).toEqual(serials.filter((serial) => serial.includes(search)).sort());
+  }
+});

@@ -2,23 +2,32 @@ import { audience, audiencesOf } from '#rules';
 
 // Room for several 500-meter bursts. A client further behind than this has stopped reading.
 const MOST_UNSENT_BYTES = 512 * 1024;
+// Frames leave at once, unless others left less than this long ago. A busy socket then costs one system call for many.
+const GATHER_MS = 5;
 
 /** This process's signed-in sockets, by audience. A member is `{ socket, wire, account }`; `wire` is its TCP socket. */
 export function createHub() {
   const rooms = new Map();
   const members = new Set();
   const corked = new Set();
+  let flushedAt = 0;
 
   function flush() {
+    flushedAt = performance.now();
     for (const wire of corked) wire.uncork();
     corked.clear();
   }
 
+  function flushSoon() {
+    const wait = flushedAt + GATHER_MS - performance.now();
+    if (wait > 0) setTimeout(flush, wait);
+    else setImmediate(flush);
+  }
+
   function write({ socket, wire }, bytes) {
     if (socket.bufferedAmount > MOST_UNSENT_BYTES) return socket.terminate();
-    // Frames made in one turn of the event loop leave in one system call.
     if (!corked.has(wire)) {
-      if (!corked.size) setImmediate(flush);
+      if (!corked.size) flushSoon();
       corked.add(wire);
       wire.cork();
     }
