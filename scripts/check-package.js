@@ -36,15 +36,17 @@ function install(source) {
 
 async function checkBrowserApp(url) {
   const { get } = caller(url);
-  const [, script] = /<script src="([^"]+)"/.exec(await get('/'));
-  const bundle = String(await get(script));
+  const scripts = [...String(await get('/')).matchAll(/<script src="([^"]+)"/g)];
+  const bundle = (await Promise.all(scripts.map(([, script]) => get(script)))).join('');
   const assets = bundle.match(/\/app\/assets\/[^"']+\.(ttf|png)/g);
   assert.ok(assets.length > 0);
   for (const asset of new Set(assets)) await get(asset);
 }
 
 async function checkCommands(t, place) {
-  const [server, demo] = ['start', 'demo'].map((command) => launch([command], { PORT: '0' }, place));
+  const [server, demo] = ['start', 'demo'].map((command) =>
+    launch([command], { PORT: '0', XDG_CACHE_HOME: scratch }, place),
+  );
   t.after(() => Promise.all([server.stop(), demo.stop()]));
 
   const backend = await listening(server);
