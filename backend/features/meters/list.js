@@ -4,8 +4,12 @@ import { NAME_COLUMNS } from './rows.js';
 // With more stems than this to visit, matches are so common that reading on from the cursor soon fills a page.
 const MOST_STEMS = 10_000;
 const EVERYWHERE = '{["",~)}';
+// The bounds are worked out apart, since under a policy a condition that calls a function cannot use an index.
+const STRETCHES = `
+  select greatest($2, lower(stretch)) as low, upper(stretch) as high, position
+  from unnest($4::serial_multirange) with ordinality s (stretch, position) where upper(stretch) > $2 order by position`;
 // These operators compare as the plain ones do, but belong to the status indexes.
-const IN_STRETCH = 'serial ~>~ greatest($2, lower(stretch)) and serial ~<~ upper(stretch)';
+const IN_STRETCH = 'serial ~>~ low and serial ~<~ high';
 const FIRST_PAGE = 'order by serial using ~<~ limit $3';
 
 /** A search as a LIKE `pattern`, and the `stretches` of the serial order in which to try it. */
@@ -46,9 +50,8 @@ export async function selectMeters(
          lateral (select * from meters where status = wanted and ${where} ${FIRST_PAGE}) page`;
   return db.as(account).query(
     `select ${columns} from (
-       select found.* from unnest($4::serial_multirange) with ordinality s (stretch, position),
-         lateral (${found} ${FIRST_PAGE}) found
-       where upper(stretch) > $2 order by position, serial limit $3
+       select found.* from (${STRETCHES}) stretches, lateral (${found} ${FIRST_PAGE}) found
+       order by position, serial limit $3
      ) m order by serial`,
     values,
     // Only the date itself tells whether few meters or most are planned before it.
