@@ -37,4 +37,5 @@ export const THRESHOLDS = {
 };
 
 export const RECORD_PERIODS = [7, 14, 30];
+export const USUAL_PERIOD = 14;
 export const DASHBOARD_DAYS = 14;

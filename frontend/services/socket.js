@@ -1,3 +1,6 @@
+// Silence is counted in ticks and not by the clock, so that a busy moment in the app is not taken for a dead line.
+const TICKS_PER_BEAT = 8;
+
 /**
  * One attempt at the `/events` socket. `onReady` comes once it is subscribed, and `onEnd(code)` once, when it
  * closes or stops answering.
@@ -6,7 +9,8 @@ export function openSocket({ url, WebSocket, token, heartbeatMs, onReady, onFram
   const socket = new WebSocket(url);
   let ready = false;
   let heardAt = Date.now();
-  let answerDueAt = heardAt + heartbeatMs;
+  let quietTicks = 0;
+  let ticksToAnswer = TICKS_PER_BEAT;
 
   const send = (frame) => socket.send(JSON.stringify(frame));
 
@@ -21,17 +25,17 @@ export function openSocket({ url, WebSocket, token, heartbeatMs, onReady, onFram
     onEnd(code);
   }
 
-  /** Ends the socket unless it answers within `ms`. */
-  function challenge(ms) {
+  /** Ends the socket unless it answers within so many heartbeats. */
+  function challenge(beats) {
     if (!ready) return;
-    if (!answerDueAt) send({ type: 'ping' });
-    answerDueAt = Math.min(answerDueAt ?? Infinity, Date.now() + ms);
+    if (ticksToAnswer === Infinity) send({ type: 'ping' });
+    ticksToAnswer = Math.min(ticksToAnswer, beats * TICKS_PER_BEAT);
   }
 
   const watchdog = setInterval(() => {
-    if (answerDueAt && Date.now() > answerDueAt) end();
-    else if (!answerDueAt && Date.now() - heardAt > heartbeatMs) challenge(heartbeatMs);
-  }, heartbeatMs / 8);
+    if ((ticksToAnswer -= 1) < 0) end();
+    else if ((quietTicks += 1) >= TICKS_PER_BEAT) challenge(1);
+  }, heartbeatMs / TICKS_PER_BEAT);
 
   socket.onopen = () => send({ type: 'auth', token });
   // A close always follows an error.
@@ -39,7 +43,8 @@ export function openSocket({ url, WebSocket, token, heartbeatMs, onReady, onFram
   socket.onclose = ({ code }) => end(code);
   socket.onmessage = ({ data }) => {
     heardAt = Date.now();
-    answerDueAt = null;
+    quietTicks = 0;
+    ticksToAnswer = Infinity;
     const frame = JSON.parse(data);
     if (frame.type === 'ready' && !ready) {
       ready = true;

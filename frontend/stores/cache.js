@@ -30,6 +30,7 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
     const { [key]: replaced, ...others } = store.getState().entries;
     const entries = entry ? { ...others, [key]: entry } : others;
     const stale = watched()
+      .filter((feed) => !feed.resource.incidental)
       .map((feed) => entries[feed.resource.key])
       .filter((shown) => shown?.data && (shown.error || shown.slow));
     store.setState({ entries, staleSince: stale.length ? Math.min(...stale.map(({ fetchedAt }) => fetchedAt)) : null });
@@ -160,6 +161,15 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
       while (feed.loading) await feed.loading;
       if (feed.watchers && entryOf(key).data?.nextCursor) await fetchFeed(feed, true);
       feed.extending = false;
+    },
+
+    /** Data that no event has touched was still true when the connection was last heard, however long ago it came. */
+    wasCurrentAt(moment) {
+      for (const { resource, outdated, loading } of watched()) {
+        const entry = entryOf(resource.key);
+        if (entry.fetchedAt < moment && !outdated && !loading && !entry.error)
+          setEntry(resource.key, { ...entry, fetchedAt: moment });
+      }
     },
 
     hear: (event) => watched().forEach((feed) => consider(feed, event)),

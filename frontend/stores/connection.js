@@ -5,16 +5,17 @@ import { openSocket } from '@/services/socket';
 
 /**
  * The live connection, and an honest word for it: `live`, `reconnecting`, `polling` or `offline`.
- * `onResync` is called whenever events may have been missed, always after subscribing.
+ * `onResync` is called whenever events may have been missed, always after subscribing. `onLost` gets the last
+ * moment at which none was.
  */
-export function createConnection({ device, http, timing, onResync }) {
-  const store = createStore(() => ({ state: 'reconnecting', offlineSince: null }));
+export function createConnection({ device, http, timing, onResync, onLost }) {
+  const store = createStore(() => ({ state: 'reconnecting', offlineSince: null, inDoubt: false }));
   const frameHandlers = new Set();
   const isLive = () => store.getState().state === 'live';
   let socket = null;
   let attempt = 0;
   let failures = 0;
-  let refusedToken;
+  let presentedToken, refusedToken;
   let reachedAt = Date.now();
   let stopped = false;
   let retryTimer, renewTimer, pollTimer;
@@ -41,23 +42,31 @@ export function createConnection({ device, http, timing, onResync }) {
   }
 
   function renew(token) {
+    presentedToken = token;
     socket?.renew(token);
     scheduleRenewal();
   }
 
-  function onReady(token) {
+  function onReady() {
     failures = 0;
     clearTimeout(pollTimer);
     pollTimer = null;
-    store.setState({ state: 'live', offlineSince: null });
-    scheduleRenewal(token === http.credentials().accessToken ? undefined : 0);
+    store.setState({ state: 'live', offlineSince: null, inDoubt: false });
+    scheduleRenewal(presentedToken === http.credentials().accessToken ? undefined : 0);
     onResync();
+  }
+
+  function onFrame(frame) {
+    if (store.getState().inDoubt) store.setState({ inDoubt: false });
+    if (frame.type === 'resync') onResync();
+    else frameHandlers.forEach((handler) => handler(frame));
   }
 
   function onEnd() {
     if (isLive()) {
       reachedAt = socket.heardAt();
       store.setState({ state: 'reconnecting' });
+      onLost(reachedAt);
     } else if (!pollTimer) poll();
     socket = null;
     retryTimer = setTimeout(connect, backoffMs(failures, timing.reconnectFirstMs, timing.reconnectMostMs));
@@ -72,27 +81,32 @@ export function createConnection({ device, http, timing, onResync }) {
     const token = await http.accessToken(refusedToken).catch(() => null);
     if (stopped || mine !== attempt) return;
     if (!token) return onEnd();
+    presentedToken = token;
     socket = openSocket({
       url: `${device.baseUrl.replace(/^http/, 'ws')}/events`,
       WebSocket: device.WebSocket,
       token,
       heartbeatMs: timing.heartbeatMs,
-      onReady: () => onReady(token),
-      onFrame: (frame) => (frame.type === 'resync' ? onResync() : frameHandlers.forEach((handler) => handler(frame))),
+      onReady,
+      onFrame,
       onEnd(code) {
-        if (code === CLOSE_CODES.notSignedIn) refusedToken = http.credentials().accessToken;
+        if (code === CLOSE_CODES.notSignedIn) refusedToken = presentedToken;
         onEnd();
       },
     });
   }
 
-  /** Something suggests that the socket is dead: it gets half a beat to show otherwise. */
-  const doubt = () => socket?.challenge(timing.heartbeatMs / 2);
+  const challenge = () => socket?.challenge(0.5);
 
   return {
     store,
     isLive,
-    doubt,
+    /** A request got no answer. The socket has half a beat to show that it is alive, and is not called live meanwhile. */
+    doubt() {
+      if (!isLive()) return;
+      store.setState({ inDoubt: true });
+      challenge();
+    },
     start: connect,
     onFrame(handler) {
       frameHandlers.add(handler);
@@ -107,7 +121,7 @@ export function createConnection({ device, http, timing, onResync }) {
         onEnd();
       }
       if (isLive()) {
-        doubt();
+        challenge();
         return onResync();
       }
       failures = 0;

@@ -2,7 +2,8 @@ import { normaliseSerial } from '@rules';
 import { allPages, fetchPages, inGroupsOf, scrolledPages, SERIALS_PER_REQUEST } from './paging';
 
 // What a screen can show. A resource is `{ key, load, affectedBy(event, data) }`, and may be `pinned` (always on
-// the phone) or `unsaved` (never on it). The cache does the rest, so a screen that uses one is live.
+// the phone), `unsaved` (never on it) or `incidental` (its age is not worth a banner). The cache does the rest,
+// so a screen that uses one is live.
 
 const isMeterEvent = ({ type }) => type === 'meter.updated' || type === 'meter.removed';
 const isNotificationEvent = ({ type }) => type.startsWith('notification.');
@@ -60,11 +61,11 @@ async function loadChosen(http, serials) {
 }
 
 export const resources = {
-  me: { key: 'me', pinned: true, load: one('/me'), affectedBy: () => false },
-  settings: { key: 'settings', load: one('/settings'), affectedBy: () => false },
+  me: { key: 'me', incidental: true, pinned: true, load: one('/me'), affectedBy: () => false },
+  settings: { key: 'settings', incidental: true, load: one('/settings'), affectedBy: () => false },
   jobs: { key: 'jobs', pinned: true, load: syncJobs, isPartial: ({ more }) => more, affectedBy: isMeterEvent },
   dashboard: { key: 'dashboard', load: one('/dashboard'), affectedBy: isMeterEvent },
-  unread: { key: 'unread', load: one('/notifications/unread'), affectedBy: isNotificationEvent },
+  unread: { key: 'unread', incidental: true, load: one('/notifications/unread'), affectedBy: isNotificationEvent },
   notifications: { key: 'notifications', load: scrolledPages('/notifications'), affectedBy: isNotificationEvent },
   users: { key: 'users', load: allPages('/users'), affectedBy: isAboutPeople },
   organisations: {

@@ -18,7 +18,13 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     onRefused,
     onUnreachable: () => connection.doubt(),
   });
-  const connection = createConnection({ device, http, timing, onResync });
+  const connection = createConnection({
+    device,
+    http,
+    timing,
+    onResync,
+    onLost: (moment) => cache.wasCurrentAt(moment),
+  });
   const cache = createCache({ http, vault, timing, isLive: connection.isLive, onSaved });
   const onAnswered = ({ serial }) => cache.hear({ type: 'meter.updated', serial });
   const queue = await openQueue({ http, vault, device, timing, onAnswered });

@@ -4,6 +4,7 @@ import { plural, STATUS_LABELS } from '@rules';
 import { statusLooks } from '@/styles/tokens';
 
 const CLOSEST_SPAN = 0.004;
+const FEW_PINS = 150;
 
 /** The box around some points, with room to spare. */
 export function boxAround(points) {
@@ -32,7 +33,8 @@ function indexOf(pins) {
   const features = pins
     .filter(({ person }) => !person)
     .map((pin) => ({ type: 'Feature', properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } }));
-  return new Supercluster({ radius: 90, maxZoom: 22 }).load(features);
+  // A few pins merge only where they would cover one another.
+  return new Supercluster({ radius: features.length > FEW_PINS ? 120 : 28, maxZoom: 22 }).load(features);
 }
 
 /**

@@ -20,6 +20,7 @@ export { IconButton } from './Button';
 export { default as IconChip } from './IconChip';
 export { default as LinkRow } from './LinkRow';
 export { Notice } from './Notice';
+export { default as Panes } from './Panes';
 export { Pill } from './Pill';
 export { Problem } from './Notice';
 export { default as Ring } from './Ring';

@@ -24,8 +24,10 @@ const finish = ({ id, kind, serial, photos }, outcome, more) => ({
 export function withAction(ledger, { seenVersion, seenPendingId, ...action }) {
   const { serial, kind } = action;
   const predecessor = ledger.actions.findLast((other) => other.serial === serial);
-  // A double tap, or the same tap in a second tab.
-  if (predecessor?.kind === kind && kind === 'start') return ledger;
+  // A double tap, or the same tap in a second tab, whether the first still waits or has just been sent.
+  const isTwin = (done) =>
+    done.serial === serial && done.kind === kind && done.awaitsSync && done.version === seenVersion + 1;
+  if (kind !== 'install' && (predecessor?.kind === kind || ledger.finished.some(isTwin))) return ledger;
   const answered = ledger.finished.find(({ id }) => id === seenPendingId);
   const expectedVersion = predecessor ? null : (answered?.version ?? seenVersion);
   const { [serial]: submitted, ...otherDrafts } = ledger.drafts;

@@ -1,10 +1,11 @@
 import Screen from '@/components/live/Screen';
 import InstallerProfile from '@/components/profile/InstallerProfile';
+import { useInstallerName } from '../useInstallerName';
 
-export default function Installer({ route }) {
+export default function Installer({ route: { params } }) {
   return (
-    <Screen title="Installer" subtitle="Profile">
-      <InstallerProfile uid={route.params.uid} />
+    <Screen wide title={useInstallerName(params.uid) ?? 'Installer'} subtitle="Installer profile">
+      <InstallerProfile uid={params.uid} />
     </Screen>
   );
 }

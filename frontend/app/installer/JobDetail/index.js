@@ -52,8 +52,8 @@ export default function JobDetail({ navigation, route: { params } }) {
     assigned: <Button icon="play" label="Start" busy={task.busy} onPress={start} />,
     in_progress: (
       <>
-        <Button icon="checkmark-circle" label="Complete installation" onPress={complete} />
         <Button small kind="danger" label="Report failure" onPress={() => setReporting(true)} />
+        <Button icon="checkmark-circle" label="Complete installation" onPress={complete} />
       </>
     ),
   };

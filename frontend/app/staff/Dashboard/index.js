@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { countOf, DASHBOARD_DAYS, FITTED_STATUSES, plural, STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
@@ -10,10 +9,9 @@ import Screen from '@/components/live/Screen';
 import CountTiles from '@/components/meters/CountTiles';
 import Flags from '@/components/meters/Flags';
 import { HELD_STATUSES } from '@/components/meters/options';
-import { AppText, Button, Card, Column, DayChart, Figure, LinkRow, Ring, Row, Section } from '@/components/ui';
+import { AppText, Button, Card, Column, DayChart, Figure, LinkRow, Panes, Ring, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { statusLooks } from '@/styles/tokens';
-import styles from './styles';
 
 function Progress({ counts }) {
   const total = countOf(counts, STATUSES);
@@ -87,22 +85,20 @@ export default function Dashboard({ navigation }) {
           <>
             {countOf(dashboard.counts, STATUSES) ? <Progress counts={dashboard.counts} /> : firstSteps}
             <CountTiles
+              fourAcross={isDesk}
               counts={dashboard.counts}
               statuses={['registered', 'allocated', ...HELD_STATUSES]}
               onOpen={showMeters}
             />
-            <View style={isDesk ? styles.beside : styles.stacked}>
-              <Column grow={isDesk}>
-                <Section title={`Installs per day · last ${DASHBOARD_DAYS} days`}>
-                  <Card>
-                    <DayChart days={dashboard.installsPerDay} />
-                  </Card>
-                </Section>
-              </Column>
-              <Column grow={isDesk}>
-                <Pending dashboard={dashboard} onSeeAll={() => showMeters('installed')} />
-              </Column>
-            </View>
+            <Panes beside={isDesk}>
+              <Section title={`Installs per day · last ${DASHBOARD_DAYS} days`}>
+                <Card>
+                  <DayChart days={dashboard.installsPerDay} />
+                </Card>
+              </Section>
+
+              <Pending dashboard={dashboard} onSeeAll={() => showMeters('installed')} />
+            </Panes>
           </>
         )}
       </LivePage>

@@ -18,12 +18,12 @@ const movableTo = (meters, { uid }) =>
   meters.filter((meter) => !needsAnotherInstaller(meter) || meter.installerId !== uid);
 
 function distanceTo(meters, { lastLocation }, clock) {
-  if (!lastLocation) return 'no location yet';
+  if (!lastLocation) return 'No location yet';
   const nearest = meters.reduce(
     (least, { customer }) => Math.min(least, metresBetween(lastLocation, customer)),
     Infinity,
   );
-  return `${distanceInWords(nearest)} away, ${clock.ago(lastLocation.at)}`;
+  return `${distanceInWords(nearest)} away, as of ${clock.ago(lastLocation.at)}`;
 }
 
 function Candidate({ installer, meters, chosen, onChoose }) {
@@ -40,8 +40,11 @@ function Candidate({ installer, meters, chosen, onChoose }) {
               {plural(openJobsOf(installer), 'open job')}
             </AppText>
           </Row>
+          <AppText kind="small" tone={presence.online ? 'good' : 'quiet'}>
+            {presenceInWords(installer, clock)}
+          </AppText>
           <AppText kind="small" tone="quiet">
-            {presenceInWords(installer, clock)} · {distanceTo(meters, installer, clock)}
+            {distanceTo(meters, installer, clock)}
           </AppText>
         </Column>
       </Row>

@@ -1,7 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { plural } from '@rules';
+import { plural, SECOND } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
+import { useSettled } from '@/components/hooks/useSettled';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Notice, Tappable } from '@/components/ui';
 import { isUnreadDrop } from '@/stores/queue/ledger';
@@ -11,35 +12,37 @@ function StaleBanner() {
   const clock = useClock();
   if (!staleSince) return null;
   return (
-    <Notice
-      tone="warning"
-      icon="cloud-offline-outline"
-      text={`Showing saved data from ${clock.when(staleSince)} (${clock.ago(staleSince)}).`}
-    />
+    <Notice tone="warning" icon="cloud-offline-outline" text={`Showing saved data from ${clock.ago(staleSince)}.`} />
   );
 }
 
 function QueueBanner() {
   const { actions, finished } = useStore(useWorkspace().queue.store);
+  const isLive = useStore(useWorkspace().connection.store, ({ state }) => state === 'live');
+  // Work that is sent in a moment should not make the screen jump.
+  const lingers = useSettled(actions.length > 0, SECOND);
+  const waiting = actions.length > 0 && (lingers || !isLive);
   const navigation = useNavigation();
   const route = useRoute();
   const failed = actions.filter((action) => action.failed).length;
   const dropped = finished.filter(isUnreadDrop).length;
   // Jobs and the outbox show each dropped record's message in full.
   const toRead = route.name === 'Jobs' ? 0 : dropped;
-  if ((!actions.length && !toRead) || route.name === 'Outbox') return null;
+  if ((!waiting && !toRead) || route.name === 'Outbox') return null;
   const title = [
     actions.length && `${actions.length} pending`,
     failed && `${failed} failed`,
     toRead && `${plural(toRead, 'record')} not saved`,
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const inTrouble = failed || toRead;
   return (
-    <Tappable onPress={() => navigation.navigate('Outbox')}>
+    <Tappable aria-label={`${title}. Open the outbox`} onPress={() => navigation.navigate('Outbox')}>
       <Notice
         tone={inTrouble ? 'danger' : 'info'}
         icon="cloud-upload-outline"
-        title={title.filter(Boolean).join(' · ')}
+        title={title}
         text={inTrouble ? 'Tap to see why.' : 'Saved on this phone. It is sent as soon as there is signal.'}
       />
     </Tappable>

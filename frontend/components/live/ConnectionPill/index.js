@@ -5,7 +5,7 @@ import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Pill } from '@/components/ui';
 
 export default function ConnectionPill() {
-  const { state, offlineSince } = useStore(useWorkspace().connection.store);
+  const { state, offlineSince, inDoubt } = useStore(useWorkspace().connection.store);
   const clock = useClock();
   const looks = {
     live: { label: 'Live', tone: 'good', breathing: true },
@@ -13,5 +13,5 @@ export default function ConnectionPill() {
     polling: { label: `Checking every ${LIVE_TIMING.pollMs / SECOND} s`, tone: 'info' },
     offline: { label: offlineSince && `Offline since ${clock.when(offlineSince)}`, tone: 'danger' },
   };
-  return <Pill role="status" testID="connection" {...looks[state]} />;
+  return <Pill role="status" testID="connection" {...looks[state === 'live' && inDoubt ? 'reconnecting' : state]} />;
 }

@@ -26,7 +26,7 @@ export default function Screen({ title, subtitle, wide, toolbar, footer, childre
                 {title}
               </AppText>
               {!!subtitle && (
-                <AppText kind="label" tone="good" numberOfLines={1}>
+                <AppText kind="label" tone="good" numberOfLines={1} style={styles.subtitle}>
                   {subtitle}
                 </AppText>
               )}

@@ -4,8 +4,11 @@ import Leaflet from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLive } from '@/components/hooks/useLive';
 import { resources } from '@/stores/resources';
-import { measures, palette, tones, typefaces } from '@/styles/tokens';
+import { palette, tones, typefaces } from '@/styles/tokens';
 import { useMarks } from '../geometry';
+
+// Any larger, and a pin would take the taps meant for its neighbour.
+const MARK_SIZE = 28;
 
 const COLOURS = {
   '--page': palette.page,
@@ -25,7 +28,7 @@ function markerFor(mark) {
   const html = textElement(mark.count ?? '', (mark.count && 'crowd') || (mark.person && 'person') || '');
   html.style.setProperty('--tone', tones[mark.tone][mark.count ? 'ink' : 'solid']);
   html.style.setProperty('--halo', tones[mark.tone].edge);
-  const icon = Leaflet.divIcon({ html, className: 'mark', iconSize: [measures.target, measures.target] });
+  const icon = Leaflet.divIcon({ html, className: 'mark', iconSize: [MARK_SIZE, MARK_SIZE] });
   return Leaflet.marker(mark, { icon, opacity: mark.dimmed ? 0.5 : 1, zIndexOffset: mark.person ? 1000 : 0 })
     .bindTooltip(textElement(mark.label))
     .on('add', ({ target }) => target.getElement().setAttribute('aria-label', mark.label));
@@ -55,6 +58,7 @@ export default function LeafletMap({ pins, box, onMark, onPlace, embedded }) {
     // Inside a page, the wheel scrolls the page.
     const leaflet = Leaflet.map(element.current, {
       maxZoom: 20,
+      zoomSnap: 0.25,
       scrollWheelZoom: !embedded,
       attributionControl: false,
       zoomAnimation: false,

@@ -1,14 +1,11 @@
 import { View } from 'react-native';
 import { STATUS_LABELS } from '@rules';
-import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { AppText, Card, Figure, IconChip, Row } from '@/components/ui';
 import { statusLooks } from '@/styles/tokens';
 import styles from './styles';
 
 /** A tile for each status. `onOpen(status)` shows the meters it counts. */
-export default function CountTiles({ counts, statuses, onOpen }) {
-  const isDesk = useIsDesk();
-  const across = isDesk && (statuses.length % 3 ? styles.fourAcross : styles.threeAcross);
+export default function CountTiles({ counts, statuses, fourAcross, onOpen }) {
   return (
     <View style={styles.grid}>
       {statuses.map((status) => (
@@ -16,7 +13,7 @@ export default function CountTiles({ counts, statuses, onOpen }) {
           key={status}
           aria-label={`${STATUS_LABELS[status]}: ${counts[status]}`}
           onPress={() => onOpen(status)}
-          style={[styles.tile, across]}
+          style={[styles.tile, fourAcross && styles.fourAcross]}
         >
           <Row gap="ms" wrap style={styles.content}>
             <IconChip name={statusLooks[status].icon} tone={statusLooks[status].tone} />

@@ -22,13 +22,13 @@ function Checkbox({ serial, checked, onToggle }) {
   );
 }
 
-const COLUMNS = ['Serial', 'Status', 'Customer', 'Company', 'Installer', 'Planned'];
+const COLUMNS = ['Serial', 'Status', 'Customer or model', 'Company', 'Installer', 'Planned'];
 
 export function TableHeading() {
   return (
     <Row style={styles.heading}>
       {COLUMNS.map((name) => (
-        <AppText key={name} kind="label" style={name === 'Customer' ? styles.wideCell : styles.cell}>
+        <AppText key={name} kind="label" style={name === 'Customer or model' ? styles.wideCell : styles.cell}>
           {name}
         </AppText>
       ))}

@@ -30,9 +30,9 @@ export function ActivityRow({ row }) {
   const { serials } = row;
   const more = serials.length - SERIALS_SHOWN;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={row.closesDay && styles.closesDay}>
       {row.opensDay && (
-        <AppText kind="label" tone="good" style={styles.day}>
+        <AppText kind="label" tone="good">
           {row.day}
         </AppText>
       )}

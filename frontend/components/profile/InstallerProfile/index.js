@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { OPEN_STATUSES, plural, RECORD_PERIODS } from '@rules';
+import { OPEN_STATUSES, plural, USUAL_PERIOD } from '@rules';
+import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
 import { AssignAllSheet } from '@/components/installers/AssignSheet';
@@ -8,7 +9,7 @@ import { openJobsOf } from '@/components/installers/presence';
 import { LivePage } from '@/components/live/LivePage';
 import CountTiles from '@/components/meters/CountTiles';
 import { HELD_STATUSES } from '@/components/meters/options';
-import { Button, Section } from '@/components/ui';
+import { Button, Column, Panes, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { RecentActivity } from '../Activity';
 import EvidenceFlags from '../EvidenceFlags';
@@ -18,48 +19,8 @@ import TrackRecord from '../TrackRecord';
 import Where from '../Where';
 import Who from '../Who';
 
-/** One installer, most urgent first. Everything on it is live. */
-export default function InstallerProfile({ uid }) {
-  const navigation = useNavigation();
-  const mayAssign = useMe().role === 'map_user';
-  const [days, setDays] = useState(RECORD_PERIODS[1]);
-  const [moving, setMoving] = useState(null);
-  const profile = useLive(resources.installer(uid, days), { hold: true });
-  const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
-  const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, ...params });
-
-  return (
-    <>
-      <LivePage live={profile}>
-        {(installer) => (
-          <>
-            <Who installer={installer} />
-            <Now installer={installer} />
-            <Section
-              title="Meters held"
-              action={
-                <Button small kind="quiet" label="See all" aria-label="See all meters" onPress={() => showMeters()} />
-              }
-            >
-              <CountTiles
-                counts={installer.counts}
-                statuses={HELD_STATUSES}
-                onOpen={(status) => showMeters({ status })}
-              />
-              <MainAction installer={installer} assignAll={assignAll} />
-            </Section>
-            <NeedsAction installer={installer} assignAll={assignAll} showMeters={showMeters} />
-            <Where installer={installer} />
-            <TrackRecord installer={installer} days={days} onDays={setDays} />
-            <EvidenceFlags installer={installer} />
-            <RecentActivity installer={installer} />
-          </>
-        )}
-      </LivePage>
-      {moving && <AssignAllSheet filter={moving} onClose={() => setMoving(null)} />}
-    </>
-  );
-}
+// From this width, what is happening now and what has happened stand side by side.
+const TWO_COLUMNS = 740;
 
 function MainAction({ installer, assignAll }) {
   const navigation = useNavigation();
@@ -86,5 +47,53 @@ function MainAction({ installer, assignAll }) {
         onPress={review}
       />
     )
+  );
+}
+
+/** One installer, most urgent first. Everything on it is live. */
+export default function InstallerProfile({ uid }) {
+  const navigation = useNavigation();
+  const mayAssign = useMe().role === 'map_user';
+  const [days, setDays] = useState(USUAL_PERIOD);
+  const [moving, setMoving] = useState(null);
+  const [twoColumns, setTwoColumns] = useState(useIsDesk());
+  const profile = useLive(resources.installer(uid, days), { hold: true });
+  const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
+  const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, ...params });
+
+  return (
+    <Column grow onLayout={({ nativeEvent: { layout } }) => layout.width && setTwoColumns(layout.width >= TWO_COLUMNS)}>
+      <LivePage live={profile}>
+        {(installer) => (
+          <Panes beside={twoColumns}>
+            <>
+              <Who installer={installer} />
+              <Now installer={installer} />
+              <Section
+                title="Meters held"
+                action={
+                  <Button small kind="quiet" label="See all" aria-label="See all meters" onPress={() => showMeters()} />
+                }
+              >
+                <CountTiles
+                  counts={installer.counts}
+                  statuses={HELD_STATUSES}
+                  onOpen={(status) => showMeters({ status })}
+                />
+                <MainAction installer={installer} assignAll={assignAll} />
+              </Section>
+              <NeedsAction installer={installer} assignAll={assignAll} showMeters={showMeters} />
+            </>
+            <>
+              <Where installer={installer} />
+              <TrackRecord installer={installer} days={days} onDays={setDays} />
+              <EvidenceFlags installer={installer} />
+              <RecentActivity installer={installer} />
+            </>
+          </Panes>
+        )}
+      </LivePage>
+      {moving && <AssignAllSheet filter={moving} onClose={() => setMoving(null)} />}
+    </Column>
   );
 }

@@ -16,7 +16,7 @@ function headline(installer) {
   if (installer.started.length) return 'On a job';
   if (!openJobsOf(installer)) return 'No open jobs';
   // Offline, an installer may well be working: the server cannot know.
-  return installer.presence.online ? 'Between jobs' : 'No job known to be started';
+  return installer.presence.online ? 'Between jobs' : 'Out of contact';
 }
 
 export default function Now({ installer }) {

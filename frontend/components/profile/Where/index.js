@@ -31,7 +31,11 @@ export default function Where({ installer: { uid, displayName, lastLocation } })
           icon="navigate-outline"
           tone={lastLocation && !stale ? 'good' : 'neutral'}
           title={lastLocation ? `Last known ${clock.ago(lastLocation.at)}${accuracy}` : 'No location yet'}
-          text={stale ? 'Old: they have probably moved on.' : 'Taken when a job is started, installed or failed.'}
+          text={
+            stale
+              ? 'This is old. There is no tracking between actions.'
+              : 'Taken when a job is started, installed or failed.'
+          }
         />
         {pins.length > 0 && (jobs.data || jobs.error) && (
           <>

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import net from 'node:net';
+
+/** The network between one phone and the server at `url`. `received()` is all that the phone was ever sent. */
+export async function startSignal(url) {
+  const { hostname, port } = new URL(url);
+  const links = new Set();
+  const chunks = [];
+  let isUp = true;
+
+  const relay = net.createServer((phone) => {
+    if (!isUp) return phone.destroy();
+    const server = net.connect(Number(port), hostname);
+    const link = { phone, server, silent: false, isSocket: false };
+    links.add(link);
+    phone.on('data', (bytes) => {
+      link.isSocket ||= bytes.includes('GET /events');
+      if (!link.silent) server.write(bytes);
+    });
+    server.on('data', (bytes) => link.silent || (chunks.push(bytes) && phone.write(bytes)));
+    phone.on('error', () => {}).on('close', () => links.delete(link) && server.destroy());
+    server.on('error', () => {}).on('close', () => link.silent || phone.end());
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+
+  const sockets = () => [...links].filter(({ isSocket }) => isSocket);
+  function lose() {
+    isUp = false;
+    for (const { phone } of links) phone.destroy();
+  }
+
+  return {
+    url: `http://127.0.0.1:${relay.address().port}`,
+    lose,
+    regain: () => (isUp = true),
+    dropSockets: () => sockets().forEach(({ phone }) => phone.destroy()),
+    /** The open sockets go silent, and neither end is told. */
+    silenceSockets: () => sockets().forEach((link) => (link.silent = true)),
+    received: () => Buffer.concat(chunks).toString('latin1'),
+    close() {
+      lose();
+      relay.close();
+    },
+  };
+}
