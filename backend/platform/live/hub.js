@@ -21,7 +21,7 @@ export function createHub() {
   function flushSoon() {
     const wait = flushedAt + GATHER_MS - performance.now();
     if (wait > 0) setTimeout(flush, wait);
-    else setImmediate(flush);
+    else queueMicrotask(flush);
   }
 
   function write({ socket, wire }, bytes) {
