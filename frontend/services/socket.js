@@ -10,7 +10,8 @@ export function openSocket({ url, WebSocket, token, heartbeatMs, onReady, onFram
   let ready = false;
   let heardAt = Date.now();
   let quietTicks = 0;
-  let ticksToAnswer = TICKS_PER_BEAT;
+  // Connecting takes several round trips, each of them slow on a weak signal.
+  let ticksToAnswer = 2 * TICKS_PER_BEAT;
 
   const send = (frame) => socket.send(JSON.stringify(frame));
 

@@ -105,16 +105,15 @@ test('a slow or failed read keeps the saved data on screen and says so', async (
   }
 });
 
-test('a scrolled list keeps its length when it is refetched', async () => {
-  const [first] = await world.register(120);
+test('a scrolled list ends at the same row when it is refetched', async () => {
+  await world.register(130);
   const registered = resources.meters({ statuses: ['registered'] });
   const phone = await watching(world.staff, registered);
   await phone.workspace().cache.loadMore(registered);
-  const gone = phone.shown(registered).items[0].serial;
-  await world.staff.post('/allocations', { serials: [gone, first], mapOrgId: world.company.id });
-  await expect
-    .poll(() => phone.shown(registered))
-    .toEqual(await world.staff.get('/meters?status=registered&limit=100'));
+  const [gone, ...others] = phone.shown(registered).items;
+  await world.staff.post('/allocations', { serials: [gone.serial], mapOrgId: world.company.id });
+  expect(others).toHaveLength(99);
+  await expect.poll(() => phone.shown(registered).items).toEqual(others);
 });
 
 test('the phone reports its unsent work to the supervisor', async () => {

@@ -66,7 +66,7 @@ export const resources = {
   jobs: { key: 'jobs', pinned: true, load: syncJobs, isPartial: ({ more }) => more, affectedBy: isMeterEvent },
   dashboard: { key: 'dashboard', load: one('/dashboard'), affectedBy: isMeterEvent },
   unread: { key: 'unread', incidental: true, load: one('/notifications/unread'), affectedBy: isNotificationEvent },
-  notifications: { key: 'notifications', load: scrolledPages('/notifications'), affectedBy: isNotificationEvent },
+  notifications: { key: 'notifications', load: scrolledPages('/notifications', 'id'), affectedBy: isNotificationEvent },
   users: { key: 'users', load: allPages('/users'), affectedBy: isAboutPeople },
   organisations: {
     key: 'organisations',
@@ -91,7 +91,7 @@ export const resources = {
   meters: (filter) => ({
     key: `meters ${JSON.stringify(asParams(filter))}`,
     unsaved: Boolean(filter.search),
-    load: scrolledPages('/meters', asParams(filter)),
+    load: scrolledPages('/meters', 'serial', asParams(filter)),
     affectedBy: touches(filter),
   }),
 
@@ -133,7 +133,7 @@ export const resources = {
 
   activity: (uid) => ({
     key: `activity ${uid}`,
-    load: scrolledPages(`/installers/${encodeURIComponent(uid)}/activity`),
+    load: scrolledPages(`/installers/${encodeURIComponent(uid)}/activity`, 'id'),
     affectedBy: concerns(uid),
   }),
 

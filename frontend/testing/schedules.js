@@ -16,7 +16,7 @@ const ROUTES = [
   /GET \/(meters|dashboard|installers|pins)/,
 ];
 // Nine phones share one process with the server, and must not swamp it.
-const CROWD_TIMING = { pollMs: 700, refetchesPerSecond: 30 };
+const CROWD_TIMING = { heartbeatMs: 640, pollMs: 1000, refetchesPerSecond: 30 };
 const pick = (items, index) => items[index % items.length];
 
 /** What each role has on screen. */

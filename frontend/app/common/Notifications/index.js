@@ -36,7 +36,7 @@ export default function Notifications({ navigation }) {
         }
         renderRow={(notification) => (
           <Card
-            aria-label={`${notification.read ? '' : 'Unread: '}${notification.text}`}
+            aria-label={`${notification.read ? '' : 'Unread: '}${notification.text} ${clock.when(notification.at)}`}
             onPress={() => openNotification({ navigation, commands, role: me.role }, notification)}
           >
             <Row gap="ms">

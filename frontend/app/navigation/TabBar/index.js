@@ -32,18 +32,11 @@ export default function TabBar({ state, navigation, tabs }) {
               onPress={() => navigation.navigate(name, params)}
               style={isDesk ? [styles.railTab, selected && styles.selected] : styles.barTab}
             >
-              <View>
-                <Icon
-                  name={tabs[name].icon + (selected ? '' : '-outline')}
-                  tone={selected ? 'good' : undefined}
-                  size={24}
-                />
-                {badge && (
-                  <Text allowFontScaling={false} style={styles.badge}>
-                    {unreadText}
-                  </Text>
-                )}
-              </View>
+              <Icon
+                name={tabs[name].icon + (selected ? '' : '-outline')}
+                tone={selected ? 'good' : undefined}
+                size={24}
+              />
               <AppText
                 kind={isDesk ? 'smallStrong' : 'tag'}
                 tone={selected ? 'good' : 'quiet'}
@@ -53,6 +46,11 @@ export default function TabBar({ state, navigation, tabs }) {
               >
                 {name}
               </AppText>
+              {badge && (
+                <Text allowFontScaling={false} style={[styles.badge, isDesk ? styles.railBadge : styles.barBadge]}>
+                  {unreadText}
+                </Text>
+              )}
             </Tappable>
           );
         })}

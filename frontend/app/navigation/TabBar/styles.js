@@ -18,10 +18,10 @@ export default StyleSheet.create({
     borderRadius: corners.md,
   },
   selected: { backgroundColor: tones.good.wash },
+  barBadge: { top: 5, left: '52%' },
+  railBadge: { top: 5, left: 24 },
   badge: {
     position: 'absolute',
-    top: -6,
-    right: -12,
     minWidth: 18,
     paddingHorizontal: gaps.xs,
     paddingVertical: 2,

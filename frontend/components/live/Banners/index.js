@@ -37,14 +37,10 @@ function QueueBanner() {
     .filter(Boolean)
     .join(' · ');
   const inTrouble = failed || toRead;
+  const text = inTrouble ? 'Tap to see why.' : 'Saved on this phone until it can be sent.';
   return (
-    <Tappable aria-label={`${title}. Open the outbox`} onPress={() => navigation.navigate('Outbox')}>
-      <Notice
-        tone={inTrouble ? 'danger' : 'info'}
-        icon="cloud-upload-outline"
-        title={title}
-        text={inTrouble ? 'Tap to see why.' : 'Saved on this phone. It is sent as soon as there is signal.'}
-      />
+    <Tappable aria-label={`${title}. ${text}`} onPress={() => navigation.navigate('Outbox')}>
+      <Notice tone={inTrouble ? 'danger' : 'info'} icon="cloud-upload-outline" title={title} text={text} />
     </Tappable>
   );
 }

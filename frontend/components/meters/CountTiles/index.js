@@ -11,17 +11,17 @@ export default function CountTiles({ counts, statuses, fourAcross, onOpen }) {
       {statuses.map((status) => (
         <Card
           key={status}
-          aria-label={`${STATUS_LABELS[status]}: ${counts[status]}`}
+          aria-label={`${STATUS_LABELS[status]}: ${counts[status].toLocaleString('en')}`}
           onPress={() => onOpen(status)}
           style={[styles.tile, fourAcross && styles.fourAcross]}
         >
           <Row gap="ms" wrap style={styles.content}>
             <IconChip name={statusLooks[status].icon} tone={statusLooks[status].tone} />
             <View style={styles.words}>
-              <Figure value={counts[status]} />
               <AppText kind="tag" tone="quiet">
                 {STATUS_LABELS[status]}
               </AppText>
+              <Figure value={counts[status]} />
             </View>
           </Row>
         </Card>
