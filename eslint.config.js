@@ -27,7 +27,7 @@ export default defineConfig([
     rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
   },
   {
-    files: ['frontend/{testing,tests}/**', 'frontend/*.config.js', 'frontend/**/*.test.js'],
+    files: ['frontend/{testing,tests,scripts,plugins}/**', 'frontend/*.config.js', 'frontend/**/*.test.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {

@@ -42,3 +42,5 @@ module.exports = (config) => {
     },
   ]);
 };
+
+module.exports.excludeDocuments = excludeDocuments;
