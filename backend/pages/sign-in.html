@@ -26,7 +26,10 @@
         <button>Sign in</button>
         <button id="again" type="button" class="quiet">Ask for a new code</button>
       </form>
-      <p role="alert"></p>
+      <div id="back" class="card" hidden>
+<a id="return" class="button">Return to the app</a>
+</div>
+<p role="alert"></p>
     </main>
   </body>
 </html>

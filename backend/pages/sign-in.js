@@ -15,7 +15,10 @@ onSubmit('prove', async ({ code }) => {
   await post('/auth/check', { email, code, codeChallenge });
   const answer = { code, email, state: query.state };
   const pairs = Object.entries(answer).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-  location.replace(`${query.redirect_uri}?${pairs.join('&')}`);
+  // A phone's browser opens an app unasked only just after a tap, which a slow answer outlasts.
+  byId('return').href = `${query.redirect_uri}?${pairs.join('&')}`;
+  show('back');
+  location.replace(byId('return').href);
 });
 
 byId('again').addEventListener('click', () => show('ask'));

@@ -14,6 +14,12 @@ const code = z
 const codeChallenge = z.string().regex(/^[\w-]{43}$/, 'The code challenge must be a SHA-256 hash in base64url.');
 const token = z.string().max(1024);
 
+function redirectsOf(origin) {
+  // People open a server on their own machine by either of its names.
+  const origins = [origin, origin.replace(/^http:\/\/127\.0\.0\.1:/, 'http://localhost:')];
+  return [APP_REDIRECT, ...origins.map((one) => one + WEB_REDIRECT_PATH)];
+}
+
 export default function authRoutes(app, platform) {
   const post = (path, body, response, handler, options) =>
     app.post(path, { config: PUBLIC, schema: { body: z.object(body), response }, ...options }, handler);
@@ -25,7 +31,7 @@ export default function authRoutes(app, platform) {
     code_challenge_method: z.literal('S256'),
   });
   app.get('/auth/authorize', { config: PUBLIC, schema: { querystring } }, (request, reply) => {
-    if (![APP_REDIRECT, app.publicUrl() + WEB_REDIRECT_PATH].includes(request.query.redirect_uri)) {
+    if (!redirectsOf(app.publicUrl()).includes(request.query.redirect_uri)) {
       throw Refusal.ofField('redirect_uri', `Sign-in returns only to the app, at ${app.publicUrl()}/app.`);
     }
     return reply.sendFile('sign-in.html');

@@ -64,7 +64,8 @@ describe('the sign-in page', () => {
   };
 
   test('opens for the app, leaves no cookie and repeats nothing from its address', async () => {
-    for (const redirect of ['metertracker://signed-in', `${world.backend.url}/app/signed-in`]) {
+    const inBrowser = `${world.backend.url}/app/signed-in`;
+    for (const redirect of ['metertracker://signed-in', inBrowser, inBrowser.replace('127.0.0.1', 'localhost')]) {
       const { status, headers, body } = await open(redirect, '"><b>marked');
       expect([status, headers.get('set-cookie')]).toEqual([200, null]);
       expect(String(body)).not.toContain('marked');
