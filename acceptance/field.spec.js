@@ -107,6 +107,17 @@ test('a half-filled form and the jobs survive a restart with no signal, sealed o
   await expect.poll(() => recordOf(rollout, serial)).toMatchObject({ reading: 12.5 });
 });
 
+test('a sent install does not look undone while its record cannot be fetched', async ({ rollout, backend, open }) => {
+  const { serial } = await rollout.meterIn('in_progress');
+  const app = await open(rollout.installer, `/meters/${serial}`);
+  const failedRead = () => app.page.waitForResponse((response) => response.status() === 500);
+  backend.switchboard.fail(new RegExp(`GET /meters/${serial}`), { times: Infinity });
+  await Promise.all([failedRead(), app.submitInstallation(serial)]);
+  await failedRead();
+  await expect(app.text('Installed')).toBeVisible();
+  await expect(app.button('Complete installation')).toBeHidden();
+});
+
 test('two tabs share one queue, and send it once', async ({ rollout, backend, open }) => {
   const { serial } = await rollout.meterIn('assigned');
   const first = await open(rollout.installer, `/meters/${serial}`);

@@ -3,7 +3,6 @@ export * from './batches.js';
 export * from './capture.js';
 export * from './days.js';
 export * from './evidence.js';
-export * from './inputs.js';
 export * from './limits.js';
 export * from './live.js';
 export * from './meter-face.js';
@@ -11,10 +10,13 @@ export * from './people.js';
 export * from './reading.js';
 export * from './recipients.js';
 export * from './refusals.js';
-export * from './serial-list.js';
 export * from './serials.js';
 export * from './sign-in.js';
 export * from './track-record.js';
 export * from './transitions.js';
 export * from './visibility.js';
 export * from './vocabulary.js';
+
+// Named, so that the app loads the libraries behind these only when it first needs one.
+export { fields, inputs, parseInput, refusalOf } from './inputs.js';
+export { readSerialList } from './serial-list.js';

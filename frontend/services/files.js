@@ -1,9 +1,17 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+const scratch = () => new Directory(Paths.cache, 'unsealed');
+
+/** Removes the plain files that an export or an interrupted upload left behind. */
+export function clearScratch() {
+  if (scratch().exists) scratch().delete();
+}
+
 function temporaryFile(name, bytes) {
-  const file = new File(Paths.cache, name);
+  scratch().create({ idempotent: true });
+  const file = new File(scratch(), name);
   file.write(bytes);
   return file;
 }
@@ -19,5 +27,5 @@ export function discardFile(uri) {
   if (file.exists) file.delete();
 }
 
-/** Hands a file to the user. It stays in the cache folder, because the receiving app reads it later. */
+/** Hands a file to the user. It stays until the next start, because the receiving app reads it later. */
 export const offerFile = (name, mimeType, bytes) => shareAsync(temporaryFile(name, bytes).uri, { mimeType });

@@ -9,3 +9,6 @@ export async function offerFile(name, type, bytes) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => discardFile(href), MINUTE);
 }
+
+// A browser writes no plain files.
+export function clearScratch() {}

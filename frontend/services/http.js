@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { jwtDecode } from 'jwt-decode';
 import { MINUTE, Refusal, SECOND } from '@rules';
 
 const TIMEOUT_MS = 15 * SECOND;
@@ -33,7 +34,7 @@ export async function send(baseURL, request) {
 
 /** Tokens as they are stored. `renewAt` is by this device's clock, which may be wrong. */
 export function credentialsFrom({ accessToken, refreshToken }) {
-  const { sub, iat, exp } = JSON.parse(atob(accessToken.split('.')[1].replace(/-/g, '+').replace(/_/g, '/')));
+  const { sub, iat, exp } = jwtDecode(accessToken);
   return { uid: sub, accessToken, refreshToken, renewAt: Date.now() + (exp - iat) * SECOND * RENEW_AT };
 }
 

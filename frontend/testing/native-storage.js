@@ -24,7 +24,7 @@ export class Directory {
     return fs.existsSync(this.uri);
   }
   create = () => fs.mkdirSync(this.uri, { recursive: true });
-  delete = () => fs.rmSync(this.uri);
+  delete = () => fs.rmSync(this.uri, { recursive: true });
 }
 
 export class File extends Directory {

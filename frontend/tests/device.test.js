@@ -3,7 +3,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as Location from 'expo-location';
-import { asUpload } from '@/services/files';
+import { asUpload, clearScratch } from '@/services/files';
 import { freshFix } from '@/services/location';
 import { shrinkPhoto } from '@/services/photos';
 import { Paths } from '@/testing/native-storage';
@@ -19,6 +19,12 @@ test('a photo is uploaded from a file, which is gone afterwards', () => {
   const { part, release } = asUpload(Uint8Array.of(1, 2, 3));
   expect([part.type, [...fs.readFileSync(part.uri)]]).toEqual(['image/jpeg', [1, 2, 3]]);
   release();
+  expect(fs.existsSync(part.uri)).toBe(false);
+});
+
+test('the plain copy of an interrupted upload is removed at the next start', () => {
+  asUpload(Uint8Array.of(1, 2, 3));
+  clearScratch();
   expect(fs.readdirSync(Paths.cache)).toEqual([]);
 });
 

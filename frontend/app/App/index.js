@@ -5,7 +5,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import SignIn from '@/app/auth/SignIn';
@@ -14,6 +13,7 @@ import { useWorkspace, WorkspaceContext } from '@/components/hooks/useWorkspace'
 import { Awaiting, Blank, Button, Spinner } from '@/components/ui';
 import { session } from '@/stores';
 import { resources } from '@/stores/resources';
+import GestureRoot from './GestureRoot';
 import styles from './styles';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_800ExtraBold, ...Ionicons.font };
@@ -62,11 +62,11 @@ function Session() {
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <GestureRoot style={styles.app}>
       <SafeAreaProvider>
         <StatusBar style="light" />
         {(fontsLoaded || fontError) && <Session />}
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -38,8 +38,8 @@ function RoleTabs() {
       screenOptions={{ headerShown: false, tabBarPosition }}
       tabBar={(props) => <TabBar {...props} tabs={tabs} />}
     >
-      {Object.entries(tabs).map(([name, { component }]) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {Object.entries(tabs).map(([name, { getComponent }]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );
@@ -59,8 +59,8 @@ export default function RoleNavigator({ role }) {
     >
       <Stack.Navigator screenLayout={ownState} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={RoleTabs} />
-        {Object.entries(SCREENS[role].details).map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(SCREENS[role].details).map(([name, { getComponent }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
       <Toast />

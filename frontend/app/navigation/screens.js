@@ -20,51 +20,52 @@ import Meters from '@/app/staff/Meters';
 import RegisterBatch from '@/app/staff/RegisterBatch';
 import Users from '@/app/staff/Users';
 
-const tab = (component, path, icon) => ({ component, path, icon });
-const detail = (component, path) => ({ component, path });
+// A screen's code is run only when the screen is first opened.
+const tab = (getComponent, path, icon) => ({ getComponent, path, icon });
+const detail = (getComponent, path) => ({ getComponent, path });
 
 const EVERYONE = {
-  Notifications: tab(Notifications, 'notifications', 'notifications'),
-  Profile: tab(Account, 'profile', 'person-circle'),
+  Notifications: tab(() => Notifications, 'notifications', 'notifications'),
+  Profile: tab(() => Account, 'profile', 'person-circle'),
 };
 
 const OVERSEERS = {
-  Installer: detail(Installer, 'installers/:uid'),
-  InstallerMeters: detail(InstallerMeters, 'installers/:uid/meters'),
-  InstallerActivity: detail(InstallerActivity, 'installers/:uid/activity'),
+  Installer: detail(() => Installer, 'installers/:uid'),
+  InstallerMeters: detail(() => InstallerMeters, 'installers/:uid/meters'),
+  InstallerActivity: detail(() => InstallerActivity, 'installers/:uid/activity'),
 };
 
 /** Each role's tabs, and the screens that open over them. A meter has one address, whoever opens it. */
 export const SCREENS = {
   installer: {
-    tabs: { Jobs: tab(Jobs, 'jobs', 'clipboard'), Map: tab(JobMap, 'map', 'map'), ...EVERYONE },
+    tabs: { Jobs: tab(() => Jobs, 'jobs', 'clipboard'), Map: tab(() => JobMap, 'map', 'map'), ...EVERYONE },
     details: {
-      Meter: detail(JobDetail, 'meters/:serial'),
-      Install: detail(InstallForm, 'meters/:serial/install'),
-      Outbox: detail(Outbox, 'outbox'),
+      Meter: detail(() => JobDetail, 'meters/:serial'),
+      Install: detail(() => InstallForm, 'meters/:serial/install'),
+      Outbox: detail(() => Outbox, 'outbox'),
     },
   },
   map_user: {
     tabs: {
-      Stock: tab(Stock, 'stock', 'cube'),
-      Installers: tab(Installers, 'installers', 'people'),
-      Map: tab(CompanyMap, 'map', 'map'),
+      Stock: tab(() => Stock, 'stock', 'cube'),
+      Installers: tab(() => Installers, 'installers', 'people'),
+      Map: tab(() => CompanyMap, 'map', 'map'),
       ...EVERYONE,
     },
-    details: { Meter: detail(AssignDetail, 'meters/:serial'), ...OVERSEERS },
+    details: { Meter: detail(() => AssignDetail, 'meters/:serial'), ...OVERSEERS },
   },
   staff: {
     tabs: {
-      Dashboard: tab(Dashboard, 'dashboard', 'grid'),
-      Meters: tab(Meters, 'meters', 'speedometer'),
-      Companies: tab(Companies, 'companies', 'business'),
+      Dashboard: tab(() => Dashboard, 'dashboard', 'grid'),
+      Meters: tab(() => Meters, 'meters', 'speedometer'),
+      Companies: tab(() => Companies, 'companies', 'business'),
       ...EVERYONE,
     },
     details: {
-      Meter: detail(MeterReview, 'meters/:serial'),
-      RegisterBatch: detail(RegisterBatch, 'batches/new'),
-      Company: detail(Company, 'companies/:id'),
-      Users: detail(Users, 'users'),
+      Meter: detail(() => MeterReview, 'meters/:serial'),
+      RegisterBatch: detail(() => RegisterBatch, 'batches/new'),
+      Company: detail(() => Company, 'companies/:id'),
+      Users: detail(() => Users, 'users'),
       ...OVERSEERS,
     },
   },

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useSyncExternalStore } from 'react';
 import { createStore } from 'zustand/vanilla';
 import { dayIn, MINUTE, SECOND, shiftDay, spanInWords, timeIn } from '@rules';
@@ -7,11 +8,15 @@ import { useMe } from './useWorkspace';
 const TICK_MS = 20 * SECOND;
 
 const ticks = createStore(() => ({ now: Date.now() }));
+const tick = () => ticks.setState({ now: Date.now() });
 let readers = 0;
 let ticker;
 
 function subscribe(listener) {
-  if ((readers += 1) === 1) ticker = setInterval(() => ticks.setState({ now: Date.now() }), TICK_MS);
+  if ((readers += 1) === 1) {
+    tick();
+    ticker = setInterval(tick, TICK_MS);
+  }
   const unsubscribe = ticks.subscribe(listener);
   return () => {
     unsubscribe();

@@ -25,8 +25,9 @@ export function useJob(serial) {
   const fetched = useLive(onPhone ? null : resources.meter(serial));
   const finished = fetched.data && FITTED_STATUSES.includes(fetched.data.status) ? fetched.data : null;
   const current = onPhone ?? finished;
-  const [lastSeen, setLastSeen] = useState(null);
-  if (current && current !== lastSeen) setLastSeen(current);
-  const job = current ?? lastSeen;
-  return { job: job && withOwnWork(job, ledger), reassigned: Boolean(!onPhone && fetched.gone), live: fetched };
+  const job = current && withOwnWork(current, ledger);
+  // Kept with the installer's own work in it: a sent install must not look undone while its record is fetched.
+  const [last, setLast] = useState({});
+  if (current && (current !== last.current || ledger !== last.ledger)) setLast({ current, ledger, job });
+  return { job: job ?? last.job, reassigned: Boolean(!onPhone && fetched.gone), live: fetched };
 }

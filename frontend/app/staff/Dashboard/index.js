@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { countOf, DASHBOARD_DAYS, FITTED_STATUSES, plural, STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
+import Highlight from '@/components/live/Highlight';
 import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
+import { useChangedRows } from '@/components/live/useChangedRows';
 import CountTiles from '@/components/meters/CountTiles';
 import Flags from '@/components/meters/Flags';
 import { HELD_STATUSES } from '@/components/meters/options';
@@ -40,6 +43,12 @@ function Progress({ counts }) {
 function Pending({ dashboard: { pendingVerifications, oldestPending }, onSeeAll }) {
   const navigation = useNavigation();
   const clock = useClock();
+  const arrived = useChangedRows(
+    'pending',
+    oldestPending,
+    ({ serial }) => serial,
+    ({ syncedAt }) => syncedAt,
+  );
   const seeAll = pendingVerifications > oldestPending.length && (
     <Button small kind="quiet" label="See all" onPress={onSeeAll} />
   );
@@ -48,15 +57,17 @@ function Pending({ dashboard: { pendingVerifications, oldestPending }, onSeeAll 
       <Card>
         {!oldestPending.length && <LinkRow icon="checkmark-done" title="Nothing is waiting for review" />}
         {oldestPending.map(({ serial, installerName, flags, syncedAt }) => (
-          <LinkRow
-            key={serial}
-            {...statusLooks.installed}
-            title={serial}
-            text={`${installerName} · ${clock.ago(syncedAt)}`}
-            onPress={() => navigation.navigate('Meter', { serial })}
-          >
-            <Flags flags={flags} />
-          </LinkRow>
+          <View key={serial}>
+            <LinkRow
+              {...statusLooks.installed}
+              title={serial}
+              text={`${installerName} · ${clock.ago(syncedAt)}`}
+              onPress={() => navigation.navigate('Meter', { serial })}
+            >
+              <Flags flags={flags} />
+            </LinkRow>
+            <Highlight stamp={arrived.get(serial)} />
+          </View>
         ))}
       </Card>
     </Section>

@@ -1,16 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useFinger, useFrozen } from '@/components/hooks/useFinger';
-import { Awaiting, Column, Spinner, useMotion } from '@/components/ui';
+import { Awaiting, Column, Spinner } from '@/components/ui';
+import Highlight from '../Highlight';
 import { useChangedRows } from '../useChangedRows';
 import { useRefreshControl } from '../useRefreshControl';
 import styles from './styles';
-
-function Highlight() {
-  return <Animated.View testID="changed-row" style={[styles.highlight, useMotion('fadeAway')]} />;
-}
 
 /**
  * The list for something from `useLive`. A row whose `stampOf` changes is highlighted; nothing moves while a
@@ -43,7 +39,7 @@ export default function LiveList({
   const renderItem = ({ item, index }) => (
     <View style={styles.row}>
       {renderRow(item, index)}
-      {changed.has(keyOf(item)) && <Highlight key={changed.get(keyOf(item))} />}
+      <Highlight stamp={changed.get(keyOf(item))} style={styles.highlight} />
     </View>
   );
 

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { AppText, IconButton, IconChip, Row, Tappable, useMotion } from '@/components/ui';
+import { AppText, IconButton, IconChip, Motion, Row, Tappable } from '@/components/ui';
 import { hideToast, toasts } from '@/stores/toasts';
 import { gaps, tones } from '@/styles/tokens';
 import styles from './styles';
@@ -10,7 +9,6 @@ import styles from './styles';
 export default function Toast() {
   const { current } = useStore(toasts);
   const insets = useSafeAreaInsets();
-  const slideDown = useMotion('slideDown');
 
   function open() {
     hideToast();
@@ -20,10 +18,11 @@ export default function Toast() {
   return (
     <View aria-live="polite" style={[styles.lane, { top: insets.top + gaps.sm }]}>
       {current && (
-        <Animated.View
+        <Motion
+          name="slideDown"
           key={current.text}
           testID="toast"
-          style={[styles.toast, { borderColor: tones[current.tone].edge }, slideDown]}
+          style={[styles.toast, { borderColor: tones[current.tone].edge }]}
         >
           <Tappable onPress={open} style={styles.message}>
             <Row gap="ms">
@@ -32,7 +31,7 @@ export default function Toast() {
             </Row>
           </Tappable>
           <IconButton label="Dismiss notice" icon="close" onPress={hideToast} />
-        </Animated.View>
+        </Motion>
       )}
     </View>
   );

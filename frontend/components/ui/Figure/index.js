@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import Animated from 'react-native-reanimated';
 import AppText from '../AppText';
-import { useMotion } from '../motion';
+import Motion from '../Motion';
 import styles from './styles';
 
 /** A number that pulses when it changes. */
 export default function Figure({ value, kind = 'figure', tone }) {
-  const pulse = useMotion('pulse');
   const [seen, setSeen] = useState({ value, changed: false });
   if (value !== seen.value) setSeen({ value, changed: true });
   const text = (
@@ -16,8 +14,8 @@ export default function Figure({ value, kind = 'figure', tone }) {
   );
   if (!seen.changed) return text;
   return (
-    <Animated.View key={value} style={[styles.pulsing, pulse]}>
+    <Motion name="pulse" key={value} style={styles.pulsing}>
       {text}
-    </Animated.View>
+    </Motion>
   );
 }

@@ -1,19 +1,17 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { gaps } from '@/styles/tokens';
 import AppText from '../AppText';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
-import { useMotion } from '../motion';
+import Motion from '../Motion';
 import styles from './styles';
 
 /** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, only its buttons close it. */
 export default function Sheet({ title, subtitle, onClose, holdsText, footer, children, scrolls = true }) {
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
-  const slideUp = useMotion('slideUp');
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -25,13 +23,13 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
           onStartShouldSetResponder={() => !holdsText}
           onResponderRelease={onClose}
         />
-        <Animated.View
+        <Motion
+          name="slideUp"
           style={[
             styles.sheet,
             isDesk && styles.dialog,
             !scrolls && styles.fixed,
             { paddingBottom: insets.bottom + gaps.md },
-            slideUp,
           ]}
         >
           <Row style={styles.heading}>
@@ -59,7 +57,7 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
               {footer}
             </Column>
           )}
-        </Animated.View>
+        </Motion>
       </KeyboardAvoidingView>
     </Modal>
   );
