@@ -3,8 +3,8 @@ import { Refusal } from './refusals.js';
 
 const SHOWN = 20;
 
-export const listInWords = (values) =>
-  values.slice(0, SHOWN).join(', ') + (values.length > SHOWN ? ` and ${values.length - SHOWN} more` : '');
+export const listInWords = (values, most = SHOWN) =>
+  values.slice(0, most).join(', ') + (values.length > most ? ` and ${values.length - most} more` : '');
 
 export const problemInWords = ({ line, value, cause }) => `Line ${line}, “${value}”: ${cause}`;
 

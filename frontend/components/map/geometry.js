@@ -29,12 +29,21 @@ export const pinOf = ({ serial, status, lat, lng }) => ({
   label: `${serial}, ${STATUS_LABELS[status]}`,
 });
 
+function keepSharedTone(crowd, { tone }) {
+  if (crowd.tone !== tone) crowd.tone = 'neutral';
+}
+
 function indexOf(pins) {
   const features = pins
     .filter(({ person }) => !person)
     .map((pin) => ({ type: 'Feature', properties: pin, geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] } }));
   // A few pins merge only where they would cover one another.
-  return new Supercluster({ radius: features.length > FEW_PINS ? 120 : 28, maxZoom: 22 }).load(features);
+  return new Supercluster({
+    radius: features.length > FEW_PINS ? 120 : 28,
+    maxZoom: 22,
+    map: ({ tone }) => ({ tone }),
+    reduce: keepSharedTone,
+  }).load(features);
 }
 
 /**
@@ -48,9 +57,9 @@ export function useMarks(pins, view) {
   const marks = index.getClusters([west, south, east, north], view.zoom).map(({ properties, geometry }) => {
     if (!properties.cluster) return properties;
     const [lng, lat] = geometry.coordinates;
-    const { cluster_id: id, point_count: count } = properties;
+    const { cluster_id: id, point_count: count, tone } = properties;
     const members = () => index.getLeaves(id, Infinity).map((leaf) => leaf.properties);
-    return { id: `${lat} ${lng} ${count}`, lat, lng, count, members, tone: 'neutral', label: plural(count, 'meter') };
+    return { id: `${lat} ${lng} ${count}`, lat, lng, count, members, tone, label: plural(count, 'meter') };
   });
   return [...marks, ...pins.filter(({ person }) => person)];
 }

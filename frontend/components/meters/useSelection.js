@@ -32,15 +32,17 @@ export function useSelection(goal) {
       );
     });
 
+  const remove = (meters) => setChosen(chosen.filter(({ serial }) => !meters.some((meter) => meter.serial === serial)));
+
   return {
     size: chosen.length,
     ready: judged.filter(({ reason }) => !reason).map(({ meter }) => meter),
     lost: judged.filter(({ reason }) => reason),
     accepts,
     add,
+    remove,
     has: (serial) => serials.includes(serial),
-    toggle: (meter) =>
-      serials.includes(meter.serial) ? setChosen(chosen.filter(({ serial }) => serial !== meter.serial)) : add([meter]),
+    toggle: (meter) => (serials.includes(meter.serial) ? remove([meter]) : add([meter])),
     clear: () => setChosen([]),
   };
 }

@@ -22,7 +22,10 @@ export default function AssignBar({ selection, filter }) {
         <Notice
           tone="warning"
           title="Customer details are needed before assigning"
-          text={listInWords(incomplete.map(({ serial }) => serial))}
+          text={listInWords(
+            incomplete.map(({ serial }) => serial),
+            2,
+          )}
         >
           <Button
             small
@@ -30,6 +33,9 @@ export default function AssignBar({ selection, filter }) {
             label="Add details"
             onPress={() => navigation.navigate('Meter', { serial: incomplete[0].serial })}
           />
+          {incomplete.length < ready.length && (
+            <Button small kind="plain" label="Leave them out" onPress={() => selection.remove(incomplete)} />
+          )}
         </Notice>
       )}
       {picking && <AssignSheet meters={ready} onAssigned={selection.clear} onClose={() => setPicking(false)} />}

@@ -10,12 +10,13 @@ import { palette } from '@/styles/tokens';
 import styles from './styles';
 
 /** A thumbnail that opens full size. The bytes are shown from memory, and never reach the image cache on disk. */
-function Photo({ bytes, error, label }) {
+function Photo({ bytes, error, label, large }) {
+  const frame = [styles.thumbnail, large && styles.large];
   const [open, setOpen] = useState(false);
   const source = useMemo(() => bytes && { uri: photoUri(bytes) }, [bytes]);
   if (!source) {
     return (
-      <View style={styles.thumbnail}>
+      <View style={frame}>
         {error ? (
           <AppText kind="small" tone="quiet" centred>
             Photo not loaded
@@ -31,7 +32,7 @@ function Photo({ bytes, error, label }) {
   );
   return (
     <>
-      <Tappable aria-label={`Enlarge ${label}`} onPress={() => setOpen(true)} style={styles.thumbnail}>
+      <Tappable aria-label={`Enlarge ${label}`} onPress={() => setOpen(true)} style={frame}>
         {image('cover')}
       </Tappable>
       {open && (
@@ -45,7 +46,7 @@ function Photo({ bytes, error, label }) {
 
 export function ServerPhoto({ url, label }) {
   const { data, error } = useLive(resources.photo(url));
-  return <Photo bytes={data} error={error} label={label} />;
+  return <Photo large bytes={data} error={error} label={label} />;
 }
 
 export function StoredPhoto({ path, label }) {

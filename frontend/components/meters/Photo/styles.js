@@ -10,5 +10,6 @@ export default StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  large: { width: 140, height: 184 },
   image: { flex: 1 },
 });

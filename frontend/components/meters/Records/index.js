@@ -39,7 +39,16 @@ function Record({ record, customer, withMap }) {
       <Fact label="From the address">{distanceInWords(record.distanceM)}</Fact>
       <Fact label="Captured">{clock.when(record.capturedAt)}</Fact>
       <Fact label="Arrived">{wasSentLate(record.capturedAt, record.syncedAt) && clock.when(record.syncedAt)}</Fact>
-      {withMap && <PinMap label="Where the meter was installed" pins={pins} />}
+      {withMap && (
+        <>
+          <PinMap label="Where the meter was installed" pins={pins} />
+          <Row wrap gap="xs">
+            {pins.map(({ id, tone, label }) => (
+              <Pill key={id} tone={tone} label={label} />
+            ))}
+          </Row>
+        </>
+      )}
     </Card>
   );
 }

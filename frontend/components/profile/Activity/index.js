@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { listInWords } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { eventReason, eventTitle, lateArrival } from '@/components/meters/eventWords';
 import { AppText, Button, Card, Column, LinkRow, Section, TimelineEntry } from '@/components/ui';
@@ -28,7 +29,6 @@ export function ActivityRow({ row }) {
   const navigation = useNavigation();
   const clock = useClock();
   const { serials } = row;
-  const more = serials.length - SERIALS_SHOWN;
   return (
     <Column gap="sm" style={row.closesDay && styles.closesDay}>
       {row.opensDay && (
@@ -40,11 +40,7 @@ export function ActivityRow({ row }) {
         tone={statusLooks[row.to].tone}
         title={eventTitle(row)}
         time={clock.timeOf(row.at)}
-        lines={[
-          serials.slice(0, SERIALS_SHOWN).join(', ') + (more > 0 ? ` and ${more} more` : ''),
-          eventReason(row),
-          lateArrival(row, clock),
-        ]}
+        lines={[listInWords(serials, SERIALS_SHOWN), eventReason(row), lateArrival(row, clock)]}
         isLast={row.closesDay}
         onPress={serials.length === 1 ? () => navigation.push('Meter', { serial: row.meterSerial }) : undefined}
       />
