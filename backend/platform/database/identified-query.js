@@ -10,8 +10,11 @@ export class IdentifiedQuery extends pg.Query {
   #identity;
   #identified = false;
 
-  constructor(identity, config, callback) {
-    super({ ...config, queryMode: 'extended' }, undefined, callback);
+  constructor(identity, { name, text, values }, callback) {
+    // pg copies a config object slowly, and takes these as they are.
+    super(text, values, callback);
+    this.name = name;
+    this.queryMode = 'extended';
     this.#identity = identity;
   }
 

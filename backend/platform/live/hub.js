@@ -3,7 +3,7 @@ import { audience, audiencesOf } from '#rules';
 // Room for several 500-meter bursts. A client further behind than this has stopped reading.
 const MOST_UNSENT_BYTES = 512 * 1024;
 // Frames leave at once, unless others left less than this long ago. A busy socket then costs one system call for many.
-const GATHER_MS = 5;
+const GATHER_MS = 10;
 
 /** This process's signed-in sockets, by audience. A member is `{ socket, wire, account }`; `wire` is its TCP socket. */
 export function createHub() {
