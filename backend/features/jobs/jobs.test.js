@@ -49,7 +49,7 @@ test('a job counts as delivered only from its holder, in its current revision', 
 test('a long list of jobs comes in parts', async () => {
   const { staff, supervisor, company } = world;
   const user = await world.join('Busy Bola', 'installer', company.id);
-  const serials = await world.register(201);
+  const serials = await world.register(101);
   await staff.post('/allocations', { serials, mapOrgId: company.id });
   await Promise.all(serials.map((serial) => correct({ serial })));
   await supervisor.post('/assignments', {

@@ -6,7 +6,7 @@ import { installerUpdated } from '#platform/live/presence.js';
 import { meterDetails } from '../meters/details.js';
 
 // Small enough for a weak signal; the phone asks again while there is more.
-export const JOBS_PER_REPLY = 200;
+export const JOBS_PER_REPLY = 100;
 
 const held = z.array(z.tuple([fields.serial, fields.version])).max(LIMITS.jobsOnPhone);
 
