@@ -6,11 +6,22 @@ const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 
 // In Node, the phone's storage code runs over stand-ins for the native modules under it.
 const phoneModules = Object.fromEntries(
-  ['expo-crypto', 'expo-file-system', 'expo-secure-store', 'expo-sqlite/kv-store'].map((name) => [name, here('frontend/testing/native-storage.js')]),
+  ['expo-crypto', 'expo-file-system', 'expo-secure-store', 'expo-sqlite/kv-store'].map((name) => [
+    name,
+    here('frontend/testing/native-storage.js'),
+  ]),
 );
 
 const project = (name, include, env) => ({
-  resolve: { alias: { '@': here('frontend'), '@rules': here('rules/index.js'), '#platform': here('backend/platform'), '#testing': here('backend/testing'), ...phoneModules } },
+  resolve: {
+    alias: {
+      '@': here('frontend'),
+      '@rules': here('rules/index.js'),
+      '#platform': here('backend/platform'),
+      '#testing': here('backend/testing'),
+      ...phoneModules,
+    },
+  },
   test: {
     name,
     include: [include],

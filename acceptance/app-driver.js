@@ -1,6 +1,6 @@
 import { CUSTOMER } from '#testing/rollout.js';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
 
 /** A browser of its own, with a camera and a GPS at the customer's door. */

@@ -27,9 +27,9 @@
         <button id="again" type="button" class="quiet">Ask for a new code</button>
       </form>
       <div id="back" class="card" hidden>
-<a id="return" class="button">Return to the app</a>
-</div>
-<p role="alert"></p>
+        <a id="return" class="button">Return to the app</a>
+      </div>
+      <p role="alert"></p>
     </main>
   </body>
 </html>

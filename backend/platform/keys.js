@@ -7,7 +7,7 @@ import { renameDurably } from './disk.js';
 
 const KEY_BYTES = 32;
 
-export const keyFileOf = (config) => path.join(config.dataDir, 'encryption.key');
+const keyFileOf = (config) => path.join(config.dataDir, 'encryption.key');
 const usesKeyFile = (config) => !config.encryptionKey && !config.databaseUrl;
 
 /** Where the key comes from, in words for the operator. */

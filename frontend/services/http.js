@@ -7,7 +7,7 @@ const PROBE_TIMEOUT_MS = 5 * SECOND;
 const RENEW_AT = 0.7;
 
 /** A request that did not succeed. `status` is 0 when our server gave no answer. */
-export class RequestFailure extends Error {
+class RequestFailure extends Error {
   constructor(status, { code, message, ...details } = {}, retryAfter) {
     super(message ?? 'The server cannot be reached. Check your connection and try again.');
     Object.assign(this, { status, code, details, retryAfter });

@@ -7,7 +7,7 @@ import { Refusal } from '#rules';
 import { PUBLIC } from '#platform/http/guard.js';
 
 const folder = (relative) => fileURLToPath(new URL(relative, import.meta.url));
-export const WEB_APP = folder('../../../dist/web');
+const WEB_APP = folder('../../../dist/web');
 const PAGES = folder('../../pages');
 
 const Settings = z.object({ tileUrl: z.string().nullable(), tileCredit: z.string().nullable(), demo: z.boolean() });
