@@ -129,6 +129,7 @@ test('two tabs share one queue, and send it once', async ({ rollout, backend, op
   await first.tap('Start');
   await expect(second.text('1 pending')).toBeVisible();
   await goOnline(first);
+  await expect.poll(() => statusOf(rollout, serial)).toBe('in_progress');
   await expect(second.text('1 pending')).toBeHidden();
   expect(
     backend.switchboard.requests.filter(

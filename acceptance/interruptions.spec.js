@@ -96,3 +96,17 @@ test('a row does not move under a finger', async ({ rollout, open }) => {
   await app.tap('Back');
   await expect(app.item(`meter-${first}`)).toBeHidden();
 });
+
+test('a list that shrinks before its rows are measured raises no error', async ({ rollout, open }) => {
+  const serials = await rollout.register(8);
+  // The browser build measures a row on a zero timer, which a busy device runs late.
+  const runTimersLate = () => {
+    const onTime = window.setTimeout;
+    window.setTimeout = (work, ms, ...rest) => onTime(work, ms || 1500, ...rest);
+  };
+  const app = await open(rollout.staff, '/meters', { prepare: (page) => page.addInitScript(runTimersLate) });
+  await app.item(`meter-${serials[7]}`).waitFor();
+  await app.fill({ 'Search by serial': serials[7] });
+  await expect(app.item(/^meter-/)).toHaveCount(1);
+  await app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+});

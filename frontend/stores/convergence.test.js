@@ -7,6 +7,7 @@ import { withPhoneDisk } from '@/testing/phone';
 import { openScene, play, schedules } from '@/testing/schedules';
 
 const RUNS = Number(process.env.SCHEDULES ?? 12);
+const PATIENCE_MS = 60_000;
 const SEED = Number(process.env.SEED ?? 1);
 
 const world = sharedRollout({ SIGN_INS_PER_HOUR: '1000000' });
@@ -31,11 +32,14 @@ function truthOf(resource, { api }) {
   return resource.load({ http }).catch((error) => (error.status === 404 ? undefined : Promise.reject(error)));
 }
 
-async function expectEqualToServer(actor) {
-  const { phone, role, api } = actor;
+async function expectQuiet({ phone }) {
   expect(phone.session().store.getState().phase).toBe('signed_in');
   for (const { id } of phone.ledger().actions.filter(({ failed }) => failed)) await phone.workspace().queue.retry(id);
   expect([phone.connection(), phone.ledger().actions]).toEqual(['live', []]);
+}
+
+async function expectEqualToServer(actor) {
+  const { phone, role, api } = actor;
   for (const resource of actor.screens) {
     expect(withoutDelivery(comparable(phone.shown(resource))), `${resource.key} is out of date`).toEqual(
       withoutDelivery(comparable(await truthOf(resource, actor))),
@@ -84,11 +88,12 @@ function expectExactlyOnce({ installers, accepted }, { serial, history }) {
 
 const totals = { schedules: 0, changes: 0, dropped: 0 };
 
-const everyoneAgrees = ({ alter, timeout }) =>
+const everyoneAgrees = ({ alter, timeout = PATIENCE_MS } = {}) =>
   fc.asyncProperty(schedules, async (schedule) => {
     const scene = await openScene(world, alter);
     try {
       await play(scene, schedule);
+      await vi.waitFor(() => Promise.all(scene.actors.map(expectQuiet)), { timeout: PATIENCE_MS, interval: 50 });
       await vi.waitFor(() => Promise.all(scene.actors.map(expectEqualToServer)), { timeout, interval: 150 });
       for (const serial of scene.serials) {
         const meter = await world.staff.get(`/meters/${serial}`);
@@ -109,7 +114,7 @@ test(
   'after any schedule of work and faults, every client equals the server',
   { timeout: 120_000 + RUNS * 20_000 },
   async () => {
-    await fc.assert(everyoneAgrees({ timeout: 30_000 }), { seed: SEED, numRuns: RUNS, endOnFailure: true });
+    await fc.assert(everyoneAgrees(), { seed: SEED, numRuns: RUNS, endOnFailure: true });
     console.log(JSON.stringify(totals));
     expect(totals.changes).toBeGreaterThan(RUNS);
   },

@@ -6,6 +6,7 @@ import { Awaiting, Column, Spinner } from '@/components/ui';
 import Highlight from '../Highlight';
 import { useChangedRows } from '../useChangedRows';
 import { useRefreshControl } from '../useRefreshControl';
+import Cell from './Cell';
 import styles from './styles';
 
 /**
@@ -52,6 +53,7 @@ export default function LiveList({
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={renderItem}
+        CellRendererComponent={Cell}
         onEndReached={live.loadMore}
         onEndReachedThreshold={1}
         // At the top, a new first row should come into view.
