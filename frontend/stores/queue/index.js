@@ -38,7 +38,8 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
         await vault.write(RECORD, after);
         vault.tellOthers();
       }
-      store.setState(after);
+      // Reading the disk gives new objects, which would redraw every job just as one is being sent.
+      if (JSON.stringify(after) !== JSON.stringify(store.getState())) store.setState(after);
       const kept = new Set(photosIn(after));
       for (const path of photosIn(before)) if (!kept.has(path)) await vault.removePhoto(path);
       return after;
