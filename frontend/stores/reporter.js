@@ -16,7 +16,7 @@ export function createReporter({ http, queue, timing }) {
       for (const pair of fresh) reported.add(String(pair));
     } catch (failure) {
       lastUnsent = null;
-      // With no signal, the next resync is the retry.
+      // With no signal there is no hurry: a reconnect reports at once.
       if (failure.status !== 401) soon(failure.status ? timing.reloadAfterFailureMs : timing.pollMs);
     }
   }

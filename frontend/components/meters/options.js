@@ -13,3 +13,4 @@ export const statusOptions = (statuses) => [
 
 /** The statuses that a meter can have once it is with an installer, in the order of the work. */
 export const HELD_STATUSES = ['assigned', 'in_progress', 'installed', 'verified', 'failed', 'rejected'];
+export const STATUSES_IN_ORDER = ['registered', 'allocated', ...HELD_STATUSES];

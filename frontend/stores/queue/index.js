@@ -69,8 +69,9 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
   async function sendAll() {
     while (!stopped) {
       const ledger = await reread();
-      const waits = sendable(ledger).map(({ id }) => (notBefore.get(id) ?? 0) - Date.now());
-      const action = sendable(ledger)[waits.findIndex((wait) => wait <= 0)];
+      const candidates = sendable(ledger);
+      const waits = candidates.map(({ id }) => (notBefore.get(id) ?? 0) - Date.now());
+      const action = candidates[waits.findIndex((wait) => wait <= 0)];
       if (!action) return waits.length && retryIn(Math.min(...waits));
       let meter;
       try {

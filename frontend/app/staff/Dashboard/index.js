@@ -11,7 +11,7 @@ import Screen from '@/components/live/Screen';
 import { useChangedRows } from '@/components/live/useChangedRows';
 import CountTiles from '@/components/meters/CountTiles';
 import Flags from '@/components/meters/Flags';
-import { HELD_STATUSES } from '@/components/meters/options';
+import { STATUSES_IN_ORDER } from '@/components/meters/options';
 import { AppText, Button, Card, Column, DayChart, Figure, LinkRow, Panes, Ring, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { statusLooks } from '@/styles/tokens';
@@ -98,7 +98,7 @@ export default function Dashboard({ navigation }) {
             <CountTiles
               fourAcross={isDesk}
               counts={dashboard.counts}
-              statuses={['registered', 'allocated', ...HELD_STATUSES]}
+              statuses={STATUSES_IN_ORDER}
               onOpen={showMeters}
             />
             <Panes beside={isDesk}>

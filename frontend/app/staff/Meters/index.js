@@ -2,7 +2,7 @@ import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
 import MeterBrowser from '@/components/meters/MeterBrowser';
-import { companyOptions, HELD_STATUSES } from '@/components/meters/options';
+import { companyOptions, STATUSES_IN_ORDER } from '@/components/meters/options';
 import { Button, Column, SelectField } from '@/components/ui';
 import { resources } from '@/stores/resources';
 
@@ -37,7 +37,7 @@ export default function Meters({ navigation, route: { params } }) {
     <MeterBrowser
       title="Meters"
       subtitle={me.orgName}
-      statuses={['registered', 'allocated', ...HELD_STATUSES]}
+      statuses={STATUSES_IN_ORDER}
       scope={{ mapOrgId }}
       tools={tools}
       extra={!isDesk && byCompany}

@@ -14,6 +14,8 @@ import { announce } from '@/stores/toasts';
 import { openJobsOf, presenceInWords } from '../presence';
 import styles from './styles';
 
+export const assignVerb = (meters) => (meters.length && meters.every(needsAnotherInstaller) ? 'Reassign' : 'Assign');
+
 const movableTo = (meters, { uid }) =>
   meters.filter((meter) => !needsAnotherInstaller(meter) || meter.installerId !== uid);
 
@@ -70,7 +72,7 @@ export function AssignSheet({ meters, onAssigned, onClose }) {
   const [chosenUid, setChosenUid] = useState(null);
   const candidates = useCandidates(roster.data?.items, meters);
   const chosen = candidates?.find(({ uid }) => uid === chosenUid);
-  const verb = meters.length && meters.every(needsAnotherInstaller) ? 'Reassign' : 'Assign';
+  const verb = assignVerb(meters);
   const warnings = (roster.data?.items ?? []).flatMap((holder) =>
     handoverWarnings(
       holder,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { hasCustomerDetails, listInWords, needsAnotherInstaller } from '@rules';
-import { AssignSheet } from '@/components/installers/AssignSheet';
+import { hasCustomerDetails, listInWords } from '@rules';
+import { AssignSheet, assignVerb } from '@/components/installers/AssignSheet';
 import { Button, Notice } from '@/components/ui';
 import SelectionBar from '../SelectionBar';
 
@@ -10,7 +10,7 @@ export default function AssignBar({ selection, filter }) {
   const [picking, setPicking] = useState(false);
   const { ready } = selection;
   const incomplete = ready.filter((meter) => !hasCustomerDetails(meter));
-  const label = ready.length && ready.every(needsAnotherInstaller) ? 'Reassign' : 'Assign';
+  const label = assignVerb(ready);
   return (
     <SelectionBar
       selection={selection}
