@@ -48,6 +48,7 @@ export function createCommands({ http, cache }) {
       filter.statuses.length
         ? (await fetchPages(http, '/meters', asParams(filter), LIMITS.metersPerRequest)).items
         : [],
+    checkSerials: (serials) => http.post('/batches/check', { serials }),
     geocode: (address) => http.post('/geocode', { address }),
     nextPendingSerial: async (uid) =>
       (await http.get(`/installers/${uid}`, { days: RECORD_PERIODS[0] })).nextPendingSerial,
