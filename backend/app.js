@@ -7,6 +7,7 @@ import helmet from 'helmet';
 import { CLOSE_CODES, LIMITS, MINUTE, Refusal, refusalOf } from '#rules';
 import { answerError } from '#platform/http/errors.js';
 import { addGuard } from '#platform/http/guard.js';
+import { addIdempotency } from '#platform/http/idempotency.js';
 import { addRateLimits } from '#platform/http/rates.js';
 import authRoutes from './features/auth/routes.js';
 import batchRoutes from './features/batches/routes.js';
@@ -22,6 +23,7 @@ import organisationRoutes from './features/organisations/routes.js';
 import setupRoutes from './features/setup/routes.js';
 import systemRoutes from './features/system/routes.js';
 import userRoutes from './features/users/routes.js';
+import writeRoutes from './features/writes/routes.js';
 
 const FEATURES = [
   systemRoutes,
@@ -37,6 +39,7 @@ const FEATURES = [
   installerRoutes,
   dashboardRoutes,
   notificationRoutes,
+  writeRoutes,
   liveRoutes,
 ];
 
@@ -110,6 +113,7 @@ export async function buildApp(platform, { https, extras = [] } = {}) {
     },
   });
   addGuard(app, platform, await addRateLimits(app, platform));
+  addIdempotency(app);
   for (const feature of [...extras, ...FEATURES]) await feature(app, platform);
   return app;
 }

@@ -1,12 +1,13 @@
 import { MINUTE, THRESHOLDS } from './limits.js';
 
 /**
- * When work counts as done. A phone's time is capped at its arrival. A clock that is plainly wrong is not
- * `trusted`: its work counts on arrival and gives no time on site.
+ * When work counts as done. A phone's time is believed only between the job's assignment and the work's arrival.
+ * One outside that is not `trusted`: its work counts on arrival and gives no time on site.
  */
-export function captureTime(claimed, arrivedAt) {
-  const ahead = claimed ? Date.parse(claimed) - Date.parse(arrivedAt) : 0;
-  const trusted = ahead <= THRESHOLDS.clockAheadMs && -ahead <= THRESHOLDS.clockBehindMs;
+export function captureTime(claimed, assignedAt, arrivedAt) {
+  if (!claimed) return { at: arrivedAt, trusted: true };
+  const ahead = Date.parse(claimed) - Date.parse(arrivedAt);
+  const trusted = ahead <= THRESHOLDS.clockAheadMs && Date.parse(claimed) >= Date.parse(assignedAt);
   return { at: trusted && ahead < 0 ? new Date(claimed).toISOString() : arrivedAt, trusted };
 }
 

@@ -29,7 +29,7 @@ export const THRESHOLDS = {
   staleLocationMs: 2 * HOUR,
   sentLateMs: 2 * MINUTE,
   clockAheadMs: 2 * MINUTE,
-  clockBehindMs: 365 * DAY,
+  unseenControlMs: SECOND,
   leastSample: 3,
   inviteMs: 7 * DAY,
   keptPhotosMs: 7 * DAY,

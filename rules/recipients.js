@@ -23,22 +23,23 @@ const PHRASES = {
 
 /** Pairs of an audience and what one change tells it. */
 function newsOf({ status, mapOrgId, installerId, previousInstallerId }) {
+  const holder = (uid) => audience.holder(uid, mapOrgId);
   const tell = (names) => names.map((name) => [name, status]);
   switch (status) {
     case 'allocated':
       return tell([audience.company(mapOrgId)]);
     case 'assigned':
-      if (!previousInstallerId || previousInstallerId === installerId) return tell([audience.user(installerId)]);
+      if (!previousInstallerId || previousInstallerId === installerId) return tell([holder(installerId)]);
       return [
-        [audience.user(installerId), 'reassigned'],
-        [audience.user(previousInstallerId), 'lost'],
+        [holder(installerId), 'reassigned'],
+        [holder(previousInstallerId), 'lost'],
       ];
     case 'installed':
     case 'failed':
       return tell(overseersOf(mapOrgId));
     case 'verified':
     case 'rejected':
-      return tell([audience.user(installerId), audience.company(mapOrgId)]);
+      return tell([holder(installerId), audience.company(mapOrgId)]);
     default:
       return [];
   }

@@ -3,6 +3,10 @@ const CATALOGUE = {
   bad_request: [400, 'The request could not be read.'],
   not_signed_in: [401, 'Sign in to continue.'],
   wrong_code: [401, 'That code is wrong or has expired. Check it, or ask for a new one.'],
+  long_code_needed: [
+    401,
+    'Too many wrong codes were tried for this address. Enter the long code from the same e-mail.',
+  ],
   session_ended: [401, 'Your sign-in has ended. Sign in again.'],
   account_disabled: [401, 'Account not activated'],
   account_not_activated: [403, 'Account not activated'],
@@ -13,6 +17,7 @@ const CATALOGUE = {
   invalid_input: [422, 'Something in the form is not right.'],
   duplicate_serials: [422, 'Some serials are duplicates.'],
   customer_required: [422, 'Save the customer’s name, account number, address and pin before assigning.'],
+  mailbox_refused: [422, 'The mail server refused this e-mail address. Check its spelling.'],
   too_fast: [429, 'Too many requests. Wait a moment and try again.'],
   server_fault: [500, 'Something went wrong on the server.'],
   unavailable: [503, 'The server cannot do that just now. Try again shortly.'],

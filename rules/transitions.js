@@ -35,7 +35,8 @@ export function objectionTo(user, meter, { to, installerId }) {
     const role = TRANSITIONS[meter.status][to];
     const [now, next] = [meter.status, to].map((status) => STATUS_LABELS[status].toLowerCase());
     const why = role ? `That step belongs to another role: ${ROLE_LABELS[role]}.` : null;
-    return new Refusal('not_allowed', why ?? `A meter that is ${now} cannot become ${next}.`);
+    const never = now === next ? `That meter is already ${now}.` : `A meter that is ${now} cannot become ${next}.`;
+    return new Refusal('not_allowed', why ?? never);
   }
   if (to !== 'assigned') return null;
   if (!hasCustomerDetails(meter)) return new Refusal('customer_required');
@@ -47,3 +48,13 @@ export function objectionTo(user, meter, { to, installerId }) {
 
 /** The status that each kind of queued action leads to. */
 export const ACTION_STATUS = { start: 'in_progress', install: 'installed', fail: 'failed' };
+
+/** Who last changed `what`, and how. Staff's names are not shown outside the utility. */
+export function changeInWords({ to, byName, installerName }, what, time) {
+  const deeds = {
+    assigned: `assigned ${what} to ${installerName}`,
+    in_progress: `started ${what}`,
+    failed: `reported ${what} as failed`,
+  };
+  return `${byName ?? ROLE_LABELS.staff} ${deeds[to] ?? `${to} ${what}`} at ${time}.`;
+}

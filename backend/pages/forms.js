@@ -10,14 +10,19 @@ export async function post(path, body) {
   if (!response.ok) throw new Error((await response.json()).message);
 }
 
+const alert = document.querySelector('[role=alert]');
+// An error is about what was sent, so it goes when that changes.
+document.addEventListener('input', () => (alert.textContent = ''));
+
 export function show(id) {
+  alert.textContent = '';
   for (const card of document.querySelectorAll('.card')) card.hidden = card.id !== id;
   byId(id).querySelector('input')?.focus();
 }
 
 export function onSubmit(id, handle) {
   const form = byId(id);
-  const [button, alert] = [form.querySelector('button'), document.querySelector('[role=alert]')];
+  const button = form.querySelector('button');
   form.addEventListener('submit', async (event) => {
     event.preventDefault();
     button.disabled = true;

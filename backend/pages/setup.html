@@ -26,8 +26,10 @@
         <button>Set up</button>
       </form>
       <div id="done" class="card" hidden>
-        <p>All set. Sign in with the e-mail address you gave.</p>
+        <p>All set. Sign in as <strong id="address"></strong>.</p>
         <a class="button" href="/app">Open the app</a>
+        <button id="correct" type="button" class="quiet">Correct these details</button>
+        <p>This link works until the first sign-in.</p>
       </div>
       <p role="alert"></p>
     </main>

@@ -5,5 +5,8 @@ for (const zone of new Set([here, ...Intl.supportedValuesOf('timeZone')])) byId(
 
 onSubmit('setup', async (typed) => {
   await post('/setup', { ...typed, token: query.token });
+  byId('address').textContent = typed.email;
   show('done');
 });
+
+byId('correct').addEventListener('click', () => show('setup'));

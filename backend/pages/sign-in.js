@@ -7,6 +7,7 @@ onSubmit('ask', async (typed) => {
   await post('/auth/code', { email: typed.email, codeChallenge });
   email = typed.email;
   byId('address').textContent = email;
+  byId('prove').reset();
   show('prove');
 });
 

@@ -1,37 +1,44 @@
 import { LRUCache } from 'lru-cache';
 import { MINUTE, Refusal } from '#rules';
 
-const ACTIVE_ACCOUNTS = `
-  select u.uid, u.role, u.org_id as "orgId", (select time_zone from organisations where type = 'utility') as "timeZone"
-  from users u join organisations o on o.id = u.org_id
-  where u.uid = any ($1) and u.status = 'active' and o.active`;
+const SESSIONS = `
+  select s.id as "sessionId", u.uid, u.role, u.org_id as "orgId", s.ended, u.status = 'active' and o.active as active,
+    (select time_zone from organisations where type = 'utility') as "timeZone"
+  from sessions s join users u using (uid) join organisations o on o.id = u.org_id where s.id = any ($1)`;
 
-/** Who a token's user is now. The database checks the same again in every query, so this may be a cache. */
+/** Who a session's user is now. `forget` must follow every change to a user or their sessions. */
 export function createAccounts(db) {
+  // For each uid, its accounts by session.
   const cache = new LRUCache({ max: 50_000, ttl: 10 * MINUTE });
   let generation = 0;
 
-  async function find(uid) {
-    while (!cache.has(uid)) {
+  async function find({ uid, sessionId }) {
+    for (;;) {
+      const known = cache.get(uid)?.get(sessionId);
+      if (known) return known;
       const asked = generation;
-      const [account] = await db.service.query(ACTIVE_ACCOUNTS, [[uid]]);
+      const [{ ended, active, ...account } = { ended: true }] = await db.service.query(SESSIONS, [[sessionId]]);
       if (asked !== generation) continue;
-      if (!account) throw new Refusal('account_disabled');
-      cache.set(uid, account);
+      if (active === false) throw new Refusal('account_disabled');
+      if (ended) throw new Refusal('session_ended');
+      cache.set(uid, (cache.get(uid) ?? new Map()).set(sessionId, account));
     }
-    return cache.get(uid, { allowStale: true });
   }
 
-  /** Forgets one account, or all of them. */
+  /** Forgets one user, or all of them. */
   function forget(uid) {
     generation += 1;
     if (uid) cache.delete(uid);
     else cache.clear();
   }
 
-  async function rolesOf(uids) {
-    return new Map((await db.service.query(ACTIVE_ACCOUNTS, [uids])).map(({ uid, role }) => [uid, role]));
+  /** Those of `accounts` whose session has ended or whose rights have changed. */
+  async function outdated(accounts) {
+    const rows = await db.service.query(SESSIONS, [accounts.map(({ sessionId }) => sessionId)]);
+    const rightsOf = ({ sessionId, role, orgId }) => `${sessionId} ${role} ${orgId}`;
+    const current = new Set(rows.filter(({ active, ended }) => active && !ended).map(rightsOf));
+    return new Set(accounts.filter((account) => !current.has(rightsOf(account))));
   }
 
-  return { find, forget, rolesOf };
+  return { find, forget, outdated };
 }

@@ -23,6 +23,7 @@ export function createMailer(config, log) {
         await transport.sendMail({ from, to: { address: to }, subject, text });
       } catch (error) {
         log.error({ err: error }, 'mail was not sent');
+        if (error.command === 'RCPT TO' && error.responseCode >= 500) throw new Refusal('mailbox_refused');
         throw new Refusal('unavailable', 'The e-mail could not be sent. Try again shortly.');
       }
     },

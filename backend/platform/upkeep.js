@@ -12,6 +12,7 @@ const WORN_TABLES = `
 export async function removeExpired({ db, now }) {
   const moment = now();
   await db.service.query('delete from sign_in_codes where expires_at < $1', [moment]);
+  await db.service.query(`delete from sign_in_tries where at < $1::timestamptz - interval '1 hour'`, [moment]);
   await db.service.query('delete from sessions where expires_at < $1', [moment]);
   await db.service.query('delete from idempotency_keys where created_at < $1', [
     new Date(Date.parse(moment) - IDEMPOTENCY_KEY_MS),

@@ -51,6 +51,7 @@ export function caller(url, accessToken) {
     post: verb('POST'),
     put: verb('PUT'),
     patch: verb('PATCH'),
+    delete: verb('DELETE'),
   };
 }
 

@@ -7,7 +7,7 @@ const PROBE_TIMEOUT_MS = 5 * SECOND;
 const RENEW_AT = 0.7;
 
 /** A request that did not succeed. `status` is 0 when our server gave no answer. */
-class RequestFailure extends Error {
+export class RequestFailure extends Error {
   constructor(status, { code, message, ...details } = {}, retryAfter) {
     super(message ?? 'The server cannot be reached. Check your connection and try again.');
     Object.assign(this, { status, code, details, retryAfter });
@@ -95,6 +95,7 @@ export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused
     post: withBody('post'),
     put: withBody('put'),
     patch: withBody('patch'),
+    delete: withBody('delete'),
     isReachable: () => send(baseUrl, { url: '/health', timeout: PROBE_TIMEOUT_MS }).then(Boolean, () => false),
     close: () => (closed = true),
   };

@@ -1,14 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import { CLOSE_CODES, HOUR } from '@rules';
+import { CLOSE_CODES, HOUR, MINUTE } from '@rules';
 import { backoffMs } from '@/services/backoff';
 import { openSocket } from '@/services/socket';
+
+// The last contact is shown to the minute.
+const CONTACT_STEP_MS = MINUTE / 2;
 
 /**
  * The live connection, and an honest word for it: `live`, `reconnecting`, `polling` or `offline`.
  * `onResync` is called whenever events may have been missed, always after subscribing. `onLost` gets the last
- * moment at which none was.
+ * moment at which none was. `onContact` gets the time of the latest contact, to give as `lastContactAt` after a restart.
  */
-export function createConnection({ device, http, timing, onResync, onLost }) {
+export function createConnection({ device, http, timing, onResync, onLost, lastContactAt = Date.now(), onContact }) {
   const store = createStore(() => ({ state: 'reconnecting', offlineSince: null, inDoubt: false }));
   const frameHandlers = new Set();
   const isLive = () => store.getState().state === 'live';
@@ -16,9 +19,14 @@ export function createConnection({ device, http, timing, onResync, onLost }) {
   let attempt = 0;
   let failures = 0;
   let presentedToken, refusedToken;
-  let reachedAt = Date.now();
+  let reachedAt = lastContactAt;
   let stopped = false;
   let retryTimer, renewTimer, pollTimer;
+
+  function reached(moment) {
+    reachedAt = moment;
+    onContact(moment);
+  }
 
   async function poll() {
     clearTimeout(pollTimer);
@@ -26,7 +34,7 @@ export function createConnection({ device, http, timing, onResync, onLost }) {
     const reachable = await http.isReachable();
     if (isLive() || stopped) return;
     if (!reachable) return store.setState({ state: 'offline', offlineSince: reachedAt });
-    reachedAt = Date.now();
+    reached(Date.now());
     store.setState({ state: 'polling', offlineSince: null });
     onResync();
   }
@@ -49,6 +57,7 @@ export function createConnection({ device, http, timing, onResync, onLost }) {
 
   function onReady() {
     failures = 0;
+    reached(Date.now());
     clearTimeout(pollTimer);
     pollTimer = null;
     store.setState({ state: 'live', offlineSince: null, inDoubt: false });
@@ -57,6 +66,7 @@ export function createConnection({ device, http, timing, onResync, onLost }) {
   }
 
   function onFrame(frame) {
+    if (Date.now() - reachedAt > CONTACT_STEP_MS) reached(Date.now());
     if (store.getState().inDoubt) store.setState({ inDoubt: false });
     if (frame.type === 'resync') onResync();
     else frameHandlers.forEach((handler) => handler(frame));
@@ -64,7 +74,7 @@ export function createConnection({ device, http, timing, onResync, onLost }) {
 
   function onEnd() {
     if (isLive()) {
-      reachedAt = socket.heardAt();
+      reached(socket.heardAt());
       store.setState({ state: 'reconnecting' });
       onLost(reachedAt);
     } else if (!pollTimer) poll();

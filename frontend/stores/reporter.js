@@ -1,4 +1,4 @@
-/** Tells supervisors, through the server, what is waiting on this phone and which jobs it has stored. */
+/** Tells supervisors, through the server, what is waiting on this phone, which jobs it has stored and where it was. */
 export function createReporter({ http, queue, timing }) {
   const reported = new Set();
   let stored = [];
@@ -7,11 +7,13 @@ export function createReporter({ http, queue, timing }) {
   let turn = Promise.resolve();
 
   async function report() {
-    const unsent = queue.store.getState().actions.length;
+    const { actions, place } = queue.store.getState();
+    const unsent = actions.length;
     const fresh = stored.filter((pair) => !reported.has(String(pair)));
-    if (unsent === lastUnsent && !fresh.length) return;
+    if (unsent === lastUnsent && !fresh.length && !place) return;
     try {
-      await http.post('/jobs/report', { unsent, stored: fresh });
+      await http.post('/jobs/report', { unsent, stored: fresh, place });
+      if (place) await queue.placeReported(place);
       lastUnsent = unsent;
       for (const pair of fresh) reported.add(String(pair));
     } catch (failure) {

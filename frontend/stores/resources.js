@@ -61,7 +61,7 @@ async function loadChosen(http, serials) {
 }
 
 export const resources = {
-  me: { key: 'me', incidental: true, pinned: true, load: one('/me'), affectedBy: () => false },
+  me: { key: 'me', incidental: true, pinned: true, load: one('/me'), affectedBy: ({ type }) => type === 'me.updated' },
   settings: { key: 'settings', incidental: true, load: one('/settings'), affectedBy: () => false },
   jobs: { key: 'jobs', pinned: true, load: syncJobs, isPartial: ({ more }) => more, affectedBy: isMeterEvent },
   dashboard: { key: 'dashboard', load: one('/dashboard'), affectedBy: isMeterEvent },
@@ -124,16 +124,16 @@ export const resources = {
   }),
 
   // The company's figures beside the installer's move with everybody's work.
-  installer: (uid, days) => ({
-    key: `installer ${uid} ${days}`,
-    load: one(`/installers/${encodeURIComponent(uid)}`, { days }),
+  installer: (uid, days, mapOrgId) => ({
+    key: ['installer', uid, days, mapOrgId].filter(Boolean).join(' '),
+    load: one(`/installers/${encodeURIComponent(uid)}`, { days, mapOrgId }),
     affectedBy: (event) =>
       concerns(uid)(event) || ['installed', 'failed', 'verified', 'rejected'].includes(event.status),
   }),
 
-  activity: (uid) => ({
-    key: `activity ${uid}`,
-    load: scrolledPages(`/installers/${encodeURIComponent(uid)}/activity`, 'id'),
+  activity: (uid, mapOrgId) => ({
+    key: ['activity', uid, mapOrgId].filter(Boolean).join(' '),
+    load: scrolledPages(`/installers/${encodeURIComponent(uid)}/activity`, 'id', { mapOrgId }),
     affectedBy: concerns(uid),
   }),
 

@@ -3,14 +3,26 @@ import { SECOND } from '@rules';
 
 const SHOWN_MS = 5 * SECOND;
 
-/** The one notice at the top of the screen. A newer one takes its place. */
-export const toasts = createStore(() => ({ current: null }));
+/** The notices under a screen's title: the latest `news`, for a moment, and each of `failures` until it is dismissed. */
+export const toasts = createStore(() => ({ news: null, failures: [] }));
+
 let timer;
 
-export const hideToast = () => toasts.setState({ current: null });
+export const hideToast = (toast) =>
+  toasts.setState(({ news, failures }) => ({
+    news: news === toast ? null : news,
+    failures: failures.filter((other) => other !== toast),
+  }));
+
+export const clearToasts = () => toasts.setState({ news: null, failures: [] });
 
 export function announce(text, { tone = 'good', onPress } = {}) {
+  const news = { text, tone, onPress };
   clearTimeout(timer);
-  timer = setTimeout(hideToast, SHOWN_MS);
-  toasts.setState({ current: { text, tone, onPress } });
+  timer = setTimeout(hideToast, SHOWN_MS, news);
+  toasts.setState({ news });
 }
+
+/** For something the user asked for that did not happen, when its own screen or sheet is no longer there to say so. */
+export const announceFailure = (text) =>
+  toasts.setState(({ failures }) => ({ failures: [...failures, { text, tone: 'danger' }] }));

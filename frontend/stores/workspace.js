@@ -7,6 +7,10 @@ import { createConnection } from './connection';
 import { openQueue } from './queue';
 import { createReporter } from './reporter';
 import { resources } from './resources';
+import { createWrites } from './writes';
+
+// Cleared with the read cache.
+const LAST_CONTACT = 'cache:last-contact';
 
 /** Everything that belongs to one signed-in user: their API, cache, queue and live connection, wired together. */
 export async function openWorkspace({ device, timing, credentials, onRenewed, onRefused }) {
@@ -24,13 +28,16 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     timing,
     onResync,
     onLost: (moment) => cache.wasCurrentAt(moment),
+    lastContactAt: await vault.read(LAST_CONTACT).catch(() => undefined),
+    onContact: (moment) => vault.write(LAST_CONTACT, moment).catch(() => {}),
   });
+  const writes = createWrites({ http, connection, newId: device.newId, timing });
   const cache = createCache({ http, vault, timing, isLive: connection.isLive, onSaved });
   const onAnswered = ({ serial }) => cache.hear({ type: 'meter.updated', serial });
   const queue = await openQueue({ http, vault, device, timing, onAnswered });
   const push = createPushChannel({ onFrame: connection.onFrame, obtainToken: device.alerts.obtainToken });
   const me = () => cache.read(resources.me).data;
-  let role, today, pushToken, fieldWork;
+  let post, today, fieldWork;
   let registering = null;
 
   function onResync() {
@@ -42,7 +49,7 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
 
   async function registerPush() {
     try {
-      pushToken = await push.register();
+      const pushToken = await push.register();
       if (pushToken) await http.patch('/me', { pushToken });
     } catch {
       registering = null;
@@ -63,11 +70,12 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
 
   /** An installer's jobs are kept in step whichever screen is open, so that they are there when the signal goes. */
   function followRole() {
-    if (me()?.role === role) return;
-    const changed = Boolean(role);
-    role = me().role;
+    const { role, orgId } = me() ?? {};
+    if (!role || post === `${role} ${orgId}`) return;
+    const changed = Boolean(post);
+    post = `${role} ${orgId}`;
     stopFieldWork();
-    // What the old role could see must not linger.
+    // What the old role or company could see must not linger.
     if (changed) cache.clear().then(cache.outdateAll);
     if (role === 'installer')
       fieldWork = { reporter: createReporter({ http, queue, timing }), stopWatching: cache.watch(resources.jobs) };
@@ -109,12 +117,13 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     cache,
     queue,
     connection,
-    commands: createCommands({ http, cache }),
+    writes,
+    commands: createCommands({ http, writes, cache }),
     stop,
     /** Ends the sign-in. The queue and its photos stay for their owner; the read cache goes. */
     async leave() {
       stop();
-      const data = { refreshToken: http.credentials().refreshToken, pushToken };
+      const data = { refreshToken: http.credentials().refreshToken };
       send(device.baseUrl, { method: 'post', url: '/auth/logout', data }).catch(() => {});
       await Promise.all([cache.clear(), device.alerts.clear()]);
     },

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import * as z from 'zod';
 import { APP_REDIRECT, fields, Refusal, WEB_REDIRECT_PATH } from '#rules';
 import { PUBLIC } from '#platform/http/guard.js';
+import { networkOf } from '#platform/http/rates.js';
 import { DONE, Done, Tokens } from '#platform/http/records.js';
 import { checkCode, mailCode } from './codes.js';
-import { endSession, refreshSession, signIn } from './sessions.js';
+import { refreshSession, signIn, signOut } from './sessions.js';
 
 const { email } = fields;
 const code = z
@@ -21,8 +22,8 @@ function redirectsOf(origin) {
 }
 
 export default function authRoutes(app, platform) {
-  const post = (path, body, response, handler, options) =>
-    app.post(path, { config: PUBLIC, schema: { body: z.object(body), response }, ...options }, handler);
+  const post = (path, body, response, handler) =>
+    app.post(path, { config: PUBLIC, schema: { body: z.object(body), response } }, handler);
 
   const querystring = z.object({
     redirect_uri: z.string(),
@@ -37,35 +38,31 @@ export default function authRoutes(app, platform) {
     return reply.sendFile('sign-in.html');
   });
 
-  post(
-    '/auth/code',
-    { email, codeChallenge },
-    { 202: Done },
-    async ({ body }, reply) => {
-      await mailCode(platform, body);
-      return reply.code(202).send(DONE);
-    },
-    { preHandler: app.signInLimits },
-  );
+  const withNetwork = (request) => ({ ...request.body, network: networkOf(request) });
+
+  post('/auth/code', { email, codeChallenge }, { 202: Done }, async (request, reply) => {
+    await mailCode(platform, withNetwork(request));
+    return reply.code(202).send(DONE);
+  });
 
   // Lets the sign-in page catch a typo before it hands the code to the app.
-  post('/auth/check', { email, code, codeChallenge }, { 200: Done }, async ({ body }) => {
-    await checkCode(platform, body, { spend: false });
+  post('/auth/check', { email, code, codeChallenge }, { 200: Done }, async (request) => {
+    await checkCode(platform, withNetwork(request), { spend: false });
     return DONE;
   });
 
-  post('/auth/login', { email, code, codeVerifier: token }, { 200: Tokens }, async ({ body }) => {
-    const challenge = createHash('sha256').update(body.codeVerifier).digest('base64url');
-    await checkCode(platform, { ...body, codeChallenge: challenge }, { spend: true });
-    return signIn(platform, body.email);
+  post('/auth/login', { email, code, codeVerifier: token }, { 200: Tokens }, async (request) => {
+    const challenge = createHash('sha256').update(request.body.codeVerifier).digest('base64url');
+    await checkCode(platform, { ...withNetwork(request), codeChallenge: challenge }, { spend: true });
+    return signIn(platform, request.body.email);
   });
 
   post('/auth/refresh', { refreshToken: token }, { 200: Tokens }, ({ body }) =>
     refreshSession(platform, body.refreshToken),
   );
 
-  post('/auth/logout', { refreshToken: token, pushToken: token.nullish() }, { 200: Done }, async ({ body }) => {
-    await endSession(platform, body);
+  post('/auth/logout', { refreshToken: token }, { 200: Done }, async ({ body }) => {
+    await signOut(platform, body.refreshToken);
     return DONE;
   });
 }

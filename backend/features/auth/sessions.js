@@ -1,54 +1,83 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, Refusal, THRESHOLDS } from '#rules';
+import { DAY, inviteExpiry, inviteHasExpired, Refusal } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 
 const SESSION_MS = 90 * DAY;
+const INVITE_EXPIRED = 'Account not activated. Your invite has expired, so ask whoever invited you for another.';
+
 const expiryFrom = (moment) => new Date(Date.parse(moment) + SESSION_MS);
 
-export async function startSession({ db, cipher, accessTokens, now }, uid) {
-  const refreshToken = randomBytes(32).toString('base64url');
-  await db.service.query('insert into sessions (token_hash, uid, expires_at) values ($1, $2, $3)', [
-    cipher.hash('session', refreshToken),
-    uid,
-    expiryFrom(now()),
-  ]);
-  return { accessToken: accessTokens.issue(uid), refreshToken };
+/** The one place where sessions end, with their access tokens, sockets and push tokens. Gives the events to publish. */
+export async function endSessions(service, { uids = [], sessionId, except }) {
+  const ended = await service.query(
+    `update sessions set ended = true, push_token = null, push_token_hash = null
+     where (uid = any ($1) or id = $2) and id is distinct from $3 and not ended returning uid`,
+    [uids, sessionId, except],
+  );
+  return [...new Set(ended.map(({ uid }) => uid))].map((uid) => ({ account: uid }));
 }
 
+// The locks make a sign-in finish before a disabling, which then ends it, or fail after it.
+const CANDIDATE = `
+  select uid, org_id, status, invited_at from users u join organisations o on o.id = u.org_id
+  where email_hash = $1 and o.active and status <> 'disabled' for no key update of u for share of o`;
+
 /** Signs in the owner of a proven address. The first time, within the invite's term, activates the account. */
-export async function signIn(platform, email) {
-  const { db, cipher, live, now } = platform;
-  const [user] = await db.service.query(
-    `update users u set status = 'active', activated_at = coalesce(activated_at, $2)
-     from organisations o
-     where u.email_hash = $1 and o.id = u.org_id and o.active
-       and (u.status = 'active' or u.status = 'invited' and u.invited_at > $3)
-     returning u.uid, u.org_id`,
-    [cipher.hash('email', email), now(), new Date(Date.parse(now()) - THRESHOLDS.inviteMs)],
+export async function signIn({ db, cipher, live, accessTokens, now }, email) {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const session = await db.service.transaction(async (tx) => {
+    const [user] = await tx.query(CANDIDATE, [cipher.hash('email', email)]);
+    if (!user) throw new Refusal('account_not_activated');
+    const { uid, org_id: orgId, status } = user;
+    if (inviteHasExpired({ status, inviteExpiresAt: inviteExpiry(user.invited_at) }, Date.parse(now())))
+      throw new Refusal('account_not_activated', INVITE_EXPIRED);
+    await tx.query(`update users set status = 'active', activated_at = coalesce(activated_at, $2) where uid = $1`, [
+      uid,
+      now(),
+    ]);
+    const [{ id }] = await tx.query(
+      'insert into sessions (token_hash, uid, expires_at) values ($1, $2, $3) returning id',
+      [cipher.hash('session', refreshToken), uid, expiryFrom(now())],
+    );
+    return { uid, orgId, sessionId: id };
+  });
+  live.publish([installerUpdated(session.uid, session.orgId)]);
+  return { accessToken: accessTokens.issue(session), refreshToken };
+}
+
+// A rotated token starts with its session's mark, so that a spent one is known without keeping them all.
+const markOf = (cipher, sessionId) => `${sessionId}.${cipher.hash('session mark', sessionId).toString('base64url')}.`;
+
+/** The session that issued a refresh token, and whether the token `isSpent`. */
+async function sessionOf({ db, cipher, now }, refreshToken) {
+  const [marked] = refreshToken.split('.');
+  const [session] = await db.service.query(
+    `select id as "sessionId", uid, $1 not in (token_hash, coalesce(previous_token_hash, '')) as "isSpent" from sessions
+     where (token_hash = $1 or previous_token_hash = $1 or id = $2) and expires_at > $3`,
+    [cipher.hash('session', refreshToken), refreshToken.startsWith(markOf(cipher, marked)) ? marked : null, now()],
   );
-  if (!user) throw new Refusal('account_not_activated');
-  live.publish([installerUpdated(user.uid, user.org_id)]);
-  return startSession(platform, user.uid);
+  return session;
+}
+
+export async function signOut(platform, refreshToken) {
+  const session = await sessionOf(platform, refreshToken);
+  if (session) platform.live.publish(await endSessions(platform.db.service, { sessionId: session.sessionId }));
 }
 
 /** A token's successor is derived from it, so a retry after a lost reply gets the very same one. */
-export async function refreshSession({ db, cipher, accounts, accessTokens, now }, refreshToken) {
-  const successor = cipher.hash('next session', refreshToken).toString('base64url');
-  const [session] = await db.service.query(
-    `update sessions set token_hash = $2, previous_token_hash = $1, expires_at = $4
-     where (token_hash = $1 or previous_token_hash = $1) and expires_at > $3 returning uid`,
-    [cipher.hash('session', refreshToken), cipher.hash('session', successor), now(), expiryFrom(now())],
-  );
+export async function refreshSession(platform, refreshToken) {
+  const { db, cipher, accounts, accessTokens, now } = platform;
+  const session = await sessionOf(platform, refreshToken);
+  // Two devices hold a session whose spent token comes back, and either may be the thief.
+  if (session?.isSpent) await signOut(platform, refreshToken);
   if (!session) throw new Refusal('session_ended');
-  if (!(await accounts.rolesOf([session.uid])).size) throw new Refusal('account_disabled');
-  return { accessToken: accessTokens.issue(session.uid), refreshToken: successor };
-}
-
-export async function endSession({ db, cipher }, { refreshToken, pushToken }) {
-  await db.service.query(
-    `with ended as (delete from sessions where token_hash = $1 or previous_token_hash = $1 returning uid)
-     update users set push_token = null, push_token_hash = null
-     where uid in (select uid from ended) and push_token_hash = $2`,
-    [cipher.hash('session', refreshToken), cipher.hash('push token', pushToken ?? '')],
+  await accounts.find(session);
+  const successor = markOf(cipher, session.sessionId) + cipher.hash('next session', refreshToken).toString('base64url');
+  const [rotated] = await db.service.query(
+    `update sessions set token_hash = $2, previous_token_hash = $1, expires_at = $3
+     where (token_hash = $1 or previous_token_hash = $1) and not ended returning id`,
+    [cipher.hash('session', refreshToken), cipher.hash('session', successor), expiryFrom(now())],
   );
+  if (!rotated) throw new Refusal('session_ended');
+  return { accessToken: accessTokens.issue(session), refreshToken: successor };
 }

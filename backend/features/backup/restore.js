@@ -14,7 +14,7 @@ import { foreignKeysOf, tablesOf } from './catalog.js';
 import { inTransaction } from './connection.js';
 
 // What a server writes merely by running, before anybody has set it up.
-const NOT_DATA = ['encryption_keys', 'server_processes', 'sign_in_codes'];
+const NOT_DATA = ['encryption_keys', 'server_processes', 'sign_in_codes', 'sign_in_tries'];
 const USE_A_NEW_ONE = 'Restore into a new DATA_DIR, or a new database.';
 
 async function refuseDatabaseInUse(client) {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { batchObjection, readSerialList } from '#rules';
+import { writeOnce } from '#platform/writes.js';
 import { meterUpdated } from '../meters/events.js';
 
 export const toBatch = (cipher, row) => ({
@@ -11,16 +12,13 @@ export const toBatch = (cipher, row) => ({
   createdAt: row.created_at,
 });
 
-export async function registerBatch(
-  { db, cipher, live, now },
-  account,
-  { manufacturer, reference, model, serials: pasted },
-) {
+export async function registerBatch(platform, account, { manufacturer, reference, model, serials: pasted }) {
+  const { cipher, now } = platform;
   const list = readSerialList(pasted);
   const objection = batchObjection({ ...list, duplicates: [] });
   if (objection) throw objection;
 
-  const batch = await db.as(account).transaction(async (tx) => {
+  return writeOnce(platform, account, async (tx) => {
     const [row] = await tx.query('insert into batches values ($1, $2, $3, $4, $5, $6) returning *', [
       randomUUID(),
       cipher.seal('batch', { manufacturer, reference }),
@@ -38,10 +36,11 @@ export async function registerBatch(
     const fresh = new Set(added.map(({ serial }) => serial));
     const duplicates = [...new Set([...list.duplicates, ...list.serials.filter((serial) => !fresh.has(serial))])];
     if (duplicates.length) throw batchObjection({ ...list, duplicates });
-    return toBatch(cipher, row);
+    return {
+      result: toBatch(cipher, row),
+      events: list.serials.map((serial) =>
+        meterUpdated({ serial, status: 'registered', version: 1, installerId: null }),
+      ),
+    };
   });
-  live.publish(
-    list.serials.map((serial) => meterUpdated({ serial, status: 'registered', version: 1, installerId: null })),
-  );
-  return batch;
 }

@@ -4,7 +4,7 @@ import { OVERSEERS } from '#platform/http/guard.js';
 import { Counts, DayCount, Flags } from '#platform/http/records.js';
 import { periodEndingToday } from '../installers/profile.js';
 import { companyCounts } from '../organisations/organisations.js';
-import { nameIn } from '../users/profiles.js';
+import { nameIn, personOf } from '../users/profiles.js';
 
 const OLDEST_PENDING = 10;
 
@@ -19,7 +19,7 @@ const FIGURES = `
      ) d) as days`;
 
 const PENDING = `
-  select serial, flags, synced_at as "syncedAt", (select person from users where uid = i.installer_id) as installer
+  select serial, flags, synced_at as "syncedAt", ${personOf('i.installer_id')} as installer
   from installations i where review_status = 'pending' order by synced_at, serial limit ${OLDEST_PENDING}`;
 
 const Dashboard = z.object({

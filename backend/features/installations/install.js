@@ -10,7 +10,7 @@ const EARLIER_EVIDENCE = `
   from evidence_seen($1, $2, $3)`;
 
 /** Records an installation with its photos, which come from `readPhoto`. */
-export function install(platform, account, { record, photos, idempotencyKey }) {
+export function install(platform, account, { record, photos }) {
   const { db, cipher } = platform;
   const {
     meterSerial: serial,
@@ -30,7 +30,6 @@ export function install(platform, account, { record, photos, idempotencyKey }) {
     location: { lat, lng, accuracyM },
     capturedAt,
     installCapturedAt: capturedAt,
-    idempotencyKey,
   };
 
   return changeStatus(platform, account, command, async (planned) => {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { fields, LIMITS, Refusal } from '#rules';
 import { INSTALLERS } from '#platform/http/guard.js';
-import { idempotencyHeaders } from '#platform/http/idempotency.js';
 import { Installation, Meter } from '#platform/http/records.js';
 import { install } from './install.js';
 import { readUpload } from './upload.js';
@@ -13,15 +12,10 @@ export default function installationRoutes(app, platform) {
       config: INSTALLERS,
       schema: {
         description: 'Multipart: first `record`, a JSON field, then one to three `photos` files.',
-        headers: idempotencyHeaders,
         response: { 200: Installation.extend({ meter: Meter }) },
       },
     },
-    async (request) =>
-      install(platform, request.account, {
-        ...(await readUpload(request)),
-        idempotencyKey: request.headers['idempotency-key'],
-      }),
+    async (request) => install(platform, request.account, await readUpload(request)),
   );
 
   const params = z.object({ id: fields.id, position: z.coerce.number().int().min(1).max(LIMITS.photos) });

@@ -4,6 +4,7 @@ import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done, StatusEvent } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
+import { writeOnce } from '#platform/writes.js';
 import { activityOf } from './activity.js';
 import { exportWork } from './export.js';
 import { installerProfile, requireInstaller } from './profile.js';
@@ -60,16 +61,14 @@ export default function installerRoutes(app, platform) {
   app.post(
     '/refused-records/:id/checked',
     { config: OVERSEERS, schema: { params: z.object({ id: fields.id }), response: { 200: Done } } },
-    async ({ account, params: { id } }) => {
-      const [record] = await platform.db
-        .as(account)
-        .query('update refused_records set checked_at = $2 where id = $1 returning installer_id, map_org_id', [
-          id,
-          platform.now(),
-        ]);
-      if (!record) throw new Refusal('not_found', 'That record was not found.');
-      platform.live.publish([installerUpdated(record.installer_id, record.map_org_id)]);
-      return DONE;
-    },
+    ({ account, params: { id } }) =>
+      writeOnce(platform, account, async (tx) => {
+        const [record] = await tx.query(
+          'update refused_records set checked_at = $2 where id = $1 returning installer_id, map_org_id',
+          [id, platform.now()],
+        );
+        if (!record) throw new Refusal('not_found', 'That record was not found.');
+        return { result: DONE, events: [installerUpdated(record.installer_id, record.map_org_id)] };
+      }),
   );
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fields, LIMITS, UNFINISHED_STATUSES } from '#rules';
+import { captureTime, fields, LIMITS, UNFINISHED_STATUSES } from '#rules';
 import { INSTALLERS } from '#platform/http/guard.js';
 import { DONE, Done, MeterDetail } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
@@ -21,6 +21,22 @@ const DELIVERED = `
 const CONTACT = `
   insert into phones (uid, org_id, last_contact_at, unsent, unsent_reported_at) values ($1, $2, $3, $4, $3)
   on conflict (uid) do update set last_contact_at = $3, unsent = $4, unsent_reported_at = $3`;
+
+const PLACE = `
+  update phones set location = $2, located_at = $3 where uid = $1 and $3 >= coalesce(located_at, '-infinity')`;
+
+/** Saves a fix that came just after its action. The newest capture wins. */
+async function savePlace(
+  { db, cipher, now },
+  account,
+  { serial, location: { lat, lng, accuracyM = null, at: claimed } },
+) {
+  const { query } = db.as(account);
+  const [{ since }] = await query('select held_since($1) as since', [serial]);
+  if (!since) return;
+  const { at } = captureTime(claimed, since, now());
+  await query(PLACE, [account.uid, cipher.seal('location', { lat, lng, accuracyM, at }), at]);
+}
 
 /** What an installer's phone and the server tell each other. */
 export default function jobRoutes(app, platform) {
@@ -62,16 +78,21 @@ export default function jobRoutes(app, platform) {
       config: INSTALLERS,
       schema: {
         description:
-          'The number of unsent actions on the phone, and the `[serial, revision]` pairs it has newly stored.',
-        body: z.object({ unsent: z.int().min(0).max(100_000), stored: held }),
+          'The number of unsent actions on the phone, the `[serial, revision]` pairs it has newly stored, and a GPS fix that came just after an action on a meter.',
+        body: z.object({
+          unsent: z.int().min(0).max(100_000),
+          stored: held,
+          place: z.object({ serial: fields.serial, location: fields.location }).nullish(),
+        }),
         response: { 200: Done },
       },
     },
-    async ({ account, body: { unsent, stored } }) => {
+    async ({ account, body: { unsent, stored, place } }) => {
       const { query } = db.as(account);
       const columns = [0, 1].map((column) => stored.map((pair) => pair[column]));
       if (stored.length) await query(DELIVERED, [now(), ...columns]);
       await query(CONTACT, [account.uid, account.orgId, now(), unsent]);
+      if (place?.location) await savePlace(platform, account, place);
       live.publish([installerUpdated(account.uid, account.orgId)]);
       return DONE;
     },

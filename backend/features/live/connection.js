@@ -21,9 +21,9 @@ export function serveConnection({ config, accessTokens, accounts, live }, socket
   }
 
   async function authenticate(token) {
-    const { uid, expiresAt } = accessTokens.read(token);
-    if (member.account && member.account.uid !== uid) throw new Refusal('not_signed_in');
-    const account = await accounts.find(uid);
+    const { uid, sessionId, expiresAt } = accessTokens.read(token);
+    if (member.account && member.account.sessionId !== sessionId) throw new Refusal('not_signed_in');
+    const account = await accounts.find({ uid, sessionId });
     if (socket.readyState !== socket.OPEN) return;
     if (!member.account) {
       if (live.hub.socketsOf(uid).size >= config.socketsPerUser) return close(CLOSE_CODES.tooMany);

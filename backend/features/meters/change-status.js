@@ -1,5 +1,6 @@
 import { audience, Refusal } from '#rules';
 import { byteaText } from '#platform/database/index.js';
+import { storedResult } from '#platform/writes.js';
 import { eventsFor } from './events.js';
 import { judge } from './judge.js';
 import { planChange } from './plan.js';
@@ -11,6 +12,7 @@ const MOST_ROUNDS = 10;
 // One statement, so that a stored result and the meter it changed are seen together or not at all.
 const READ = `
   select m.*, i.work_day as reviewed_day, i.first_attempt as reviewed_first_attempt, k.request, k.result,
+    case when m.installer_id = actor_uid() then held_since(m.serial) end as assigned_at,
     exists (select from users where uid = $3 and role = 'installer' and status = 'active') as assignable,
     exists (select from organisations where id = $4 and type = 'map' and active) as allocatable
   from (select) one
@@ -21,12 +23,12 @@ const READ = `
       where m.status = 'installed' and serial = m.serial and version = m.version limit 1
     ) i on true`;
 
-function announce({ live, push, cipher }, { changes, notices, plan }, recipients) {
-  const messages = recipients.map(({ notice, id, to_uid: uid, push_token: token }) => {
+function announce({ live, push, cipher, log }, { changes, notices, plan }, recipients) {
+  const messages = recipients.map(({ notice, id, to_uid: uid, devices }) => {
     const { type, meterSerial, count, text } = notices[notice];
     return {
       uid,
-      token,
+      devices,
       notification: { id: String(id), toUid: uid, type, meterSerial, count, text, read: false, at: plan.at },
     };
   });
@@ -37,8 +39,14 @@ function announce({ live, push, cipher }, { changes, notices, plan }, recipients
       frame: { type: 'notification.created', notification },
     })),
   ]);
-  for (const { uid, token, notification } of messages) {
-    if (token) push.send({ uid, pushToken: cipher.open('push token', token), message: { notification } });
+  for (const { uid, devices, notification } of messages) {
+    for (const [sessionId, sealed] of devices ?? []) {
+      const pushToken = cipher.open('push token', Buffer.from(sealed, 'base64'));
+      // The change is committed, and the list has the notification, whatever becomes of its push.
+      Promise.resolve()
+        .then(() => push.send({ uid, sessionId, pushToken, message: { notification } }))
+        .catch((error) => log.warn({ err: error }, 'a push was not sent'));
+    }
   }
 }
 
@@ -46,23 +54,20 @@ function announce({ live, push, cipher }, { changes, notices, plan }, recipients
  * The one path by which statuses change: read, judge by the rules, write everything in one call, announce.
  * If the meters change between the read and the write, it starts again and judges what is there now.
  *
- * `command` is `{ to, meters: [{ serial, expectedVersion }], idempotencyKey, … }`. `complete(planned)` gives
+ * `command` is `{ to, meters: [{ serial, expectedVersion }], … }`. `complete(planned)` gives
  * `{ result }`, the reply, and may add `plan` entries and `photoContents`.
  */
 export async function changeStatus(platform, account, command, complete) {
   const { db, cipher, live, now } = platform;
   const { query } = db.as(account);
   const serials = command.meters.map(({ serial }) => serial);
+  const key = account.write?.key;
   const request = `${command.to} ${serials[0]}`;
 
   for (let round = 0; round < MOST_ROUNDS; round += 1) {
-    const found = await query(READ, [serials, command.idempotencyKey, command.installerId, command.mapOrgId]);
+    const found = await query(READ, [serials, key, command.installerId, command.mapOrgId]);
     const [first] = found;
-    if (first.result) {
-      if (first.request !== request)
-        throw new Refusal('invalid_input', 'That Idempotency-Key was used for a different request.');
-      return cipher.open('result', first.result);
-    }
+    if (first.request) return storedResult(cipher, first, request);
 
     const rows = found.filter(({ serial }) => serial);
     const state = {
@@ -74,8 +79,8 @@ export async function changeStatus(platform, account, command, complete) {
     await judge(platform, account, command, state);
     const planned = planChange(cipher, account, command, state);
     const { result, plan, photoContents = [] } = await complete(planned);
-    const replay = command.idempotencyKey && {
-      key: command.idempotencyKey,
+    const replay = key && {
+      key,
       request,
       result: byteaText(cipher.seal('result', result)),
     };

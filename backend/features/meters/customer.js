@@ -1,17 +1,14 @@
 import { mayEditCustomer, Refusal } from '#rules';
+import { writeOnce } from '#platform/writes.js';
 import { meterUpdated } from './events.js';
 import { toMeter } from './rows.js';
 
 export const NOT_YOURS = 'That is not one of your meters.';
 
 /** Leaves `version` alone: a corrected typo must not discard an install that waits on a phone. */
-export async function saveCustomer(
-  { db, cipher, live, now },
-  account,
-  serial,
-  { plannedDate, lat = null, lng = null, note, ...customer },
-) {
-  const meter = await db.as(account).transaction(async (tx) => {
+export function saveCustomer(platform, account, serial, { plannedDate, lat = null, lng = null, note, ...customer }) {
+  const { cipher, now } = platform;
+  return writeOnce(platform, account, async (tx) => {
     const [row] = await tx.query('select * from meters where serial = $1 for no key update', [serial]);
     if (!row) throw new Refusal('not_allowed', NOT_YOURS);
     if (!mayEditCustomer(account, toMeter(cipher, row))) {
@@ -23,8 +20,7 @@ export async function saveCustomer(
       'update meters set customer = $2, planned_date = $3, updated_at = $4, revision = revision + 1 where serial = $1 returning *',
       [serial, cipher.seal('customer', { ...customer, lat, lng, note: note || null }), plannedDate, now()],
     );
-    return toMeter(cipher, saved);
+    const result = toMeter(cipher, saved);
+    return { result, events: [meterUpdated(result)] };
   });
-  live.publish([meterUpdated(meter)]);
-  return meter;
 }

@@ -1,6 +1,7 @@
-import { captureTime, listInWords, objectionTo, Refusal } from '#rules';
+import { captureTime, changeInWords, listInWords, objectionTo, Refusal, timeIn } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 import { NOT_YOURS } from './customer.js';
+import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 
 /** One refusal for a whole request: the first fault, with every serial that shares it. */
 function refusalFor(faults, requested) {
@@ -18,10 +19,10 @@ async function refuseInstaller(
   at,
 ) {
   const { query } = db.as(account);
-  const [{ held }] = await query('select once_held($1) as held', [serial]);
-  if (!held) return new Refusal('not_allowed', NOT_YOURS);
+  const [{ since }] = await query('select held_since($1) as since', [serial]);
+  if (!since) return new Refusal('not_allowed', NOT_YOURS);
   if (installCapturedAt) {
-    const captured = captureTime(installCapturedAt, at).at;
+    const captured = captureTime(installCapturedAt, since, at).at;
     const [{ noted }] = await query('select note_refused_record($1, $2, $3, $4) as noted', [
       serial,
       expectedVersion,
@@ -31,6 +32,15 @@ async function refuseInstaller(
     if (noted) live.publish([installerUpdated(account.uid, account.orgId)]);
   }
   return new Refusal('version_changed');
+}
+
+/** Tells a supervisor or reviewer who got there first, and with what. */
+async function refuseOvertaken({ db, cipher }, account, serial) {
+  const [row] = await db
+    .as(account)
+    .query(`select ${EVENT_COLUMNS} from status_events e where serial = $1 order by version desc limit 1`, [serial]);
+  const news = row && changeInWords(toStatusEvent(cipher, row), serial, timeIn(row.at, account.timeZone));
+  return new Refusal('version_changed', news && `${news} Your change was not made.`);
 }
 
 function targetFault({ to }, { assignable, allocatable }) {
@@ -59,6 +69,8 @@ export async function judge(platform, account, command, { meters, target, at }) 
     if (!faults.length) continue;
     if (account.role === 'installer' && check !== checks.at(-1))
       throw await refuseInstaller(platform, account, command, at);
+    if (faults[0].refusal.code === 'version_changed')
+      faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial);
     throw refusalFor(faults, command.meters.length);
   }
   const fault = targetFault(command, target);

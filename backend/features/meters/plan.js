@@ -7,8 +7,8 @@ function remarkOf({ to, reason, note }) {
 }
 
 function noticeRow({ to, type, meterSerial, count, text }, position) {
-  const [kind, target] = to.split(':');
-  return { position, kind, target, type, meter_serial: meterSerial, meter_count: count, text };
+  const [kind, target, orgId] = to.split(':');
+  return { position, kind, target, org_id: orgId, type, meter_serial: meterSerial, meter_count: count, text };
 }
 
 /** What a judged command does: the meters afterwards, who is told, and the rows for `apply_changes`. */
@@ -16,7 +16,7 @@ export function planChange(cipher, account, command, { rows, meters, at }) {
   const { to, location } = command;
   const seal = (purpose, value) => byteaText(cipher.seal(purpose, value));
   const inField = account.role === 'installer';
-  const captured = captureTime(inField ? (command.capturedAt ?? location?.at) : null, at);
+  const captured = captureTime(inField ? (command.capturedAt ?? location?.at) : null, rows[0].assigned_at, at);
   const workDay = dayIn(captured.at, account.timeZone);
   const remark = remarkOf(command);
 
@@ -68,7 +68,7 @@ export function planChange(cipher, account, command, { rows, meters, at }) {
   };
   if (inField && location) {
     const { lat, lng, accuracyM = null } = location;
-    plan.located_at = captureTime(location.at ?? command.capturedAt, at).at;
+    plan.located_at = captureTime(location.at ?? command.capturedAt, rows[0].assigned_at, at).at;
     plan.location = seal('location', { lat, lng, accuracyM, at: plan.located_at });
   }
   return { changes, notices, plan, capturedAt: captured.at, workDay };

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { fields, inputs, LIMITS, normaliseSerial, Refusal, STATUSES } from '#rules';
 import { STAFF, SUPERVISORS } from '#platform/http/guard.js';
-import { idempotencyHeaders } from '#platform/http/idempotency.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Meter, MeterDetail, NamedMeter } from '#platform/http/records.js';
 import { allocate, assign, transition } from './commands.js';
@@ -51,9 +50,11 @@ export default function meterRoutes(app, platform) {
   list('/pins', Pin, toPin, 'serial, status, customer');
 
   app.get('/meters/:serial', { schema: { params, response: { 200: MeterDetail } } }, async (request) => {
-    const [meter] = await meterDetails(platform, request.account, [request.params.serial]);
-    if (!meter) throw new Refusal('not_found', 'That meter was not found among yours.');
-    return meter;
+    const { account, params } = request;
+    const [meter] = await meterDetails(platform, account, [params.serial]);
+    if (meter) return meter;
+    const [{ since }] = await db.as(account).query('select held_since($1) as since', [params.serial]);
+    throw new Refusal('not_found', 'That meter was not found among yours.', since ? { onceHeld: true } : {});
   });
 
   app.put(
@@ -64,9 +65,8 @@ export default function meterRoutes(app, platform) {
 
   app.post(
     '/meters/:serial/transitions',
-    { schema: { params, headers: idempotencyHeaders, body: inputs.transition, response: { 200: Meter } } },
-    ({ account, params: { serial }, body, headers }) =>
-      transition(platform, account, serial, { ...body, idempotencyKey: headers['idempotency-key'] }),
+    { schema: { params, body: inputs.transition, response: { 200: Meter } } },
+    ({ account, params: { serial }, body }) => transition(platform, account, serial, body),
   );
 
   app.post(

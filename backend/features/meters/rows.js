@@ -1,6 +1,6 @@
-import { nameIn } from '../users/profiles.js';
+import { nameIn, personOf } from '../users/profiles.js';
 
-export const NAME_COLUMNS = `(select person from users where uid = m.installer_id) as installer,
+export const NAME_COLUMNS = `${personOf('m.installer_id')} as installer,
   (select name from organisations where id = m.map_org_id) as company`;
 
 export function toMeter(cipher, row) {
@@ -29,8 +29,8 @@ export const toNamedMeter = (cipher, row) => ({
   companyName: cipher.open('organisation', row.company),
 });
 
-export const EVENT_COLUMNS = `e.*, (select person from users where uid = e.by_uid) as actor,
-  (select person from users where uid = e.installer_id) as installer`;
+export const EVENT_COLUMNS = `e.*, ${personOf('e.by_uid')} as actor,
+  ${personOf('e.installer_id')} as installer`;
 
 export function toStatusEvent(cipher, row) {
   const remark = cipher.open('remark', row.remark);

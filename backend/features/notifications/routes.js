@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { audience, LIMITS } from '#rules';
 import { NEWEST, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done, Notification } from '#platform/http/records.js';
+import { writeOnce } from '#platform/writes.js';
 
 const READ_UP_TO = '(select read_up_to from users where uid = actor_uid())';
 
@@ -18,12 +19,13 @@ const UNREAD = `
 const READ_ALL = `
   update users set read_up_to = greatest(read_up_to, (select max(id) from notifications where id <= $1)) where uid = actor_uid()`;
 
-export default function notificationRoutes(app, { db, live }) {
-  async function markRead(account, statement, id) {
-    await db.as(account).query(statement, [id]);
-    live.publish([{ to: [audience.user(account.uid)], frame: { type: 'notification.read' } }]);
-    return DONE;
-  }
+export default function notificationRoutes(app, platform) {
+  const { db } = platform;
+  const markRead = (account, statement, id) =>
+    writeOnce(platform, account, async (tx) => {
+      await tx.query(statement, [id]);
+      return { result: DONE, events: [{ to: [audience.user(account.uid)], frame: { type: 'notification.read' } }] };
+    });
 
   app.get(
     '/notifications',

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { audience, everyStatus, Refusal } from '#rules';
+import { audience, everyStatus, foldText, Refusal } from '#rules';
 import { toPage } from '#platform/http/paging.js';
+import { writeOnce } from '#platform/writes.js';
+import { endSessions } from '../auth/sessions.js';
 
 const toOrganisation = (cipher, row) => ({
   id: row.id,
@@ -34,25 +36,42 @@ export async function listOrganisations({ db, cipher }, account, { cursor, limit
   return toPage(rows, limit, ({ id }) => id, withProgress);
 }
 
-export async function addCompany({ db, cipher, live, now }, account, { name }) {
-  const [row] = await db
-    .as(account)
-    .query(`insert into organisations (id, type, name, created_at) values ($1, 'map', $2, $3) returning *`, [
-      randomUUID(),
-      cipher.seal('organisation', name),
-      now(),
-    ]);
-  live.publish([organisationUpdated(row.id)]);
-  return toOrganisation(cipher, row);
+// Names are sealed, so no index can keep them apart. Those who give one take turns, and a utility has few companies.
+async function refuseTakenName(cipher, tx, name, ownId) {
+  await tx.query(`select pg_advisory_xact_lock(hashtext('company names'))`);
+  const others = await tx.query('select name from organisations where id is distinct from $1', [ownId]);
+  const taken = others
+    .map((row) => cipher.open('organisation', row.name))
+    .find((other) => foldText(other) === foldText(name));
+  if (taken) throw Refusal.ofField('name', `There is already an organisation called “${taken}”.`);
 }
 
-export async function changeCompany({ db, cipher, live }, account, id, { name, active }) {
-  const [row] = await db.as(account).query(
-    `update organisations set name = coalesce($2, name), active = coalesce($3, active) where id = $1 and type = 'map'
-     returning *, array(select uid from users where org_id = $1) as members`,
-    [id, cipher.seal('organisation', name), active],
-  );
-  if (!row) throw new Refusal('not_found', 'That company was not found.');
-  live.publish([...row.members.map((uid) => ({ account: uid })), organisationUpdated(id)]);
-  return toOrganisation(cipher, row);
-}
+export const addCompany = (platform, account, { name }) =>
+  writeOnce(platform, account, async (tx) => {
+    const { cipher, now } = platform;
+    await refuseTakenName(cipher, tx, name);
+    const [row] = await tx.query(
+      `insert into organisations (id, type, name, created_at) values ($1, 'map', $2, $3) returning *`,
+      [randomUUID(), cipher.seal('organisation', name), now()],
+    );
+    return { result: toOrganisation(cipher, row), events: [organisationUpdated(row.id)] };
+  });
+
+export const changeCompany = (platform, account, id, { name, active }) =>
+  writeOnce(platform, account, async (tx) => {
+    const { cipher } = platform;
+    if (name) await refuseTakenName(cipher, tx, name, id);
+    // A sign-in locks its user before the company, and so must this.
+    const members = await tx.query('select uid from users where org_id = $1 order by uid for no key update', [id]);
+    const uids = members.map(({ uid }) => uid);
+    const [row] = await tx.query(
+      `update organisations set name = coalesce($2, name), active = coalesce($3, active) where id = $1 and type = 'map' returning *`,
+      [id, cipher.seal('organisation', name), active],
+    );
+    if (!row) throw new Refusal('not_found', 'That company was not found.');
+    if (!row.active) await endSessions(tx.service, { uids });
+    return {
+      result: toOrganisation(cipher, row),
+      events: [...uids.map((uid) => ({ account: uid })), organisationUpdated(id)],
+    };
+  });

@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { mayManage, Refusal, ROLE_LABELS, ROLES_BY_ORGANISATION_TYPE } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
+import { writeOnce } from '#platform/writes.js';
 import { findProfile, sealPerson } from './profiles.js';
+
+export const ADDRESS_TAKEN = 'That e-mail address already has an account or an invite. Utility staff can move it.';
 
 /** Gives the new uid, or nothing when the e-mail address is taken. */
 export async function insertUser({ cipher, now }, writer, { role, orgId, status, ...person }) {
   const [user] = await writer.query(
-    `insert into users (uid, org_id, role, status, email_hash, person, invited_at, activated_at)
-     values ($1, $2, $3, $4, $5, $6, $7, case when $4 = 'active' then $7::timestamptz end)
+    `insert into users (uid, org_id, role, status, email_hash, person, invited_at)
+     values ($1, $2, $3, $4, $5, $6, $7)
      on conflict (email_hash) do nothing returning uid`,
     [randomUUID(), orgId, role, status, cipher.hash('email', person.email), sealPerson(cipher, person), now()],
   );
@@ -24,41 +27,51 @@ export async function checkRoleFits(reader, role, orgId) {
   return organisation;
 }
 
-async function renewInvite({ cipher, now }, writer, invite) {
-  const [user] = await writer.query(
-    `select uid, person from users where email_hash = $1 and org_id = $2 and role = $3 and status = 'invited'`,
-    [cipher.hash('email', invite.email), invite.orgId, invite.role],
+export function requireActive({ active }) {
+  if (!active) throw Refusal.ofField('orgId', 'That company is inactive, so nobody can sign in to it.');
+}
+
+export const renewInvite = ({ now }, tx, uid) =>
+  tx.service.query('update users set invited_at = $2, invite_mail = null where uid = $1', [uid, now()]);
+
+async function inviteAgain(platform, tx, invited) {
+  const { cipher } = platform;
+  const [user] = await tx.query(
+    `select uid, person from users where email_hash = $1 and org_id = $2 and role = $3 and status = 'invited' for no key update`,
+    [cipher.hash('email', invited.email), invited.orgId, invited.role],
   );
-  if (!user) throw Refusal.ofField('email', 'That e-mail address already has an account.');
-  const { phone = cipher.open('person', user.person).phone } = invite;
-  await writer.query('update users set invited_at = $2, person = $3 where uid = $1', [
-    user.uid,
-    now(),
-    sealPerson(cipher, { ...invite, phone }),
-  ]);
+  if (!user) throw Refusal.ofField('email', ADDRESS_TAKEN);
+  const { phone = cipher.open('person', user.person).phone } = invited;
+  await tx.query('update users set person = $2 where uid = $1', [user.uid, sealPerson(cipher, { ...invited, phone })]);
+  await renewInvite(platform, tx, user.uid);
   return user.uid;
 }
 
-/** Invites a person, or renews their invite. It stands even when its mail fails, and can then be sent again. */
-export async function invite(platform, account, input, appUrl) {
-  const invited = { ...input, orgId: input.orgId ?? account.orgId, status: 'invited' };
-  if (!mayManage(account, invited))
-    throw new Refusal('not_allowed', 'You can invite only installers, into your own company.');
-  const writer = platform.db.as(account);
-  const organisation = await checkRoleFits(writer, invited.role, invited.orgId);
-  if (!organisation.active) throw Refusal.ofField('orgId', 'That company is inactive, so nobody can sign in to it.');
-
-  const uid = (await insertUser(platform, writer, invited)) ?? (await renewInvite(platform, writer, invited));
-  const profile = await findProfile(platform, writer, uid);
-  platform.live.publish([installerUpdated(uid, profile.orgId)]);
-  await platform.mail.send({
-    to: profile.email,
-    subject: 'You are invited to Meter Tracker',
-    text: [
-      `Hello ${profile.displayName},`,
-      `${profile.orgName} has invited you to Meter Tracker. Your role: ${ROLE_LABELS[profile.role]}.`,
-      `Sign in with this e-mail address within 7 days, in the phone app or at ${appUrl}`,
-    ].join('\n\n'),
-  });
-  return profile;
+/** Mails an invite that is already saved. Gives the profile, which says what became of the mail. */
+export async function mailInvite({ db, mail, live }, profile, appUrl) {
+  const { uid, orgId, email, displayName, orgName, role } = profile;
+  const text = [
+    `Hello ${displayName},`,
+    `${orgName} has invited you to Meter Tracker. Your role: ${ROLE_LABELS[role]}.`,
+    `Sign in with this e-mail address within 7 days, in the phone app or at ${appUrl}`,
+  ].join('\n\n');
+  const inviteMail = await mail.send({ to: email, subject: 'You are invited to Meter Tracker', text }).then(
+    () => 'sent',
+    ({ code }) => (code === 'mailbox_refused' ? 'refused' : 'failed'),
+  );
+  await db.service.query('update users set invite_mail = $2 where uid = $1', [uid, inviteMail]);
+  live.publish([installerUpdated(uid, orgId)]);
+  return { ...profile, inviteMail };
 }
+
+/** Invites a person, or renews their invite. It stands even when its mail fails, and can then be sent again. */
+export const invite = (platform, account, input, appUrl) =>
+  writeOnce(platform, account, async (tx) => {
+    const invited = { ...input, orgId: input.orgId ?? account.orgId, status: 'invited' };
+    if (!mayManage(account, invited))
+      throw new Refusal('not_allowed', 'You can invite only installers, into your own company.');
+    requireActive(await checkRoleFits(tx, invited.role, invited.orgId));
+    const uid = (await insertUser(platform, tx, invited)) ?? (await inviteAgain(platform, tx, invited));
+    const result = await findProfile(platform, tx, uid);
+    return { result, afterwards: () => mailInvite(platform, result, appUrl) };
+  });

@@ -1,13 +1,19 @@
 import { inviteExpiry, Refusal } from '#rules';
 
-export const PROFILE_COLUMNS = `u.uid, u.org_id, u.role, u.status, u.person, u.push_token, u.notify_enabled,
-  u.invited_at, o.name as org_name, p.location`;
-export const PROFILE_TABLES = `users u join organisations o on o.id = u.org_id left join phones p on p.uid = u.uid`;
+export const PROFILE_COLUMNS = `u.uid, u.org_id, u.role, u.status, u.person, u.notify_enabled, u.invited_at,
+  u.invite_mail, o.name as org_name, p.location`;
 
-/** A display name from a sealed `users.person`, which is null where the reader may not see that user. */
+export const profileTables = (users = 'users') =>
+  `${users} u join organisations o on o.id = u.org_id left join phones p on (p.uid, p.org_id) = (u.uid, u.org_id)`;
+
+/** SQL for the sealed person with this uid. One who has left the reader's company is as it last knew them. */
+export const personOf = (uid) =>
+  `coalesce((select person from users where uid = ${uid}), (select person from former_members where uid = ${uid} limit 1))`;
+
+/** A display name from `personOf`, which is null where the reader may not see that user. */
 export const nameIn = (cipher, person) => cipher.open('person', person)?.displayName ?? null;
 
-export const toProfile = (cipher, row, viewerUid) => ({
+export const toProfile = (cipher, row) => ({
   uid: row.uid,
   orgId: row.org_id,
   orgName: cipher.open('organisation', row.org_name),
@@ -15,15 +21,16 @@ export const toProfile = (cipher, row, viewerUid) => ({
   ...cipher.open('person', row.person),
   status: row.status,
   inviteExpiresAt: row.status === 'invited' ? inviteExpiry(row.invited_at) : null,
-  pushToken: row.uid === viewerUid ? cipher.open('push token', row.push_token) : null,
+  inviteMail: row.status === 'invited' ? row.invite_mail : null,
+  pushToken: null,
   notifyEnabled: row.notify_enabled,
   lastLocation: cipher.open('location', row.location),
 });
 
-export async function findProfile({ cipher }, reader, uid, viewerUid) {
-  const [row] = await reader.query(`select ${PROFILE_COLUMNS} from ${PROFILE_TABLES} where u.uid = $1`, [uid]);
+export async function findProfile({ cipher }, reader, uid) {
+  const [row] = await reader.query(`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid = $1`, [uid]);
   if (!row) throw new Refusal('not_found', 'That user was not found.');
-  return toProfile(cipher, row, viewerUid);
+  return toProfile(cipher, row);
 }
 
 export const sealPerson = (cipher, { displayName, email, phone }) =>

@@ -2,25 +2,26 @@ import * as z from 'zod';
 import { fields, inputs } from '#rules';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
-import { UserProfile } from '#platform/http/records.js';
-import { changeOwnSettings, changeUser } from './changes.js';
+import { Done, UserProfile } from '#platform/http/records.js';
+import { cancelInvite, changeUser, signOutEverywhere } from './changes.js';
 import { invite } from './invites.js';
-import { findProfile, PROFILE_COLUMNS, PROFILE_TABLES, toProfile } from './profiles.js';
+import { changeOwnSettings, ownProfile } from './own-settings.js';
+import { PROFILE_COLUMNS, profileTables, toProfile } from './profiles.js';
 
 const Me = UserProfile.extend({ timeZone: z.string() });
 
 export default function userRoutes(app, platform) {
   const { db, cipher } = platform;
 
-  app.get('/me', { schema: { response: { 200: Me } } }, async ({ account }) => ({
-    ...(await findProfile(platform, db.as(account), account.uid, account.uid)),
-    timeZone: account.timeZone,
-  }));
+  const appUrl = () => `${app.publicUrl()}/app`;
 
-  app.patch('/me', { schema: { body: inputs.ownSettings, response: { 200: Me } } }, async ({ account, body }) => ({
-    ...(await changeOwnSettings(platform, account, body)),
-    timeZone: account.timeZone,
-  }));
+  app.get('/me', { schema: { response: { 200: Me } } }, ({ account }) =>
+    ownProfile(platform, { ...db.as(account), service: db.service }, account),
+  );
+
+  app.patch('/me', { schema: { body: inputs.ownSettings, response: { 200: Me } } }, ({ account, body }) =>
+    changeOwnSettings(platform, account, body),
+  );
 
   app.get(
     '/users',
@@ -28,7 +29,7 @@ export default function userRoutes(app, platform) {
     async ({ account, query: { limit, cursor = FIRST_ID } }) => {
       const rows = await db
         .as(account)
-        .query(`select ${PROFILE_COLUMNS} from ${PROFILE_TABLES} where u.uid > $1 order by u.uid limit $2`, [
+        .query(`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid > $1 order by u.uid limit $2`, [
           cursor,
           limit + 1,
         ]);
@@ -44,15 +45,21 @@ export default function userRoutes(app, platform) {
   app.post(
     '/users',
     { config: OVERSEERS, schema: { body: inputs.invite, response: { 200: UserProfile } } },
-    ({ account, body }) => invite(platform, account, body, `${app.publicUrl()}/app`),
+    ({ account, body }) => invite(platform, account, body, appUrl()),
   );
 
-  app.patch(
-    '/users/:uid',
-    {
-      config: OVERSEERS,
-      schema: { params: z.object({ uid: fields.id }), body: inputs.userChange, response: { 200: UserProfile } },
-    },
-    ({ account, params, body }) => changeUser(platform, account, params.uid, body),
+  const ofUser = (reply, schema) => ({
+    config: OVERSEERS,
+    schema: { params: z.object({ uid: fields.id }), response: { 200: reply }, ...schema },
+  });
+
+  app.patch('/users/:uid', ofUser(UserProfile, { body: inputs.userChange }), ({ account, params, body }) =>
+    changeUser(platform, account, params.uid, body, appUrl()),
+  );
+
+  app.delete('/users/:uid', ofUser(Done), ({ account, params }) => cancelInvite(platform, account, params.uid));
+
+  app.post('/users/:uid/sign-out', ofUser(Done), ({ account, params }) =>
+    signOutEverywhere(platform, account, params.uid),
   );
 }

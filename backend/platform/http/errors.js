@@ -16,5 +16,6 @@ export function answerError(error, request, reply) {
   const refusal = refusalFor(error);
   if (refusal !== error && refusal.status >= 500) request.log.error({ err: error, req: request }, 'request failed');
   else request.log.info({ req: request, code: refusal.code, uid: request.account?.uid }, 'request refused');
+  if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter);
   reply.code(refusal.status).type('application/json').send(JSON.stringify(refusal));
 }

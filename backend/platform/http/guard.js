@@ -8,13 +8,13 @@ export function addGuard(app, { accessTokens, accounts }, countRequest) {
   app.decorateRequest('account', null);
   app.addHook('onRequest', async (request, reply) => {
     const { public: isPublic, roles } = request.routeOptions.config;
-    if (isPublic || request.is404) return countRequest(request, reply);
+    if (isPublic || request.is404) return countRequest(request);
     reply.header('cache-control', 'no-store');
     const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     try {
-      request.account = await accounts.find(accessTokens.read(token).uid);
+      request.account = await accounts.find(accessTokens.read(token));
     } finally {
-      await countRequest(request, reply);
+      await countRequest(request);
     }
     if (roles && !roles.includes(request.account.role)) throw new Refusal('not_allowed');
   });

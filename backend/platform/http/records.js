@@ -30,7 +30,8 @@ export const UserProfile = z.object({
   phone: maybeText,
   status: z.enum(['invited', 'active', 'disabled']),
   inviteExpiresAt: maybeText,
-  pushToken: maybeText.describe('Shown only to its owner.'),
+  inviteMail: z.enum(['sent', 'failed', 'refused']).nullable().describe('Null while it is not known.'),
+  pushToken: maybeText.describe('That of the device which asks. Shown only to its owner.'),
   notifyEnabled: z.boolean(),
   lastLocation: z.object({ lat: number, lng: number, accuracyM: number.nullable(), at: text }).nullable(),
 });

@@ -5,6 +5,8 @@ const MOST_UNSENT_BYTES = 512 * 1024;
 // Frames leave at once, unless others left less than this long ago. A busy socket then costs one system call for many.
 const GATHER_MS = 10;
 
+const roomsOf = ({ account }) => [...audiencesOf(account), audience.session(account.sessionId)];
+
 /** This process's signed-in sockets, by audience. A member is `{ socket, wire, account }`; `wire` is its TCP socket. */
 export function createHub() {
   const rooms = new Map();
@@ -46,12 +48,12 @@ export function createHub() {
 
     join(member) {
       members.add(member);
-      for (const name of audiencesOf(member.account)) rooms.set(name, (rooms.get(name) ?? new Set()).add(member));
+      for (const name of roomsOf(member)) rooms.set(name, (rooms.get(name) ?? new Set()).add(member));
     },
 
     leave(member) {
       if (!members.delete(member)) return;
-      for (const name of audiencesOf(member.account)) {
+      for (const name of roomsOf(member)) {
         rooms.get(name).delete(member);
         if (!rooms.get(name).size) rooms.delete(name);
       }

@@ -6,7 +6,7 @@ import { createSender, startListener } from './relay.js';
 
 /**
  * Live events. Call `publish` after commit, with any of:
- * `{ to, frame }` for the audiences in `to`; `{ account }` when that uid's rights changed;
+ * `{ to, frame }` for the audiences in `to`; `{ account }` when that uid's rights or sessions changed;
  * `{ gap: true }` when events may have been lost.
  */
 export async function startLive({ config, db, accounts, log }) {
@@ -30,7 +30,7 @@ export async function startLive({ config, db, accounts, log }) {
   async function reseat(member) {
     leave(member);
     try {
-      const account = await accounts.find(member.account.uid);
+      const account = await accounts.find(member.account);
       if (member.socket.readyState !== member.socket.OPEN) return;
       join(member, account);
       resync([member]);
@@ -42,8 +42,8 @@ export async function startLive({ config, db, accounts, log }) {
   async function recheckEveryone() {
     const members = [...hub.members];
     if (!members.length) return;
-    const current = await accounts.rolesOf(members.map(({ account }) => account.uid));
-    for (const member of members) if (current.get(member.account.uid) !== member.account.role) reseat(member);
+    const outdated = await accounts.outdated(members.map(({ account }) => account));
+    for (const member of members) if (outdated.has(member.account)) reseat(member);
   }
 
   function onGap() {

@@ -6,13 +6,14 @@ const GATHER_MS = 30;
 
 const RECORD = `
   with changes as (
-    select * from jsonb_to_recordset($2) as c (uid uuid, "orgId" uuid, online boolean, "heardAt" timestamptz)
+    select * from jsonb_to_recordset($2) as c (uid uuid, online boolean, "heardAt" timestamptz)
   ), joined as (
     insert into connected_phones select uid, $1 from changes where online on conflict do nothing
   ), gone as (
     delete from connected_phones where process_id = $1 and uid = any (array(select uid from changes where not online))
   )
-  insert into phones as p (uid, org_id, last_contact_at) select uid, "orgId", "heardAt" from changes order by uid
+  insert into phones as p (uid, org_id, last_contact_at) 
+  select uid, org_id, "heardAt" from changes join users using (uid) order by uid
   on conflict (uid) do update set last_contact_at = greatest(p.last_contact_at, excluded.last_contact_at)`;
 
 const BURY = `

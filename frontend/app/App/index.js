@@ -29,7 +29,7 @@ function Stopped({ children }) {
 
 function SignedIn() {
   const entry = useStore(useWorkspace().cache.store, ({ entries }) => entries[resources.me.key]);
-  if (entry?.data) return <RoleNavigator key={entry.data.role} role={entry.data.role} />;
+  if (entry?.data) return <RoleNavigator key={`${entry.data.role} ${entry.data.orgId}`} role={entry.data.role} />;
   return entry?.error ? (
     <Stopped>
       <Awaiting live={entry} />

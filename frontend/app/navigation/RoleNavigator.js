@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
+import { uncoverControls } from '@/components/hooks/useSeen';
 import { useMe } from '@/components/hooks/useWorkspace';
-import Toast from '@/components/live/Toast';
 import { linkingRoot } from '@/services/host';
 import { palette } from '@/styles/tokens';
 import { SCREENS } from './screens';
@@ -48,13 +48,23 @@ function RoleTabs() {
 export default function RoleNavigator({ role }) {
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
+  const routeKey = useRef(null);
   useNotices(navigation, ready);
+
+  // A change of filter is a change of state too, but shows no other screen.
+  function onMove() {
+    const { key } = navigation.getCurrentRoute();
+    if (routeKey.current !== key) uncoverControls();
+    routeKey.current = key;
+  }
+
   return (
     <NavigationContainer
       ref={navigation}
       theme={theme}
       linking={linkingFor(SCREENS[role])}
       documentTitle={{ formatter: () => 'Meter Tracker' }}
+      onStateChange={onMove}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator screenLayout={ownState} screenOptions={{ headerShown: false }}>
@@ -63,7 +73,6 @@ export default function RoleNavigator({ role }) {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
-      <Toast />
     </NavigationContainer>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { lookOf, openNotification } from '@/app/common/openNotification';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { systemAlerts } from '@/services/push/alerts';
-import { announce, hideToast } from '@/stores/toasts';
+import { announce, clearToasts } from '@/stores/toasts';
 
 /** Shows new notifications at the top of the screen, and opens the one that is tapped, there or in the system's list. */
 export function useNotices(navigation, ready) {
@@ -22,7 +22,7 @@ export function useNotices(navigation, ready) {
     const stops = [
       connection.onFrame((frame) => onFrame(frame)),
       systemAlerts.onTap((notification) => onTap(notification)),
-      hideToast,
+      clearToasts,
     ];
     return () => stops.forEach((stop) => stop());
   }, [connection, ready]);

@@ -1,9 +1,34 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { announceFailure } from '@/stores/toasts';
+import { useWorkspace } from './useWorkspace';
 
-/** Runs one piece of work at a time for a button. `run(work)` gives whether it succeeded; `error` says why not. */
+const REDRAW_MS = 300;
+
+/**
+ * Runs one piece of work at a time for a button. `run(work)` gives whether it succeeded; `error` says why not. If the
+ * button has gone by then, the error becomes a notice.
+ */
 export function useTask() {
+  const connection = useWorkspace()?.connection;
   const [state, setState] = useState({ busy: false, error: null });
   const running = useRef(false);
+  const mounted = useRef(false);
+  const reset = () => setState((current) => ({ ...current, error: null }));
+
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+
+  const lacksConnection = state.error?.status === 0;
+  useEffect(() => {
+    if (!lacksConnection) return undefined;
+    return connection?.store.subscribe(({ state: now }, { state: before }) => {
+      if (now !== before && ['live', 'polling'].includes(now)) reset();
+    });
+  }, [lacksConnection, connection]);
 
   async function run(work) {
     if (running.current) return false;
@@ -16,9 +41,11 @@ export function useTask() {
         (failure) => failure,
       );
     running.current = false;
+    // The refetch behind a refusal may be removing this very button.
+    if (error) setTimeout(() => mounted.current || announceFailure(error.message), REDRAW_MS);
     setState({ busy: false, error });
     return !error;
   }
 
-  return { ...state, run, reset: () => setState((current) => ({ ...current, error: null })) };
+  return { ...state, run, reset };
 }

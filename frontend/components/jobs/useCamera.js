@@ -3,6 +3,10 @@ import { useState } from 'react';
 import PermissionPrompt from './PermissionPrompt';
 import Viewfinder from './Viewfinder';
 
+// In a browser, a camera that is busy or missing answers the request as if it were denied.
+const mayUseCamera = async () =>
+  (await Camera.requestCameraPermissionsAsync()).granted || (await Camera.getCameraPermissionsAsync()).granted;
+
 /** `open(props)` asks for the camera if need be. `view` is then the viewfinder, or the prompt if it was refused. */
 export function useCamera() {
   const [request, setRequest] = useState(null);
@@ -15,7 +19,7 @@ export function useCamera() {
     />
   );
   return {
-    open: async (props) => setRequest({ props, granted: (await Camera.requestCameraPermissionsAsync()).granted }),
+    open: async (props) => setRequest({ props, granted: await mayUseCamera() }),
     view: request && (request.granted ? <Viewfinder {...request.props} onClose={close} /> : refused),
   };
 }

@@ -30,7 +30,7 @@ export function useFix(wanted) {
     find,
     blocked,
     unblock: () => setBlocked(false),
-    /** The fix in hand if it is still fresh. Starting or failing a job never waits for one. */
+    /** The fix in hand if it is still fresh. */
     inHand: () => (isFresh(state.fix) ? state.fix : undefined),
     async permit() {
       const allowed = await askToLocate();

@@ -29,5 +29,9 @@ export function useJob(serial) {
   // Kept with the installer's own work in it: a sent install must not look undone while its record is fetched.
   const [last, setLast] = useState({});
   if (current && (current !== last.current || ledger !== last.ledger)) setLast({ current, ledger, job });
-  return { job: job ?? last.job, reassigned: Boolean(!onPhone && fetched.gone), live: fetched };
+  return {
+    job: job ?? last.job,
+    reassigned: Boolean(!onPhone && fetched.gone && fetched.error.details.onceHeld),
+    live: fetched,
+  };
 }

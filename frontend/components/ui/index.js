@@ -34,3 +34,4 @@ export { Spinner } from './Blank';
 export { StatusPill } from './Pill';
 export { default as Tappable } from './Tappable';
 export { default as TimelineEntry } from './TimelineEntry';
+export { default as Unanswered } from './Unanswered';

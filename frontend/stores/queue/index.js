@@ -139,6 +139,9 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
     synced: (askedAt) => change((ledger) => afterSync(ledger, askedAt)),
     expire: (isHeld) => change((ledger) => withoutExpired(ledger, isHeld)),
 
+    notePlace: (place) => change((ledger) => ({ ...ledger, place })),
+    placeReported: ({ location }) =>
+      change((ledger) => (ledger.place?.location.at === location.at ? { ...ledger, place: undefined } : ledger)),
     saveDraft: (serial, fields) => change((ledger) => withDraft(ledger, serial, () => ({ fields }))),
     async addPhoto(serial, bytes) {
       const path = `${device.newId()}.sealed`;

@@ -5,6 +5,7 @@ import { ACTION_STATUS, THRESHOLDS } from '@rules';
 //   finished: actions that were sent, dropped or discarded, kept with their photos for 7 days
 //   drafts:   half-filled install forms, by serial
 
+//   place:    a GPS fix that came just after its action, until it is reported: { serial, location }
 export const EMPTY_LEDGER = { actions: [], finished: [], drafts: {} };
 
 const finish = ({ id, kind, serial, photos }, outcome, more) => ({

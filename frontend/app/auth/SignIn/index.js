@@ -74,7 +74,14 @@ export default function SignIn({ message }) {
             Sign in with your organisation e-mail. We send you a code.
           </AppText>
           <Problem error={task.error ?? (message && { message })} />
-          <Button icon="mail" label="Sign in" disabled={!request} busy={task.busy} onPress={() => task.run(signIn)} />
+          <Button
+            harmless
+            icon="mail"
+            label="Sign in"
+            disabled={!request}
+            busy={task.busy}
+            onPress={() => task.run(signIn)}
+          />
         </Card>
         <DemoAccounts onChoose={(uid) => task.run(() => session.signInToDemo(uid))} />
       </Column>

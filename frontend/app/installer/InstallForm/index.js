@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { useStore } from 'zustand';
-import { findSerialOnFace, inputs, LIMITS, parseInput, STATUS_LABELS, THRESHOLDS } from '@rules';
+import { findSerialOnFace, inputs, LIMITS, parseInput, Refusal, STATUS_LABELS, THRESHOLDS } from '@rules';
 import { useForm } from '@/components/hooks/useForm';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import LocationPrompt from '@/components/jobs/LocationPrompt';
@@ -20,7 +20,7 @@ import { canReadText, readLines } from '@/services/text-recognition';
 
 const BLANK = { confirmedSerial: '', reading: '', sealNo: '', accountNo: '' };
 // Lets the typed fields be checked at once, before the wait for a fresh fix.
-const ANY_FIX = { lat: 0, lng: 0, accuracyM: 0 };
+const ANY_FIX = { lat: 1, lng: 1, accuracyM: 0 };
 
 function checked(job, values, { lat, lng, accuracyM, mocked }) {
   const known = { meterSerial: job.serial, expectedVersion: job.version, capturedAt: new Date().toISOString() };
@@ -37,7 +37,13 @@ function FixStatus({ gps }) {
     : 'No GPS fix yet. Move to open sky.';
   return (
     <Notice tone="warning" icon="locate" text={text}>
-      <Button small kind="plain" label="Try GPS again" onPress={async () => (await gps.permit()) && gps.find()} />
+      <Button
+        small
+        harmless
+        kind="plain"
+        label="Try GPS again"
+        onPress={async () => (await gps.permit()) && gps.find()}
+      />
     </Notice>
   );
 }
@@ -70,18 +76,26 @@ function Form({ job, reassigned }) {
 
   async function record() {
     checked(job, form.values, ANY_FIX);
-    if (!photos.length) throw new Error('Take at least one photo.');
-    if (!(await gps.permit())) throw new Error('Allow location to record the installation.');
+    if (!photos.length) throw Refusal.ofField('photos', 'Take at least one photo.');
+    if (!(await gps.permit())) throw Refusal.ofField('fix', 'Allow location to record the installation.');
     const fix = gps.inHand() ?? (await gps.find());
-    if (!fix) throw new Error('There is no GPS fix. Move to open sky and submit again. Nothing you entered is lost.');
-    await queue.add('install', job, checked(job, form.values, fix));
+    if (!navigation.isFocused())
+      throw new Error(`${serial} was not submitted, because you left its form. What you entered is kept.`);
+    if (!fix)
+      throw Refusal.ofField(
+        'fix',
+        'There is no GPS fix. Move to open sky and submit again. Nothing you entered is lost.',
+      );
+    await queue.add('install', job, checked(job, form.latest(), fix));
     Haptics.notificationAsync().catch(() => {});
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
+  const lacking = form.problem?.details?.fields;
+  const isSupplied = (lacking?.photos && photos.length > 0) || (lacking?.fix && gps.inHand());
   const footer = (
     <>
-      <Problem error={form.problem} />
+      <Problem error={!isSupplied && form.problem} />
       {form.error && !form.problem && Object.keys(BLANK).some(form.errorOf) && (
         <AppText kind="small" tone="danger">
           Check the marked fields.
@@ -130,7 +144,7 @@ function Form({ job, reassigned }) {
         <Section title={`Photos · ${photos.length} of ${LIMITS.photos}`}>
           <StoredPhotos paths={photos} onRemove={(path) => queue.removePhoto(serial, path)} />
           {photos.length < LIMITS.photos && (
-            <Button kind="plain" icon="camera-outline" label="Add photo" onPress={addPhoto} />
+            <Button harmless kind="plain" icon="camera-outline" label="Add photo" onPress={addPhoto} />
           )}
         </Section>
         <FixStatus gps={gps} />

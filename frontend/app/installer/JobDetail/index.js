@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
-import { OPEN_STATUSES, REWORK_STATUSES } from '@rules';
+import { FITTED_STATUSES, OPEN_STATUSES, REWORK_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useTask } from '@/components/hooks/useTask';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
 import FailureSheet from '@/components/jobs/FailureSheet';
 import LocationPrompt from '@/components/jobs/LocationPrompt';
 import ReassignedNotice from '@/components/jobs/ReassignedNotice';
 import { useFix } from '@/components/jobs/useFix';
 import { useJob } from '@/components/jobs/useJobs';
+import { useVisitAction } from '@/components/jobs/useVisitAction';
 import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import { mapLinkTo } from '@/components/map/links';
@@ -23,6 +23,15 @@ const WAITING = {
   failed: 'Reported as failed. It is waiting for your supervisor.',
   rejected: 'This installation was rejected. It is waiting for your supervisor.',
 };
+
+const UNSENT = { install: 'The installation', fail: 'The failure report' };
+
+function Standing({ job: { status, pending } }) {
+  // A start is sent in a moment, and should not make the page jump.
+  if (!pending || status === 'in_progress') return WAITING[status] && <Notice text={WAITING[status]} />;
+  const text = `${UNSENT[pending.at(-1).kind]} is saved on this phone. Nobody else can see it until it has been sent.`;
+  return <Notice icon="cloud-upload-outline" title="Not sent yet" text={text} />;
+}
 
 function EarlierTrouble({ history }) {
   const clock = useClock();
@@ -39,14 +48,14 @@ function EarlierTrouble({ history }) {
 }
 
 export default function JobDetail({ navigation, route: { params } }) {
-  const { queue } = useWorkspace();
   const { job, reassigned, live } = useJob(params.serial);
   const status = reassigned ? null : job?.status;
   const gps = useFix(OPEN_STATUSES.includes(status) && status);
+  const act = useVisitAction(job, gps);
   const task = useTask();
   const [reporting, setReporting] = useState(false);
 
-  const start = () => task.run(async () => (await gps.permit()) && queue.add('start', job, { location: gps.inHand() }));
+  const start = () => task.run(async () => (await gps.permit()) && act('start'));
   const complete = async () => (await gps.permit()) && navigation.navigate('Install', { serial: job.serial });
   const actions = {
     assigned: <Button icon="play" label="Start" busy={task.busy} onPress={start} />,
@@ -62,20 +71,27 @@ export default function JobDetail({ navigation, route: { params } }) {
     <Screen
       title={params.serial}
       subtitle="Job"
-      toolbar={reassigned && <ReassignedNotice text="Your supervisor has given it to another installer." />}
-      footer={actions[status]}
+      toolbar={reassigned && <ReassignedNotice text="Your supervisor has taken it off your list." />}
+      footer={
+        actions[status] && (
+          <>
+            <Problem error={task.error} />
+            {actions[status]}
+          </>
+        )
+      }
     >
       {!reassigned && (
         <LivePage live={{ ...live, data: job }}>
           {(shown) => (
             <>
-              <Problem error={task.error} />
-              {WAITING[shown.status] && <Notice text={WAITING[shown.status]} />}
+              <Standing job={shown} />
               <MeterCard meter={shown} />
               <CustomerCard meter={shown}>
-                <EarlierTrouble history={shown.history} />
+                {!FITTED_STATUSES.includes(shown.status) && <EarlierTrouble history={shown.history} />}
                 <Button
                   small
+                  harmless
                   kind="plain"
                   icon="navigate-outline"
                   label="Open in a maps app"
@@ -90,7 +106,7 @@ export default function JobDetail({ navigation, route: { params } }) {
       )}
       <LocationPrompt gps={gps} />
       {reporting && status === 'in_progress' && (
-        <FailureSheet job={job} gps={gps} onClose={() => setReporting(false)} />
+        <FailureSheet job={job} act={act} onClose={() => setReporting(false)} />
       )}
     </Screen>
   );

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { FITTED_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
-import DroppedRecords from '@/components/jobs/DroppedRecords';
 import JobRow from '@/components/jobs/JobRow';
 import { useJobs } from '@/components/jobs/useJobs';
 import LiveList from '@/components/live/LiveList';
@@ -14,6 +13,7 @@ import { resources } from '@/stores/resources';
 const GROUPS = {
   in_progress: 'In progress',
   assigned: 'Assigned',
+  unsent: 'Done, not sent yet',
   installed: 'Installed',
   failed: 'Failed, waiting for your supervisor',
   rejected: 'Rejected, waiting for your supervisor',
@@ -25,10 +25,12 @@ const FILTERS = [
 
 const byPlan = (a, b) => (a.plannedDate ?? '9').localeCompare(b.plannedDate ?? '9') || a.serial.localeCompare(b.serial);
 
+const groupOf = ({ status, pending }) => (pending && status !== 'in_progress' ? 'unsent' : status);
+
 function grouped(jobs, only) {
-  return Object.entries(GROUPS).flatMap(([status, title]) => {
-    const members = jobs.filter((job) => job.status === status && (!only || only === status)).sort(byPlan);
-    return members.length ? [{ serial: status, heading: `${title} · ${members.length}` }, ...members] : [];
+  return Object.entries(GROUPS).flatMap(([group, title]) => {
+    const members = jobs.filter((job) => groupOf(job) === group && (!only || only === job.status)).sort(byPlan);
+    return members.length ? [{ serial: group, heading: `${title} · ${members.length}` }, ...members] : [];
   });
 }
 
@@ -56,7 +58,6 @@ export default function Jobs() {
         keyOf={({ serial }) => serial}
         stampOf={({ heading, status, revision }) => (heading ? undefined : `${status} ${revision}`)}
         typeOf={({ heading }) => (heading ? 'heading' : 'job')}
-        header={<DroppedRecords />}
         empty={empty}
         renderRow={(row) =>
           row.heading ? (

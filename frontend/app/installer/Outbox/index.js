@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { plural, THRESHOLDS } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
-import DroppedRecords from '@/components/jobs/DroppedRecords';
 import StoredPhotos from '@/components/jobs/StoredPhotos';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
@@ -62,7 +61,6 @@ export default function Outbox() {
   return (
     <Screen title="Outbox" subtitle="Saved on this phone">
       <Page>
-        <DroppedRecords />
         <Section title={`${actions.length} pending`}>
           {!actions.length && <Blank icon="cloud-done-outline" title="Nothing is waiting to be sent" />}
           {actions.map((action) => (

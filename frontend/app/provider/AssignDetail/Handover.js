@@ -7,6 +7,7 @@ import { AssignSheet } from '@/components/installers/AssignSheet';
 import { openJobsOf } from '@/components/installers/presence';
 import { Button, Column, Problem, Row, SelectField } from '@/components/ui';
 import { resources } from '@/stores/resources';
+import { announce } from '@/stores/toasts';
 
 function FirstAssignment({ meter }) {
   const { commands } = useWorkspace();
@@ -22,7 +23,9 @@ function FirstAssignment({ meter }) {
 
   async function assign() {
     if (!form.values.installerId) throw Refusal.ofField('installerId', 'Choose an installer.');
-    await commands.assign([meter], form.values.installerId);
+    const { installerId } = form.values;
+    await commands.assign([meter], installerId);
+    announce(`${meter.serial} is assigned to ${roster.data.items.find(({ uid }) => uid === installerId).displayName}.`);
   }
 
   return (
@@ -46,7 +49,7 @@ function FirstAssignment({ meter }) {
 
 /** Assigns one meter, or moves it to another installer. */
 export default function Handover({ meter }) {
-  // The picker closes if a colleague moves the meter first.
+  // The picker closes if a colleague moves the meter first, and the screen says who did.
   const [movingFrom, setMovingFrom] = useState(null);
   if (meter.status === 'allocated') return <FirstAssignment meter={meter} />;
   return (

@@ -5,6 +5,7 @@ import { useLive } from '@/components/hooks/useLive';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
+import ColleagueNotice from '@/components/meters/ColleagueNotice';
 import CustomerCard from '@/components/meters/CustomerCard';
 import { eventReason, eventTitle } from '@/components/meters/eventWords';
 import History from '@/components/meters/History';
@@ -52,7 +53,7 @@ function Detail({ live, meter }) {
     <Screen
       title={meter.serial}
       subtitle="Meter"
-      toolbar={locked}
+      toolbar={locked || <ColleagueNotice meter={meter} />}
       footer={needsSaving ? saving : mayMove(me, meter, 'assigned') && <Handover meter={meter} />}
     >
       <LivePage live={live}>

@@ -1,30 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { countOf, inputs, OPEN_STATUSES, parseInput, plural, REWORK_STATUSES, STATUSES } from '@rules';
-import { useForm } from '@/components/hooks/useForm';
+import { countOf, OPEN_STATUSES, plural, REWORK_STATUSES, STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import LiveList from '@/components/live/LiveList';
 import Screen from '@/components/live/Screen';
-import { AppText, Bar, Blank, Button, Card, Field, FormSheet, Icon, Pill, Row } from '@/components/ui';
+import CompanySheet from '@/components/people/CompanySheet';
+import { AppText, Bar, Blank, Button, Card, Icon, Pill, Row } from '@/components/ui';
 import { resources } from '@/stores/resources';
-
-function AddCompanySheet({ onClose }) {
-  const { commands } = useWorkspace();
-  const form = useForm({ name: '' });
-  return (
-    <FormSheet
-      title="Add company"
-      subtitle="Then invite its supervisors under Users."
-      form={form}
-      action="Add"
-      onSubmit={() => commands.addCompany(parseInput(inputs.organisation, form.values))}
-      onClose={onClose}
-    >
-      <Field label="Company name" icon="business-outline" autoCapitalize="words" autoFocus {...form.field('name')} />
-    </FormSheet>
-  );
-}
 
 function CompanyRow({ company: { id, name, active, counts, installers } }) {
   const navigation = useNavigation();
@@ -57,14 +40,16 @@ function CompanyRow({ company: { id, name, active, counts, installers } }) {
 }
 
 export default function Companies({ navigation }) {
+  const { commands } = useWorkspace();
   const live = useLive(resources.companyProgress);
   const [adding, setAdding] = useState(false);
   const toolbar = (
     <Row wrap>
-      <Button small grow icon="add" label="Add company" onPress={() => setAdding(true)} />
+      <Button small grow harmless icon="add" label="Add company" onPress={() => setAdding(true)} />
       <Button
         small
         grow
+        harmless
         kind="plain"
         icon="people-outline"
         label="Users"
@@ -84,7 +69,15 @@ export default function Companies({ navigation }) {
         }
         renderRow={(company) => <CompanyRow company={company} />}
       />
-      {adding && <AddCompanySheet onClose={() => setAdding(false)} />}
+      {adding && (
+        <CompanySheet
+          title="Add company"
+          subtitle="Then invite its supervisors under Users."
+          action="Add"
+          save={commands.addCompany}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { inputs, mayMove, parseInput } from '@rules';
-import { useClock } from '@/components/hooks/useClock';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
 import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
+import ColleagueNotice from '@/components/meters/ColleagueNotice';
 import CustomerCard from '@/components/meters/CustomerCard';
-import { eventReason } from '@/components/meters/eventWords';
+import Flags from '@/components/meters/Flags';
 import History from '@/components/meters/History';
 import MeterCard from '@/components/meters/MeterCard';
 import Records from '@/components/meters/Records';
-import { Button, Field, FormSheet, Notice, Problem, Row } from '@/components/ui';
+import { Button, ConfirmSheet, Field, FormSheet, Problem, Row } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
 
@@ -35,22 +35,6 @@ function RejectSheet({ meter, onReject, onClose }) {
   );
 }
 
-/** Says so when somebody else reviews the record while it is open here. */
-function ColleagueNotice({ meter }) {
-  const me = useMe();
-  const clock = useClock();
-  const [openedAt] = useState(meter.version);
-  const review = meter.history.findLast(({ from, version }) => from === 'installed' && version > openedAt);
-  if (!review || review.byUid === me.uid) return null;
-  return (
-    <Notice
-      tone="warning"
-      title={`${review.byName} ${review.to} this record at ${clock.timeOf(review.at)}.`}
-      text={eventReason(review)}
-    />
-  );
-}
-
 /** A meter as staff see it, with Verify and Reject. With `reviewing`, a uid, it goes on to their next record. */
 export default function MeterReview({ navigation, route: { params } }) {
   const { commands } = useWorkspace();
@@ -58,27 +42,33 @@ export default function MeterReview({ navigation, route: { params } }) {
   const live = useLive(resources.meter(params.serial));
   const meter = live.data;
   const task = useTask();
-  const [rejecting, setRejecting] = useState(false);
+  // A question belongs to the record that it was asked about.
+  const [asking, setAsking] = useState(null);
+  const ask = (question) => setAsking({ question, version: meter.version });
+  const question = asking?.version === meter?.version && asking?.question;
+  const flags = meter?.installations.at(-1)?.flags ?? [];
   const pending = meter && mayMove(me, meter, 'verified');
 
   async function review(to, reason) {
     await commands.review(meter, to, reason);
     const { reviewing } = params;
-    const serial = reviewing && (await commands.nextPendingSerial(reviewing).catch(() => null));
-    announce(`${meter.serial} is ${to}.${serial ? ' Here is their next record.' : ''}`);
-    if (serial) navigation.replace('Meter', { serial, reviewing });
-    else if (reviewing) navigation.goBack();
+    const serial = reviewing && (await commands.nextPendingSerial(reviewing, meter.mapOrgId).catch(() => null));
+    const goesOn = reviewing && navigation.isFocused();
+    announce(`${meter.serial} is ${to}.${goesOn && serial ? ' Here is their next record.' : ''}`);
+    if (goesOn && serial) navigation.replace('Meter', { serial, reviewing });
+    else if (goesOn) navigation.goBack();
   }
 
   const buttons = (
     <Row wrap>
-      <Button grow kind="danger" label="Reject" onPress={() => setRejecting(true)} />
+      <Button grow kind="danger" label="Reject" disabled={task.busy} onPress={() => ask('reject')} />
       <Button
         grow
         icon="shield-checkmark"
         label="Verify"
         busy={task.busy}
-        onPress={() => task.run(() => review('verified'))}
+        meaning={meter?.version}
+        onPress={() => (flags.length ? ask('verify') : task.run(() => review('verified')))}
       />
     </Row>
   );
@@ -101,12 +91,19 @@ export default function MeterReview({ navigation, route: { params } }) {
           </>
         )}
       </LivePage>
-      {rejecting && pending && (
-        <RejectSheet
-          meter={meter}
-          onReject={(reason) => review('rejected', reason)}
-          onClose={() => setRejecting(false)}
-        />
+      {question === 'verify' && (
+        <ConfirmSheet
+          title={`Verify ${meter.serial}?`}
+          message="This record is flagged. Verifying is final."
+          action="Verify anyway"
+          onConfirm={() => review('verified')}
+          onClose={() => setAsking(null)}
+        >
+          <Flags flags={flags} />
+        </ConfirmSheet>
+      )}
+      {question === 'reject' && (
+        <RejectSheet meter={meter} onReject={(reason) => review('rejected', reason)} onClose={() => setAsking(null)} />
       )}
     </Screen>
   );

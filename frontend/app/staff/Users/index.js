@@ -8,9 +8,9 @@ import Screen from '@/components/live/Screen';
 import Avatar from '@/components/people/Avatar';
 import InviteSheet from '@/components/people/InviteSheet';
 import { inviteInWords } from '@/components/people/inviteWords';
+import PersonSheet from '@/components/people/PersonSheet';
 import { AppText, Blank, Button, Card, Column, Icon, Pill, Row, SearchField } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import UserSheet from './UserSheet';
 
 function UserRow({ user, onPress }) {
   const clock = useClock();
@@ -20,6 +20,9 @@ function UserRow({ user, onPress }) {
         <Avatar name={user.displayName} />
         <Column gap="xs" grow>
           <AppText kind="strong">{user.displayName}</AppText>
+          <AppText kind="small" tone="quiet">
+            {user.email}
+          </AppText>
           <AppText kind="small" tone="quiet">
             {ROLE_LABELS[user.role]} · {user.orgName}
           </AppText>
@@ -54,6 +57,7 @@ export default function Users() {
       </Column>
       <Button
         small
+        harmless
         icon="person-add-outline"
         label="Invite"
         aria-label="Invite user"
@@ -71,12 +75,12 @@ export default function Users() {
           .sort((a, b) => a.displayName.localeCompare(b.displayName))}
         view={search}
         keyOf={({ uid }) => uid}
-        stampOf={({ role, status, inviteExpiresAt }) => `${role} ${status} ${inviteExpiresAt}`}
+        stampOf={(user) => JSON.stringify({ ...user, lastLocation: null })}
         empty={<Blank icon="search" title="Nobody matches" text="Try another name or e-mail address." />}
         renderRow={(user) => <UserRow user={user} onPress={() => setOpenUid(user.uid)} />}
       />
       {inviting && <InviteSheet organisations={organisations} onClose={() => setInviting(false)} />}
-      {open && <UserSheet user={open} onClose={() => setOpenUid(null)} />}
+      {open && <PersonSheet user={open} onClose={() => setOpenUid(null)} />}
     </Screen>
   );
 }

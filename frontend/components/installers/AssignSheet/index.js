@@ -1,18 +1,25 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { handoverWarnings, mayMove, metresBetween, needsAnotherInstaller, plural } from '@rules';
+import { handoverWarnings, listInWords, mayMove, metresBetween, needsAnotherInstaller, plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
 import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import LiveList from '@/components/live/LiveList';
 import { distanceInWords } from '@/components/meters/distance';
+import { useActedOn } from '@/components/meters/useActedOn';
 import Avatar from '@/components/people/Avatar';
 import { AppText, Awaiting, Blank, Button, Card, Column, Notice, Problem, Row, Sheet } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
 import { openJobsOf, presenceInWords } from '../presence';
 import styles from './styles';
+
+const SHOWN_HOLDERS = 2;
+
+const warningsInWords = (warnings) =>
+  warnings.slice(0, SHOWN_HOLDERS).join(' ') +
+  (warnings.length > SHOWN_HOLDERS ? ` And ${warnings.length - SHOWN_HOLDERS} more like this.` : '');
 
 export const assignVerb = (meters) => (meters.length && meters.every(needsAnotherInstaller) ? 'Reassign' : 'Assign');
 
@@ -65,20 +72,25 @@ function useCandidates(installers, meters) {
 }
 
 /** The installer picker, for meters that the caller keeps live. */
-export function AssignSheet({ meters, onAssigned, onClose }) {
+export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   const { commands } = useWorkspace();
   const roster = useLive(resources.roster(useMe().orgId));
   const task = useTask();
+  const { meters, meaning, leftOut } = useActedOn(liveMeters, task.busy);
   const [chosenUid, setChosenUid] = useState(null);
   const candidates = useCandidates(roster.data?.items, meters);
   const chosen = candidates?.find(({ uid }) => uid === chosenUid);
   const verb = assignVerb(meters);
-  const warnings = (roster.data?.items ?? []).flatMap((holder) =>
-    handoverWarnings(
+  const holders = (roster.data?.items ?? [])
+    .map((holder) => [
       holder,
-      meters.filter(({ installerId }) => installerId === holder.uid),
-    ),
-  );
+      meters.filter((meter) => meter.installerId === holder.uid && needsAnotherInstaller(meter)),
+    ])
+    .filter(([, held]) => held.length);
+  const warningsFor = (some) => some.flatMap(([holder, held]) => handoverWarnings(holder, held));
+  const holdings = holders.filter(([holder]) => holder !== chosen);
+  const warnings = warningsFor(holdings);
+  const takings = holdings.map(([{ displayName }, held]) => `${plural(held.length, 'open job')} from ${displayName}`);
 
   async function assign() {
     const moving = movableTo(meters, chosen);
@@ -91,8 +103,20 @@ export function AssignSheet({ meters, onAssigned, onClose }) {
 
   const footer = (
     <>
+      {!!leftOut && !task.error && <Notice tone="warning" text={leftOut} />}
+      {takings.length > 0 && (
+        <Notice
+          tone={warnings.length ? 'warning' : 'info'}
+          title={`This takes ${listInWords(takings, SHOWN_HOLDERS)}.`}
+          text={
+            warnings.length > 0 &&
+            `${warningsInWords(warnings)} Check with them first: a record sent after this is refused.`
+          }
+        />
+      )}
       <Problem error={task.error} />
       <Button
+        meaning={`${meaning} ${warningsFor(holders)}`}
         label={chosen ? `${verb} to ${chosen.displayName}` : 'Choose an installer'}
         disabled={!chosen}
         busy={task.busy}
@@ -117,15 +141,6 @@ export function AssignSheet({ meters, onAssigned, onClose }) {
         rows={candidates}
         keyOf={({ uid }) => uid}
         stampOf={openJobsOf}
-        header={
-          warnings.length ? (
-            <Notice
-              tone="warning"
-              title="Check with them first"
-              text={`${warnings.join(' ')} A record sent after this is refused.`}
-            />
-          ) : undefined
-        }
         empty={empty}
         renderRow={(installer) => (
           <Candidate
@@ -145,11 +160,11 @@ export function AssignAllSheet({ filter, onClose }) {
   const me = useMe();
   const live = useLive(resources.allMeters(filter));
   if (!live.data) {
-    return live.error ? (
+    return (
       <Sheet title="Reassign" onClose={onClose}>
         <Awaiting live={live} />
       </Sheet>
-    ) : null;
+    );
   }
   return <AssignSheet meters={live.data.items.filter((meter) => mayMove(me, meter, 'assigned'))} onClose={onClose} />;
 }

@@ -54,6 +54,9 @@ export default function RosterRow({ installer, selected, onPress }) {
       </Tappable>
       {status === 'invited' && (
         <Column gap="sm" style={styles.resend}>
+          <AppText kind="small" tone="quiet">
+            {installer.email}
+          </AppText>
           <ResendInvite key={installer.uid} user={installer} />
         </Column>
       )}

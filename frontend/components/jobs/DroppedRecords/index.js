@@ -5,18 +5,25 @@ import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Button, Notice } from '@/components/ui';
 import { isUnreadDrop } from '@/stores/queue/ledger';
 
-/** The message for each record that a reassignment cost, until it is dismissed. */
+/** The message for each record that a reassignment cost, one at a time, until it is dismissed. */
 export default function DroppedRecords() {
   const { queue } = useWorkspace();
   const navigation = useNavigation();
   const inOutbox = useRoute().name === 'Outbox';
-  const finished = useStore(queue.store, (ledger) => ledger.finished);
-  return finished.filter(isUnreadDrop).map(({ id, serial, photos }) => (
-    <Notice key={id} tone="danger" title={serial} text={REASSIGNED_MESSAGE}>
+  const [first, ...others] = useStore(queue.store, (ledger) => ledger.finished).filter(isUnreadDrop);
+  if (!first) return null;
+  const { id, serial, photos } = first;
+  return (
+    <Notice
+      key={id}
+      tone="danger"
+      title={others.length ? `${serial} (1 of ${others.length + 1})` : serial}
+      text={REASSIGNED_MESSAGE}
+    >
       {photos.length > 0 && !inOutbox && (
-        <Button small kind="plain" label="See photos" onPress={() => navigation.navigate('Outbox')} />
+        <Button small harmless kind="plain" label="See photos" onPress={() => navigation.navigate('Outbox')} />
       )}
       <Button small kind="plain" label="Dismiss" onPress={() => queue.dismiss(id)} />
     </Notice>
-  ));
+  );
 }

@@ -1,12 +1,10 @@
 import { FAILURE_REASONS, inputs, parseInput } from '@rules';
 import { useForm } from '@/components/hooks/useForm';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Field, FormSheet, SelectField } from '@/components/ui';
 
 const REASONS = Object.entries(FAILURE_REASONS).map(([value, { label }]) => ({ value, label }));
 
-export default function FailureSheet({ job, gps, onClose }) {
-  const { queue } = useWorkspace();
+export default function FailureSheet({ job, act, onClose }) {
   const form = useForm({ reason: null, note: '' });
 
   function report() {
@@ -15,7 +13,7 @@ export default function FailureSheet({ job, gps, onClose }) {
       to: 'failed',
       expectedVersion: job.version,
     });
-    return queue.add('fail', job, { reason, note, location: gps.inHand() });
+    return act('fail', { reason, note });
   }
 
   return (

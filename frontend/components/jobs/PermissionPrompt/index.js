@@ -3,9 +3,9 @@ import { openSystemSettings, settingsHint } from '@/services/host';
 
 export default function PermissionPrompt({ what, why, onClose }) {
   const footer = openSystemSettings ? (
-    <Button icon="settings-outline" label="Open settings" onPress={openSystemSettings} />
+    <Button harmless icon="settings-outline" label="Open settings" onPress={openSystemSettings} />
   ) : (
-    <Button label="OK" onPress={onClose} />
+    <Button harmless label="OK" onPress={onClose} />
   );
   return (
     <Sheet title={`Allow ${what} in settings`} onClose={onClose} footer={footer}>

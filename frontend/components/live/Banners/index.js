@@ -4,8 +4,12 @@ import { plural, SECOND } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useSettled } from '@/components/hooks/useSettled';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
+import DroppedRecords from '@/components/jobs/DroppedRecords';
 import { Notice, Tappable } from '@/components/ui';
 import { isUnreadDrop } from '@/stores/queue/ledger';
+
+// These screens give a dropped record's message in full, and the others point to it.
+const SHOW_DROPS = ['Jobs', 'Outbox'];
 
 function StaleBanner() {
   const staleSince = useStore(useWorkspace().cache.store, (cache) => cache.staleSince);
@@ -26,8 +30,7 @@ function QueueBanner() {
   const route = useRoute();
   const failed = actions.filter((action) => action.failed).length;
   const dropped = finished.filter(isUnreadDrop).length;
-  // Jobs and the outbox show each dropped record's message in full.
-  const toRead = route.name === 'Jobs' ? 0 : dropped;
+  const toRead = SHOW_DROPS.includes(route.name) ? 0 : dropped;
   if ((!waiting && !toRead) || route.name === 'Outbox') return null;
   const title = [
     actions.length && `${actions.length} pending`,
@@ -47,8 +50,10 @@ function QueueBanner() {
 
 /** What every screen must say when it is not simply live. */
 export default function Banners() {
+  const { name } = useRoute();
   return (
     <>
+      {SHOW_DROPS.includes(name) && <DroppedRecords />}
       <QueueBanner />
       <StaleBanner />
     </>

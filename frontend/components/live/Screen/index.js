@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
-import { AppText, Column, IconButton, Row } from '@/components/ui';
+import { AppText, Column, IconButton, Row, Unanswered } from '@/components/ui';
 import Banners from '../Banners';
 import ConnectionPill from '../ConnectionPill';
+import Toast from '../Toast';
 import styles from './styles';
 
 /** The frame of every signed-in screen: title, connection state, banners, a `toolbar` and a `footer` that stay put. */
@@ -36,9 +37,13 @@ export default function Screen({ title, subtitle, wide, toolbar, footer, childre
         </Row>
         <Column gap="sm" style={styles.toolbar}>
           <Banners />
+          <Unanswered />
           {toolbar}
         </Column>
-        <View style={styles.body}>{children}</View>
+        <View style={styles.body}>
+          {children}
+          <Toast />
+        </View>
         {!!footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}

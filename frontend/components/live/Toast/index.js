@@ -1,38 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useSeen } from '@/components/hooks/useSeen';
 import { AppText, IconButton, IconChip, Motion, Row, Tappable } from '@/components/ui';
 import { hideToast, toasts } from '@/stores/toasts';
-import { gaps, tones } from '@/styles/tokens';
+import { tones } from '@/styles/tokens';
 import styles from './styles';
 
-export default function Toast() {
-  const { current } = useStore(toasts);
-  const insets = useSafeAreaInsets();
+function Message({ toast }) {
+  const { text, tone, onPress } = toast;
+  const seen = useSeen();
 
   function open() {
-    hideToast();
-    current.onPress?.();
+    hideToast(toast);
+    onPress?.();
   }
 
   return (
-    <View aria-live="polite" style={[styles.lane, { top: insets.top + gaps.sm }]}>
-      {current && (
-        <Motion
-          name="slideDown"
-          key={current.text}
-          testID="toast"
-          style={[styles.toast, { borderColor: tones[current.tone].edge }]}
-        >
-          <Tappable onPress={open} style={styles.message}>
-            <Row gap="ms">
-              <IconChip name="notifications-outline" tone={current.tone} />
-              <AppText kind="smallStrong">{current.text}</AppText>
-            </Row>
-          </Tappable>
-          <IconButton label="Dismiss notice" icon="close" onPress={hideToast} />
-        </Motion>
-      )}
+    <Motion name="slideDown" testID="toast" style={[styles.toast, { borderColor: tones[tone].edge }]}>
+      <Tappable waiting={!seen} onPress={open} style={styles.message}>
+        <Row gap="ms">
+          <IconChip name={tone === 'danger' ? 'alert-circle' : 'notifications-outline'} tone={tone} />
+          <AppText kind="smallStrong">{text}</AppText>
+        </Row>
+      </Tappable>
+      <IconButton label="Dismiss notice" icon="close" waiting={!seen} onPress={() => hideToast(toast)} />
+    </Motion>
+  );
+}
+
+/** Lies over the top of a screen's content, so that it never hides the title or a warning. */
+export default function Toast() {
+  const toast = useStore(toasts, ({ news, failures }) => failures[0] ?? news);
+  const inFront = useIsFocused();
+  return (
+    <View aria-live="polite" style={styles.lane}>
+      {toast && inFront && <Message key={toast.text} toast={toast} />}
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { corners, floating, gaps, measures, palette } from '@/styles/tokens';
+import { corners, floating, gaps, palette } from '@/styles/tokens';
 
 export default StyleSheet.create({
-  // Clear of the back button, so that a notice never takes a tap meant for it.
   lane: {
     position: 'absolute',
-    left: measures.target + gaps.sm,
+    top: 0,
+    left: gaps.sm,
     right: gaps.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -8,11 +8,13 @@ import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
 import { companyOptions } from '../options';
 import SelectionBar from '../SelectionBar';
+import { useActedOn } from '../useActedOn';
 
-function AllocateSheet({ meters, onAllocated, onClose }) {
+function AllocateSheet({ meters: liveMeters, onAllocated, onClose }) {
   const { commands } = useWorkspace();
   const organisations = useLive(resources.organisations);
   const form = useForm({ mapOrgId: null });
+  const { meters, meaning, leftOut } = useActedOn(liveMeters, form.busy);
   const options = companyOptions(organisations.data?.items.filter(({ active }) => active));
   const company = options.find(({ value }) => value === form.values.mapOrgId);
   const count = plural(meters.length, 'meter');
@@ -32,6 +34,8 @@ function AllocateSheet({ meters, onAllocated, onClose }) {
       title={`Allocate ${count}`}
       form={form}
       action="Confirm allocation"
+      meaning={meaning}
+      disabled={!meters.length}
       onSubmit={allocate}
       onClose={onClose}
     >
@@ -45,7 +49,8 @@ function AllocateSheet({ meters, onAllocated, onClose }) {
       {organisations.data && !options.length && (
         <Notice text="There is no active company yet. Add one under Companies." />
       )}
-      {company && (
+      {!!leftOut && <Notice tone="warning" text={leftOut} />}
+      {company && meters.length > 0 && (
         <Notice tone="warning" text={`${count} will go to ${company.label}. An allocation cannot be undone.`} />
       )}
     </FormSheet>

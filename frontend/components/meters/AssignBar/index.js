@@ -29,12 +29,13 @@ export default function AssignBar({ selection, filter }) {
         >
           <Button
             small
+            harmless
             kind="plain"
             label="Add details"
             onPress={() => navigation.navigate('Meter', { serial: incomplete[0].serial })}
           />
           {incomplete.length < ready.length && (
-            <Button small kind="plain" label="Leave them out" onPress={() => selection.remove(incomplete)} />
+            <Button small harmless kind="plain" label="Leave them out" onPress={() => selection.remove(incomplete)} />
           )}
         </Notice>
       )}

@@ -8,7 +8,8 @@ import { Card, Divider, Fact, LinkRow, Pill, Row, StatusPill } from '@/component
 export default function MeterCard({ meter, children }) {
   const clock = useClock();
   const navigation = useNavigation();
-  const oversees = useMe().role !== 'installer';
+  const { role } = useMe();
+  const [oversees, isStaff] = [role !== 'installer', role === 'staff'];
   const { installerId } = meter;
   const delivery = meter.deliveredAt ? `On the phone since ${clock.when(meter.deliveredAt)}` : 'Not on the phone yet';
   return (
@@ -29,7 +30,9 @@ export default function MeterCard({ meter, children }) {
             tone="info"
             title={meter.installerName}
             text={meter.status === 'assigned' ? delivery : 'Installer profile'}
-            onPress={() => navigation.navigate('Installer', { uid: installerId })}
+            onPress={() =>
+              navigation.navigate('Installer', { uid: installerId, orgId: isStaff ? meter.mapOrgId : undefined })
+            }
           />
         </>
       )}

@@ -21,15 +21,28 @@ export default function SelectionBar({ selection, filter, verb, action, children
           text={[...reasons, lost.length > SHOWN ? '…' : ''].join(' ').trim()}
         />
       )}
+      {size >= LIMITS.metersPerRequest && (
+        <Notice
+          text={`A selection holds at most ${LIMITS.metersPerRequest} meters. Do these first, then select the rest.`}
+        />
+      )}
       {children}
       <Problem error={task.error} />
       <Row wrap gap="xs">
         <IconButton label="Clear selection" icon="close" onPress={selection.clear} />
         <AppText kind="smallStrong">{size} selected</AppText>
         {size < LIMITS.metersPerRequest && (
-          <Button small kind="quiet" label="All" aria-label="Select all" busy={task.busy} onPress={selectAll} />
+          <Button
+            small
+            harmless
+            kind="quiet"
+            label="All"
+            aria-label="Select all"
+            busy={task.busy}
+            onPress={selectAll}
+          />
         )}
-        <Button grow {...action} disabled={action.disabled || !selection.ready.length} />
+        <Button grow harmless {...action} disabled={action.disabled || !selection.ready.length} />
       </Row>
     </>
   );

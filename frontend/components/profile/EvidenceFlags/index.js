@@ -29,6 +29,7 @@ export default function EvidenceFlags({ installer: { uid, flagged, flaggedTotal,
         {shown.length < flagged.length && (
           <Button
             small
+            harmless
             kind="quiet"
             label={`Show ${flagged.length - shown.length} more`}
             onPress={() => setExpanded(true)}

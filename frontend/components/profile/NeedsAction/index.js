@@ -21,7 +21,7 @@ function Item({ children, ...row }) {
   );
 }
 
-const Remedy = (props) => <Button small kind="plain" {...props} />;
+const Remedy = (props) => <Button small harmless kind="plain" {...props} />;
 
 function RefusedRecord({ record: { id, serial, capturedAt, arrivedAt }, contact, onOpen }) {
   const { commands } = useWorkspace();
@@ -36,7 +36,12 @@ function RefusedRecord({ record: { id, serial, capturedAt, arrivedAt }, contact,
       onPress={onOpen}
     >
       {contact}
-      <Remedy label="Mark as checked" busy={task.busy} onPress={() => task.run(() => commands.markChecked(id))} />
+      <Remedy
+        harmless={false}
+        label="Mark as checked"
+        busy={task.busy}
+        onPress={() => task.run(() => commands.markChecked(id))}
+      />
       <Problem error={task.error} />
     </Item>
   );

@@ -6,6 +6,7 @@ import AttentionPills from '@/components/installers/AttentionPills';
 import { presenceInWords } from '@/components/installers/presence';
 import Avatar from '@/components/people/Avatar';
 import { callPerson, mailPerson } from '@/components/people/contact';
+import PersonSheet from '@/components/people/PersonSheet';
 import PhoneSheet from '@/components/people/PhoneSheet';
 import ResendInvite from '@/components/people/ResendInvite';
 import { AppText, Button, Card, Column, IconButton, Row } from '@/components/ui';
@@ -13,8 +14,8 @@ import { AppText, Button, Card, Column, IconButton, Row } from '@/components/ui'
 export default function Who({ installer }) {
   const { commands } = useWorkspace();
   const clock = useClock();
-  const [editing, setEditing] = useState(false);
-  const { uid, displayName, orgName, phone, presence, status } = installer;
+  const [editing, setEditing] = useState(null);
+  const { uid, displayName, orgName, email, phone, presence, status, former } = installer;
   return (
     <Card role="region" aria-label="Who">
       <Row gap="ms">
@@ -24,18 +25,18 @@ export default function Who({ installer }) {
             {displayName}
           </AppText>
           <AppText kind="small" tone="quiet">
-            {orgName}
+            {orgName} · {email}
           </AppText>
           <AppText kind="smallStrong" tone={presence.online ? 'good' : 'neutral'}>
             {presenceInWords(installer, clock)}
           </AppText>
         </Column>
-        {!!phone && (
+        {!former && (
           <IconButton
-            label="Change phone number"
-            icon="create-outline"
+            label="Manage account"
+            icon="ellipsis-vertical"
             tone="neutral"
-            onPress={() => setEditing(true)}
+            onPress={() => setEditing('account')}
           />
         )}
       </Row>
@@ -45,22 +46,42 @@ export default function Who({ installer }) {
           <Button
             small
             grow
+            harmless
             icon="call"
             label="Call"
             aria-label={`Call ${phone}`}
             onPress={() => callPerson(installer)}
           />
         ) : (
-          <Button small grow kind="plain" icon="call-outline" label="Add phone" onPress={() => setEditing(true)} />
+          !former && (
+            <Button
+              small
+              grow
+              harmless
+              kind="plain"
+              icon="call-outline"
+              label="Add phone"
+              onPress={() => setEditing('phone')}
+            />
+          )
         )}
-        <Button small grow kind="plain" icon="mail-outline" label="E-mail" onPress={() => mailPerson(installer)} />
+        <Button
+          small
+          grow
+          harmless
+          kind="plain"
+          icon="mail-outline"
+          label="E-mail"
+          onPress={() => mailPerson(installer)}
+        />
       </Row>
       {status === 'invited' && <ResendInvite user={installer} />}
-      {editing && (
+      {editing === 'account' && <PersonSheet user={installer} onClose={() => setEditing(null)} />}
+      {editing === 'phone' && (
         <PhoneSheet
           phone={phone}
           save={(change) => commands.changeUser(uid, change)}
-          onClose={() => setEditing(false)}
+          onClose={() => setEditing(null)}
         />
       )}
     </Card>

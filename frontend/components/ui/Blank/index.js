@@ -36,7 +36,7 @@ export function Awaiting({ live: { error, gone } }) {
   if (gone) return <Blank icon="eye-off-outline" title="Not available" text={error.message} />;
   return (
     <Blank icon="cloud-offline-outline" title="This could not be loaded" text={error.message}>
-      <Button kind="plain" label="Try again" onPress={() => cache.reloadAll()} />
+      <Button harmless kind="plain" label="Try again" onPress={() => cache.reloadAll()} />
     </Blank>
   );
 }

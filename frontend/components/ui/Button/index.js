@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSeen } from '@/components/hooks/useSeen';
 import { palette, tones } from '@/styles/tokens';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -9,14 +10,19 @@ import styles from './styles';
 
 const INKS = { main: palette.onBright, plain: palette.ink, quiet: tones.good.ink, danger: tones.danger.ink };
 
-/** `kind` is `main`, `plain`, `quiet` or `danger`. */
-export function Button({ label, icon, kind = 'main', small, grow, busy, disabled, ...props }) {
+/**
+ * `kind` is `main`, `plain`, `quiet` or `danger`. A button ignores taps for a second after it appears or its `meaning`
+ * changes, unless it is `harmless`: it only opens, shows or closes something.
+ */
+export function Button({ label, icon, kind = 'main', small, grow, busy, disabled, harmless, meaning, ...props }) {
+  const seen = useSeen(meaning ?? props['aria-label'] ?? label);
   const color = INKS[kind];
   return (
     <Tappable
       aria-label={label}
       {...props}
       disabled={disabled || busy}
+      waiting={!seen && !harmless}
       style={[styles.button, styles[kind], small && styles.small, grow && styles.grow]}
     >
       {kind === 'main' && (

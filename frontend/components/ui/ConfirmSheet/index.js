@@ -10,16 +10,18 @@ export default function ConfirmSheet({ title, message, action, kind, onConfirm, 
   const task = useTask();
   const confirm = async () => (await task.run(onConfirm)) && onClose();
   const buttons = (
-    <Row wrap>
-      <Button grow kind="plain" label="Cancel" onPress={onClose} />
-      <Button grow kind={kind} label={action} busy={task.busy} onPress={confirm} />
-    </Row>
+    <>
+      <Problem error={task.error} />
+      <Row wrap>
+        <Button grow harmless kind="plain" label={task.busy ? 'Close' : 'Cancel'} onPress={onClose} />
+        <Button grow kind={kind} label={action} busy={task.busy} onPress={confirm} />
+      </Row>
+    </>
   );
   return (
     <Sheet title={title} onClose={onClose} footer={buttons}>
       <AppText>{message}</AppText>
       {children}
-      <Problem error={task.error} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { palette } from '@/styles/tokens';
 import AppText from '../AppText';
@@ -6,6 +6,8 @@ import { IconButton } from '../Button';
 import Icon from '../Icon';
 import { Column, Row } from '../Layout';
 import styles from './styles';
+
+export const FieldsLocked = createContext(false);
 
 /** The label, box and inline error that every kind of input shares. */
 export function FieldFrame({ label, icon, error, hint, focused, trailing, children }) {
@@ -36,6 +38,7 @@ export function FieldFrame({ label, icon, error, hint, focused, trailing, childr
 }
 
 export function Field({ label, icon, error, hint, trailing, onChange, onBlur, tall, ...input }) {
+  const locked = useContext(FieldsLocked);
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...{ label, icon, error, hint, trailing, focused }}>
@@ -43,6 +46,7 @@ export function Field({ label, icon, error, hint, trailing, onChange, onBlur, ta
         aria-label={label}
         aria-invalid={Boolean(error)}
         autoCorrect={false}
+        readOnly={locked}
         placeholderTextColor={palette.quietInk}
         {...input}
         onChangeText={onChange}

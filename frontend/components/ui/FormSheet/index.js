@@ -1,19 +1,20 @@
 import { Button } from '../Button';
+import { FieldsLocked } from '../Field';
 import { Problem } from '../Notice';
 import Sheet from '../Sheet';
 
-/** A sheet around a form from `useForm`. It closes once `onSubmit` succeeds. */
-export default function FormSheet({ form, action, kind, onSubmit, onClose, children, ...sheet }) {
+/** A sheet around a form from `useForm`. It closes once `onSubmit` succeeds, so it takes no typing meanwhile. */
+export default function FormSheet({ form, action, kind, meaning, disabled, onSubmit, onClose, children, ...sheet }) {
   const submit = async () => (await form.submit(onSubmit)) && onClose();
-  return (
-    <Sheet
-      {...sheet}
-      onClose={onClose}
-      holdsText={form.isEdited}
-      footer={<Button kind={kind} label={action} busy={form.busy} onPress={submit} />}
-    >
-      {children}
+  const footer = (
+    <>
       <Problem error={form.problem} />
+      <Button kind={kind} label={action} meaning={meaning} disabled={disabled} busy={form.busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} onClose={onClose} holdsText={form.isEdited} footer={footer}>
+      <FieldsLocked value={form.busy}>{children}</FieldsLocked>
     </Sheet>
   );
 }

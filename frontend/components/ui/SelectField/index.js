@@ -1,12 +1,15 @@
+import { useContext } from 'react';
 import Picker from 'react-native-picker-select';
-import { FieldFrame } from '../Field';
+import { FieldFrame, FieldsLocked } from '../Field';
 import styles from './styles';
 
 /** `options` are `{ value, label }`. Values are strings, because that is what a browser gives back. */
 export default function SelectField({ label, name = label, placeholder, options, value, onChange, ...frame }) {
+  const locked = useContext(FieldsLocked);
   return (
     <FieldFrame label={label} {...frame}>
       <Picker
+        disabled={locked}
         items={options}
         value={value ?? ''}
         onValueChange={(chosen) => onChange(chosen || null)}

@@ -1,17 +1,21 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
+import { uncoverControls } from '@/components/hooks/useSeen';
 import { gaps } from '@/styles/tokens';
 import AppText from '../AppText';
 import { IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import Motion from '../Motion';
+import Unanswered from '../Unanswered';
 import styles from './styles';
 
 /** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, only its buttons close it. */
 export default function Sheet({ title, subtitle, onClose, holdsText, footer, children, scrolls = true }) {
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  useEffect(() => uncoverControls, []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -54,6 +58,7 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
           )}
           {!!footer && (
             <Column gap="sm" style={styles.footer}>
+              <Unanswered />
               {footer}
             </Column>
           )}

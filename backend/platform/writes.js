@@ -1,0 +1,50 @@
+import { Refusal } from '#rules';
+
+// Stands in place of a request whose sender has been told that it did not go through.
+const ABANDONED = 'abandoned';
+
+const CLAIM = `
+  insert into idempotency_keys (uid, key, request, result, created_at) values ($1, $2, $3, '', $4)
+  on conflict do nothing returning key`;
+const STORE = 'update idempotency_keys set result = $3 where uid = $1 and key = $2';
+const STORED = 'select request, result from idempotency_keys where key = $1';
+
+/** The result stored under a key, provided that it was stored for this `request`. */
+export function storedResult(cipher, stored, request) {
+  if (stored.request === request) return cipher.open('result', stored.result);
+  const cause = stored.request === ABANDONED ? 'has been given up' : 'was used for a different request';
+  throw new Refusal('invalid_input', `That Idempotency-Key ${cause}.`);
+}
+
+/**
+ * Runs a write as one transaction, and once for each Idempotency-Key. `work(tx)` gives `{ result, events }`, and may
+ * give `afterwards`: a step outside the database, such as sending mail, that gives the final result.
+ */
+export async function writeOnce({ db, cipher, live, now }, account, work) {
+  const { uid, write } = account;
+  const store = (writer, result) => write && writer.query(STORE, [uid, write.key, cipher.seal('result', result)]);
+
+  const { result, events, afterwards } = await db.as(account).transaction(async (tx) => {
+    if (write) {
+      const request = cipher.hash('request', JSON.stringify(write.request)).toString('base64');
+      // A simultaneous copy waits here for the first to commit.
+      const [claimed] = await tx.service.query(CLAIM, [uid, write.key, request, now()]);
+      if (!claimed) return { result: storedResult(cipher, (await tx.query(STORED, [write.key]))[0], request) };
+    }
+    const done = await work(tx);
+    await store(tx.service, done.result);
+    return done;
+  });
+  live.publish(events ?? []);
+  if (!afterwards) return result;
+  const final = await afterwards();
+  await store(db.service, final);
+  return final;
+}
+
+/** Whether the write with this key went through. If it did not, it never will: the answer stays true. */
+export async function settleWrite({ db, cipher, now }, account, key) {
+  await db.service.query(CLAIM, [account.uid, key, ABANDONED, now()]);
+  const [stored] = await db.as(account).query(STORED, [key]);
+  return stored.request === ABANDONED ? { done: false } : { done: true, result: cipher.open('result', stored.result) };
+}

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
+import { THRESHOLDS } from '@rules';
+
+const uncoverings = createStore(() => 0);
+
+/** Call when a sheet or screen goes: the controls that were under it have just appeared. */
+export const uncoverControls = () => uncoverings.setState((count) => count + 1, true);
+
+/**
+ * Whether a control has been showing, with this `meaning`, long enough for a tap to be meant for it. Until then a tap
+ * was aimed at whatever stood there before.
+ */
+export function useSeen(meaning) {
+  const current = `${useStore(uncoverings)} ${meaning}`;
+  const [seen, setSeen] = useState(null);
+  if (seen !== null && seen !== current) setSeen(null);
+  useEffect(() => {
+    const timer = setTimeout(setSeen, THRESHOLDS.unseenControlMs, current);
+    return () => clearTimeout(timer);
+  }, [current]);
+  return seen === current;
+}
