@@ -8,6 +8,17 @@ export const listInWords = (values, most = SHOWN) =>
 
 export const problemInWords = ({ line, value, cause }) => `Line ${line}, “${value}”: ${cause}`;
 
+/** Each entry of a reviewed list that is in the set `registered`, or that repeats an earlier one. */
+export function duplicateLines({ entries }, registered) {
+  const firstLines = new Map();
+  return entries.flatMap(({ line, serial }) => {
+    const first = firstLines.get(serial);
+    firstLines.set(serial, first ?? line);
+    if (registered.has(serial)) return { line, value: serial, cause: 'Already registered.' };
+    return first ? { line, value: serial, cause: `Also on line ${first}.` } : [];
+  });
+}
+
 /** Why a list from `readSerialList` cannot be registered, or null. */
 export function batchObjection({ serials, duplicates, problems }) {
   const refuse = (code, message, details) => new Refusal(code, message, { ...details, fields: { serials: message } });

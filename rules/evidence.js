@@ -1,4 +1,5 @@
 import { THRESHOLDS } from './limits.js';
+import { ungrouped } from './text.js';
 
 export const FLAG_LABELS = {
   low_accuracy: 'Low accuracy',
@@ -19,8 +20,15 @@ export function metresBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** Phones and spreadsheets give 0, 0 where they know no position. */
+export const isNowhere = ({ lat, lng }) => lat === 0 && lng === 0;
+export const NOWHERE_RULE = '0, 0 is a point in the ocean. Place the pin at the customer’s address.';
+
 /** Account and seal numbers are compared without case or separators. */
-export const withoutSeparators = (text) => text.replace(/[\s.,/\\_#:\u2010-\u2015-]/g, '').toUpperCase();
+export const withoutSeparators = (text) =>
+  ungrouped(text)
+    .replace(/[.,/\\_#:]/g, '')
+    .toUpperCase();
 
 export function flagsFor(record, customer, { sealSeen, photoSeen }) {
   const raised = {

@@ -12,6 +12,7 @@ export * from './recipients.js';
 export * from './refusals.js';
 export * from './serials.js';
 export * from './sign-in.js';
+export * from './text.js';
 export * from './track-record.js';
 export * from './transitions.js';
 export * from './visibility.js';
@@ -19,4 +20,5 @@ export * from './vocabulary.js';
 
 // Named, so that the app loads the libraries behind these only when it first needs one.
 export { fields, inputs, parseInput, refusalOf } from './inputs.js';
-export { readSerialList } from './serial-list.js';
+export { readPin } from './place.js';
+export { readSerialList, reviewSerialList } from './serial-list.js';

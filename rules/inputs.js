@@ -1,17 +1,30 @@
 import * as z from 'zod';
 import { isTimeZone } from './days.js';
+import { isNowhere, NOWHERE_RULE } from './evidence.js';
 import { LIMITS } from './limits.js';
 import { readReading } from './reading.js';
 import { Refusal } from './refusals.js';
 import { isSerial, normaliseSerial, SERIAL_RULE } from './serials.js';
+import { cleanText, plainText, ungrouped } from './text.js';
 import { FAILURE_REASONS, ROLES, STATUSES } from './vocabulary.js';
 
 const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
+// “Ada Obi <ada@firm.example>”, as mail programs copy it. Some repeat the address as the name.
+const NAMED_ADDRESS = /^(?:[^<>@]*|["']?([^<>"']+)["']? ?(?=<\1>))<([^<>]+)>[,;]?$/;
+const DOTTED_DOMAIN = /\.[a-z][a-z\d-]+$/;
+const PHONE = /^(?=(?:\D*\d){5})\(?\+?[\d\s().-]{5,25}$|^$/;
+const EMAIL_LENGTH = 254;
+
+function bareAddress(typed) {
+  const text = plainText(typed).trim().toLowerCase();
+  const named = text.length <= 2 * EMAIL_LENGTH ? NAMED_ADDRESS.exec(text) : null;
+  return (named?.[2] ?? text).trim().replace(/^mailto:/, '');
+}
 
 const anyText = (label, max) =>
   z
     .string(`Enter the ${label}.`)
-    .trim()
+    .overwrite(cleanText)
     .max(max, `The ${label} can have at most ${max} characters.`)
     .refine((text) => !UNPRINTABLE.test(text), `The ${label} holds a character that cannot be shown.`);
 const text = (label, max = LIMITS.nameLength) => anyText(label, max).min(1, `Enter the ${label}.`);
@@ -36,18 +49,24 @@ const version = z.int32('Give the version of the meter as a whole number.').min(
 const moment = z.iso.datetime({ offset: true, error: 'Give the time in ISO 8601 form, with its zone.' });
 const email = z
   .string('Enter the e-mail address.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'The e-mail address is too long.')
+  .overwrite(bareAddress)
+  .max(EMAIL_LENGTH, 'The e-mail address is too long.')
   .regex(z.regexes.html5Email, 'That does not look like an e-mail address.');
+// Only for an address that is about to be stored, so that an account at ops@localhost can still sign in.
+const newEmail = email.regex(DOTTED_DOMAIN, 'The e-mail address needs its whole domain, as in name@firm.com.');
+const code = z.string('Enter the code.').overwrite(ungrouped).max(60, 'That code is too long.');
 const phone = z
   .string()
-  .trim()
-  .regex(/^(\+?[\d\s().-]{5,25})?$/, 'A phone number has digits, and may start with +.')
+  .overwrite((typed) => plainText(typed).trim())
+  .regex(PHONE, 'A phone number has at least 5 digits, and may start with +.')
   .nullish();
 const lat = degrees('latitude', 90);
 const lng = degrees('longitude', 180);
 const accuracyM = z.number('Wait for a GPS fix.').min(0).max(40_000_000);
+const location = z
+  .object({ lat, lng, accuracyM: accuracyM.nullish(), at: moment.nullish() })
+  .transform((fix) => (isNowhere(fix) ? null : fix))
+  .nullish();
 const day = z.iso.date('Choose a real date.').regex(/^2\d{3}/, 'Choose a date from the year 2000 on.');
 
 const reading = z
@@ -68,7 +87,7 @@ function checkReason({ to, reason, note: remark, installerId }, context) {
   if (to === 'assigned' && !installerId) complain('installerId', 'Choose an installer.');
 }
 
-export const fields = { id, serial, version, email, moment, day };
+export const fields = { id, serial, version, email, code, moment, day, location };
 
 /** Each input's rules, for the form that collects it and the route that receives it. */
 export const inputs = {
@@ -76,19 +95,26 @@ export const inputs = {
     token: z.string().max(200),
     utilityName: text('utility’s name'),
     displayName: text('name'),
-    email,
+    email: newEmail,
     timeZone: text('time zone', 64).refine(isTimeZone, 'That is not a time zone. Use a name like Africa/Lagos.'),
   }),
   organisation: z.object({ name: text('company’s name') }),
   organisationChange: z.object({ name: text('company’s name').optional(), active: z.boolean().optional() }),
   invite: z.object({
     displayName: text('name'),
-    email,
+    email: newEmail,
     phone,
     role: z.enum(ROLES, 'Choose a role.').default('installer'),
     orgId: id.optional(),
   }),
-  userChange: z.object({ role: z.enum(ROLES).optional(), status: z.enum(['active', 'disabled']).optional(), phone }),
+  userChange: z.object({
+    role: z.enum(ROLES).optional(),
+    status: z.enum(['active', 'disabled']).optional(),
+    phone,
+    displayName: text('name').optional(),
+    email: newEmail.optional(),
+    orgId: id.optional(),
+  }),
   ownSettings: z.object({
     notifyEnabled: z.boolean().optional(),
     pushToken: text('push token', 1024).nullish(),
@@ -103,6 +129,7 @@ export const inputs = {
       'Give the serials as text, so that leading zeros are kept.',
     ),
   }),
+  serialCheck: z.object({ serials: bulk(serial) }),
   allocation: z.object({ serials: bulk(serial), mapOrgId: id }),
   assignment: z.object({ installerId: id, meters: bulk(z.object({ serial, expectedVersion: version })) }),
   customer: z
@@ -118,7 +145,8 @@ export const inputs = {
     .refine((pin) => (pin.lat == null) === (pin.lng == null), {
       path: ['lat'],
       error: 'A pin needs both coordinates.',
-    }),
+    })
+    .refine((pin) => !isNowhere(pin), { path: ['lat'], error: NOWHERE_RULE }),
   transition: z
     .object({
       to: z.enum(STATUSES, 'That is not a status.'),
@@ -127,7 +155,7 @@ export const inputs = {
       note,
       installerId: id.nullish(),
       mapOrgId: id.nullish(),
-      location: z.object({ lat, lng, accuracyM: accuracyM.nullish(), at: moment.nullish() }).nullish(),
+      location,
       capturedAt: moment.nullish(),
       // The capture time of an install that waits behind this action, so that a refusal can be noted.
       queuedInstallAt: moment.nullish(),
@@ -152,7 +180,8 @@ export const inputs = {
       error: 'This serial does not match the meter for this job.',
       // Shown together with the other fields' errors, not after them.
       when: ({ value }) => typeof value?.confirmedSerial === 'string',
-    }),
+    })
+    .refine((record) => !isNowhere(record), { path: ['lat'], error: 'A position of 0, 0 is no GPS fix.' }),
   geocode: z.object({ address: text('address', LIMITS.addressLength) }),
 };
 

@@ -1,4 +1,5 @@
 import { isSerial, normaliseSerial } from './serials.js';
+import { plainText } from './text.js';
 
 const SERIAL_LABEL =
   /\b(?:S\s?[/.]\s?N|SN|SERIAL(?:\s?(?:NUMBER|NO|NR))?|METER\s?(?:NUMBER|NO|NR|ID))(?![A-Z])[\s.:#]*/;
@@ -24,7 +25,7 @@ const isYear = (word) => /^(19|20)\d\d$/.test(word);
 const phrasesOf = (text) =>
   text
     .replace(OTHER_TEXT, '|')
-    .split(/[^A-Z0-9\s\u2010-\u2015-]+/)
+    .split(/[^A-Z0-9\s-]+/)
     .map((phrase) => phrase.split(/\s+/).map(normaliseSerial).filter(Boolean))
     // A year beside an unbroken serial is not one of its groups.
     .map((words) => (words.some((word) => word.length >= 8) ? words.filter((word) => !isYear(word)) : words));
@@ -61,7 +62,7 @@ const distinctSerials = (texts) => [...new Set(texts.filter((text) => isSerial(t
  */
 export function findSerialOnFace(lines, expectedSerial) {
   const expected = normaliseSerial(expectedSerial);
-  const texts = lines.map((line) => line.toUpperCase());
+  const texts = lines.map((line) => plainText(line).toUpperCase());
   const phrases = texts.flatMap((text) => [text, ...text.split(SERIAL_LABEL)]).flatMap(phrasesOf);
   if (isSerial(expected) && phrases.some((words) => spells(words, expected))) return expected;
 

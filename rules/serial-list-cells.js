@@ -3,7 +3,7 @@ import { isSerial, normaliseSerial, SERIAL_RULE } from './serials.js';
 // No serial or heading is this long, and the patterns below then take bounded time.
 const LONGEST_CELL = 200;
 
-const OPENING = /^(?:[\s"'`‘’“”„«»>*•◦▪●·\uF0B7\u200B]|=(?=")|[-–—](?=\s|$))+/;
+const OPENING = /^(?:[\s"'`‘’“”„«»>*•◦▪●·\uF0B7]|=(?=")|-(?=\s|$))+/;
 const CLOSING = /[\s"'`‘’“”«»*.]+$/;
 const ROW_NUMBER = /^(?:#?\d{1,4}[.:](?=\s|$)|\(?\d{1,4}\)|\[\d{1,4}\]|#\d{1,4}(?=\s))/;
 const SERIAL_LABEL = /^(?:(?:(?:meter )?serial|meter)(?: ?(?:number|no|nr|id))?s?|s\/?n)\.?\s?[:#]\s*(?=\S)/i;
@@ -86,7 +86,7 @@ export function serialsWithin(text) {
 }
 
 function holdsSeveralValues(cell) {
-  const parts = cell.split(/[-–—]/).filter(looksLikeSerial);
+  const parts = cell.split('-').filter(looksLikeSerial);
   if (new Set(parts.map(({ length }) => length)).size < parts.length) return true;
   return [/\s+/, /\s{2,}|\n/].some((gap) => cell.split(gap).filter(looksLikeSerial).length > 1);
 }

@@ -10,8 +10,10 @@ import {
   unwrap,
 } from './serial-list-cells.js';
 import { withCauses, withoutRowNumbers } from './serial-list-doubts.js';
+import { outliersOf } from './serial-list-outliers.js';
 import { rowsOf } from './serial-list-rows.js';
-import { normaliseSerial } from './serials.js';
+import { isSerial, normaliseSerial } from './serials.js';
+import { plainText } from './text.js';
 
 const SHOWN_LENGTH = 80;
 const CAUSES = {
@@ -20,10 +22,13 @@ const CAUSES = {
   aboveHeading: 'There may be a serial here, above the heading. Move it below the heading, or remove the line.',
   afterSignOff: 'This comes after the sign-off, so it may be a phone number. Move it up to the list, or remove it.',
   notSerial: 'This does not look like a serial. Correct it, or remove the line.',
+  lettersOnly: 'This has no digit, so it is taken for a word and left out.',
 };
 
 const isWords = (cell) => isAside(cell) || isProse(cell);
 const isCapitals = (cell) => /^[A-Z]{6,20}$/.test(cell) && !isAside(cell);
+const byLine = (a, b) => a.line - b.line;
+const shortened = ({ line, value, cause }) => ({ line, value: value.slice(0, SHOWN_LENGTH), cause });
 const refuse = ({ line, text }, cause) => ({ line, value: text.trim(), cause });
 
 // “Serials, 0412…, 0413…” is a list that begins with its heading.
@@ -46,8 +51,11 @@ function rowOfColumns(rows, listed) {
   return before?.cells.length === wide.cells.length && !/\d/.test(before.text) ? wide : undefined;
 }
 
+const signOffOf = (rows, listed) =>
+  rows.find(({ line, cells }) => line > listed[0]?.line && cells.length && isSignOff(cells[0]));
+
 function entriesOf(rows, listed) {
-  const signOff = rows.find(({ line, cells }) => line > listed[0]?.line && cells.length && isSignOff(cells[0]));
+  const signOff = signOffOf(rows, listed);
   return listed.flatMap(({ line, cells }) => {
     const isLettered = cells.every(isCapitals);
     return cells
@@ -82,38 +90,60 @@ function doubtsAboutWords(above, unlisted, entries) {
   ];
 }
 
+/** The rows that are left out as words, though their letters would make a serial. */
+function letteredRows(unlisted, firstLine, signOff) {
+  const couldBeSerial = ({ line, cells: [first = ''] }) =>
+    isSerial(normaliseSerial(first)) && !/\d/.test(first) && !isAside(first) && (line > firstLine || !/\s/.test(first));
+  return unlisted
+    .filter((row) => couldBeSerial(row) && !(row.line > signOff?.line))
+    .map((row) => refuse(row, CAUSES.lettersOnly));
+}
+
 function readText(pasted) {
-  const { above, body, hasHeading } = rowsOf(pasted);
+  const { above, body, hasHeading } = rowsOf(plainText(pasted));
   const rows = body.filter(({ cause }) => !cause).map(withoutHeadingCell);
   const listed = listedRows(rows);
   const columns = rowOfColumns(rows, listed);
-  if (columns) return [refuse(columns, CAUSES.columns)];
+  if (columns) return { values: [refuse(columns, CAUSES.columns)], leftOut: [] };
 
   const entries = withCauses(withoutRowNumbers(entriesOf(rows, listed)), hasHeading);
   const listedLines = new Set(listed.map(({ line }) => line));
   const unlisted = rows.filter(({ line }) => !listedLines.has(line));
-  return [
+  const values = [
     ...entries,
     ...body.filter(({ cause }) => cause).map((row) => refuse(row, row.cause)),
     ...doubtsAboutWords(above, unlisted, entries),
-  ].sort((a, b) => a.line - b.line);
+  ].sort(byLine);
+  return { values, leftOut: letteredRows(unlisted, listed[0]?.line, signOffOf(rows, listed)) };
 }
 
-const readItems = (items) =>
-  items
-    .map(unwrap)
-    .map((value, index) => ({ line: index + 1, value, cause: faultOf(value) }))
-    .filter(({ value }) => value);
+function readItems(items) {
+  const values = items
+    .map((item) => unwrap(plainText(item)))
+    .map((value, index) => ({ line: index + 1, value, cause: faultOf(value) }));
+  return { values: values.filter(({ value }) => value), leftOut: [] };
+}
+
+/** All that a preview needs: `readSerialList`'s result, each serial's line in `entries`, and `doubts` to confirm. */
+export function reviewSerialList(input) {
+  const { values, leftOut } = Array.isArray(input) ? readItems(input) : readText(input);
+  const entries = values
+    .filter(({ cause }) => !cause)
+    .map(({ line, value }) => ({ line, serial: normaliseSerial(value) }));
+  const serials = new Set();
+  const duplicates = new Set();
+  for (const { serial } of entries) (serials.has(serial) ? duplicates : serials).add(serial);
+  return {
+    serials: [...serials],
+    duplicates: [...duplicates],
+    problems: values.filter(({ cause }) => cause).map(shortened),
+    entries,
+    doubts: [...outliersOf(entries), ...leftOut.map(shortened)].sort(byLine),
+  };
+}
 
 /** Reads pasted text, or an array of serials, into `{ serials, duplicates, problems: [{ line, value, cause }] }`. */
 export function readSerialList(input) {
-  const serials = new Set();
-  const duplicates = new Set();
-  const problems = [];
-  for (const { line, value, cause } of Array.isArray(input) ? readItems(input) : readText(input)) {
-    const serial = normaliseSerial(value);
-    if (cause) problems.push({ line, value: value.slice(0, SHOWN_LENGTH), cause });
-    else (serials.has(serial) ? duplicates : serials).add(serial);
-  }
-  return { serials: [...serials], duplicates: [...duplicates], problems };
+  const { serials, duplicates, problems } = reviewSerialList(input);
+  return { serials, duplicates, problems };
 }

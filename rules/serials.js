@@ -1,6 +1,7 @@
+import { ungrouped } from './text.js';
+
 /** A serial as it is stored: upper case, without the spaces and hyphens printed on a meter's face. */
-export const normaliseSerial = (text) =>
-  text.replace(/[\s\u200B-\u200D\u2060\u00AD\u2010-\u2015\u2212-]/g, '').toUpperCase();
+export const normaliseSerial = (text) => ungrouped(text).toUpperCase();
 
 export const isSerial = (normalised) => /^[A-Z0-9]{6,20}$/.test(normalised);
 

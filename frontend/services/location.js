@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { SECOND, THRESHOLDS } from '@rules';
+import { isNowhere, SECOND, THRESHOLDS } from '@rules';
 
 const TRIES = 3;
 const RETRY_MS = 2 * SECOND;
@@ -23,15 +23,9 @@ async function locate() {
     const age = Date.now() - timestamp;
     // A fix that keeps step with a wrong phone clock is new, however old it looks.
     const keepsStep = previous && timestamp > previous.timestamp && Math.abs(age - previous.age) < RETRY_MS;
-    if (Math.abs(age) <= THRESHOLDS.freshFixMs || keepsStep) {
-      return {
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy,
-        mocked,
-        at: new Date().toISOString(),
-      };
-    }
+    const fix = { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, mocked };
+    const isNew = Math.abs(age) <= THRESHOLDS.freshFixMs || keepsStep;
+    if (isNew && !isNowhere(fix)) return { ...fix, at: new Date().toISOString() };
     previous = { timestamp, age };
     await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
   }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { inputs } from '#rules';
 import { STAFF } from '#platform/http/guard.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { checkSerials } from './check.js';
 import { registerBatch, toBatch } from './register.js';
 
 const text = z.string();
@@ -20,6 +21,12 @@ export default function batchRoutes(app, platform) {
     '/batches',
     { config: STAFF, schema: { body: inputs.batch, response: { 200: Batch } } },
     ({ account, body }) => registerBatch(platform, account, body),
+  );
+
+  app.post(
+    '/batches/check',
+    { config: STAFF, schema: { body: inputs.serialCheck, response: { 200: z.object({ registered: z.array(text) }) } } },
+    ({ account, body }) => checkSerials(platform, account, body.serials),
   );
 
   app.get(

@@ -1,5 +1,7 @@
 // Imported and typed addresses both pass through here, so a change needs the address files imported again.
 
+import { plainText } from '#rules';
+
 const spellings = (table) =>
   table
     .split(/,\s*/)
@@ -26,12 +28,11 @@ export const qualifiesStreet = (word) => STREET_TYPES.has(word) || isDirection(w
 
 /** Upper case, without accents or apostrophes, and with one kind of hyphen. */
 export const fold = (text) =>
-  text
+  plainText(text)
     .replace('½', ' ½')
     .normalize('NFKD')
     .toUpperCase()
     .replace(/[\p{M}'’`]/gu, '')
-    .replace(/[\u2010-\u2015]/g, '-')
     .replace('⁄', '/');
 
 /** The words of a text in one spelling. `27-29` and `4/27` stay one word, so neither is taken for house 27. */

@@ -188,8 +188,8 @@ describe('customer details', () => {
     const [serial] = await world.register(1);
     const { items } = await world.staff.post('/allocations', { serials: [serial], mapOrgId: world.company.id });
     expect(await refusalOf(assignTo(world.installer, items[0]))).toMatchObject({ code: 'customer_required' });
-    const meter = await assignTo(world.installer, await save({ serial }, { lat: 0, lng: 0 }));
-    for (const pin of [{ lat: null, lng: null }, { lng: null }, { lat: 91 }])
+    const meter = await assignTo(world.installer, await save({ serial }, { lat: 0, lng: 3 }));
+    for (const pin of [{ lat: null, lng: null }, { lng: null }, { lat: 91 }, { lat: 0, lng: 0 }])
       expect(await refusalOf(save(meter, pin))).toHaveProperty('fields.lat');
   });
 });

@@ -1,4 +1,4 @@
-import { attentionFor } from '@rules';
+import { attentionFor, foldText } from '@rules';
 import { openJobsOf } from './presence';
 
 const byName = (a, b) => a.displayName.localeCompare(b.displayName);
@@ -11,17 +11,10 @@ const ORDERS = {
   load: (a, b) => openJobsOf(b) - openJobsOf(a) || byName(a, b),
 };
 
-// "Adébáyọ̀" is found by typing "adebayo".
-const folded = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 export function matchesSearch({ displayName, email }, search) {
-  const known = folded(`${displayName} ${email}`);
-  return folded(search)
-    .split(/\s+/)
+  const known = foldText(`${displayName} ${email}`);
+  return foldText(search)
+    .split(' ')
     .every((word) => known.includes(word));
 }
 
