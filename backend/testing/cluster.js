@@ -57,7 +57,9 @@ export async function startCluster(settings = {}) {
   const start = () => run('pg_ctl', '-w', '-l', path.join(folder, 'server.log'), '-o', options, 'start');
   const halt = (mode = 'fast') => run('pg_ctl', '-w', '-m', mode, 'stop');
 
-  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync');
+  // Text sorts as on an ordinary server. ICU needs no locale from the operating system.
+  const locale = ['--locale=C', '--locale-provider=icu', '--icu-locale=en-US'];
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', ...locale, '--no-sync');
   start();
   return {
     adminUrl: `postgres://postgres@127.0.0.1:${port}/postgres`,

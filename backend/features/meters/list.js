@@ -5,9 +5,11 @@ import { NAME_COLUMNS } from './rows.js';
 const MOST_STEMS = 10_000;
 const EVERYWHERE = '{["",~)}';
 // The bounds are worked out apart, since under a policy a condition that calls a function cannot use an index.
+// A range's bound loses its collation, and in the database's own ~ may sort before the digits.
 const STRETCHES = `
-  select greatest($2, lower(stretch)) as low, upper(stretch) as high, position
-  from unnest($4::serial_multirange) with ordinality s (stretch, position) where upper(stretch) > $2 order by position`;
+  select greatest($2 collate "C", lower(stretch)) as low, upper(stretch) collate "C" as high, position
+  from unnest($4::serial_multirange) with ordinality s (stretch, position)
+  where upper(stretch) collate "C" > $2 order by position`;
 // These operators compare as the plain ones do, but belong to the status indexes.
 const IN_STRETCH = 'serial ~>~ low and serial ~<~ high';
 const FIRST_PAGE = 'order by serial using ~<~ limit $3';
