@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
-import { DONE, Done, StatusEvent } from '#platform/http/records.js';
+import { DONE, Done } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
-import { activityOf } from './activity.js';
+import { activityOf, ActivityRow } from './activity.js';
 import { exportWork } from './export.js';
 import { installerProfile, requireInstaller } from './profile.js';
 import { listInstallers } from './roster.js';
@@ -45,7 +45,7 @@ export default function installerRoutes(app, platform) {
 
   get(
     '/installers/:uid/activity',
-    { params, querystring: pageQuery(serialNumber), response: { 200: pageOf(StatusEvent) } },
+    { params, querystring: pageQuery(serialNumber), response: { 200: pageOf(ActivityRow) } },
     async ({ account, params: { uid }, query }) => {
       await requireInstaller(platform, account, uid);
       return activityOf(platform, account, uid, query);

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { Counts, DayCount, Flags, Meter, StatusEvent, UserProfile } from '#platform/http/records.js';
+import { Counts, DayCount, Flags, Meter, UserProfile } from '#platform/http/records.js';
+import { ActivityRow } from './activity.js';
 
 const text = z.string();
 const number = z.number();
@@ -46,6 +47,6 @@ export const InstallerProfile = Installer.extend({
   companyRecord: TrackRecord,
   flagged: z.array(z.object({ id: text, serial: text, flags: Flags, capturedAt: text, reviewStatus: text })),
   flaggedTotal: number,
-  activity: z.array(StatusEvent),
+  activity: z.array(ActivityRow),
   activityCursor: text.nullable(),
 });

@@ -15,7 +15,8 @@ export default function Notifications({ navigation }) {
   const live = useLive(resources.notifications);
   const task = useTask();
   const items = live.data?.items;
-  const markAll = items?.some(({ read }) => !read) && (
+  const unread = useLive(resources.unread).data?.count;
+  const markAll = unread > 0 && items?.length > 0 && (
     <Button
       small
       kind="plain"

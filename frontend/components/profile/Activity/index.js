@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { listInWords } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { eventReason, eventTitle, lateArrival } from '@/components/meters/eventWords';
 import { AppText, Button, Card, Column, LinkRow, Section, TimelineEntry } from '@/components/ui';
 import { statusLooks } from '@/styles/tokens';
 import styles from './styles';
 
-const SERIALS_SHOWN = 3;
 const RECENT = 8;
 
-/** Events as timeline rows: one request's meters become one row, and the first row of each day carries it. */
-export function toTimeline(events, clock) {
-  const rows = [];
-  for (const event of events) {
-    const last = rows.at(-1);
-    if (last?.at === event.at && eventTitle(last) === eventTitle(event)) last.serials.push(event.meterSerial);
-    else rows.push({ ...event, serials: [event.meterSerial], day: clock.dayOf(event.at) });
-  }
+const serialsInWords = ({ serials, count }) =>
+  serials.join(', ') + (count > serials.length ? ` and ${(count - serials.length).toLocaleString('en')} more` : '');
+
+/** Activity as timeline rows: the first row of each day carries it. */
+export function toTimeline(activity, clock) {
+  // A page that an earlier release saved for offline use holds single events.
+  const rows = activity.map((row) => ({ count: 1, serials: [row.meterSerial], ...row, day: clock.dayOf(row.at) }));
   return rows.map((row, index) => ({
     ...row,
     opensDay: rows[index - 1]?.day !== row.day,
@@ -28,7 +25,6 @@ export function toTimeline(events, clock) {
 export function ActivityRow({ row }) {
   const navigation = useNavigation();
   const clock = useClock();
-  const { serials } = row;
   return (
     <Column gap="sm" style={row.closesDay && styles.closesDay}>
       {row.opensDay && (
@@ -40,9 +36,9 @@ export function ActivityRow({ row }) {
         tone={statusLooks[row.to].tone}
         title={eventTitle(row)}
         time={clock.timeOf(row.at)}
-        lines={[listInWords(serials, SERIALS_SHOWN), eventReason(row), lateArrival(row, clock)]}
+        lines={[serialsInWords(row), eventReason(row), lateArrival(row, clock)]}
         isLast={row.closesDay}
-        onPress={serials.length === 1 ? () => navigation.push('Meter', { serial: row.meterSerial }) : undefined}
+        onPress={row.count === 1 ? () => navigation.push('Meter', { serial: row.meterSerial }) : undefined}
       />
     </Column>
   );
@@ -72,6 +68,7 @@ export function RecentActivity({ installer: { uid, activity, activityCursor } })
         {(activityCursor || rows.length > RECENT) && (
           <Button
             small
+            harmless
             kind="quiet"
             label="All activity"
             onPress={() => navigation.navigate('InstallerActivity', { uid })}
