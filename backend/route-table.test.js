@@ -12,7 +12,7 @@ const EVERYONE = [...OVERSEERS, ...INSTALLERS];
 let routes, secrets;
 
 /** Every route: who may call it, and a well-formed request for something of `installer`'s. */
-function describeRoutes({ meter, record, refusedId }) {
+function describeRoutes({ meter, record, refusedId, spare }) {
   const { installer, company } = world;
   const { serial, version: expectedVersion } = meter;
   const { uid, email } = installer;
@@ -45,7 +45,8 @@ function describeRoutes({ meter, record, refusedId }) {
     'POST /auth/check': [PUBLIC, { body: { email, code: '1', codeChallenge } }],
     'POST /auth/login': [PUBLIC, { body: { email, code: '1', codeVerifier } }],
     'POST /auth/refresh': [PUBLIC, { body: { refreshToken: 'x' } }],
-    'POST /auth/logout': [PUBLIC, { body: { refreshToken: 'x', pushToken: 'x' } }],
+    'POST /auth/logout': [PUBLIC, { body: { refreshToken: 'x' } }],
+    'POST /writes/settle': [EVERYONE, { body: { key: 'x' } }],
     'GET /me': [EVERYONE],
     'PATCH /me': [EVERYONE, { body: { notifyEnabled: true, pushToken: 'x', phone: '0800 555' } }],
     'GET /users': [OVERSEERS, { query: page }],
@@ -54,11 +55,14 @@ function describeRoutes({ meter, record, refusedId }) {
       { body: { displayName: 'New', email: 'new@people.example', role: 'installer', orgId: company.id } },
     ],
     'PATCH /users/:uid': [OVERSEERS, { params: { uid }, body: { phone: '0800 555' } }],
+    'DELETE /users/:uid': [OVERSEERS, { params: { uid } }],
+    'POST /users/:uid/sign-out': [OVERSEERS, { params: { uid: spare.uid } }],
     'GET /organisations': [OVERSEERS, { query: page }],
     'POST /organisations': [STAFF, { body: { name: 'New' } }],
     'PATCH /organisations/:id': [STAFF, { params: { id: company.id }, body: { name: 'Renamed' } }],
     'GET /batches': [STAFF, { query: page }],
     'POST /batches': [STAFF, { body: { manufacturer: 'V', reference: '1', model: 'V', serials: ['NEW0001'] } }],
+    'POST /batches/check': [STAFF, { body: { serials: ['NEW0001'] } }],
     'POST /allocations': [STAFF, { body: { serials: [serial], mapOrgId: company.id } }],
     'POST /assignments': [
       SUPERVISORS,
@@ -84,7 +88,10 @@ function describeRoutes({ meter, record, refusedId }) {
     ],
     'GET /installations/:id/photos/:position': [EVERYONE, { params: { id: record.id, position: 1 } }],
     'POST /jobs/sync': [INSTALLERS, { body: { held: [['NEW0001', 1]] } }],
-    'POST /jobs/report': [INSTALLERS, { body: { unsent: 1, stored: [[serial, meter.revision]] } }],
+    'POST /jobs/report': [
+      INSTALLERS,
+      { body: { unsent: 1, stored: [[serial, meter.revision]], place: { serial, location } } },
+    ],
     'GET /installers': [OVERSEERS, { query: { ...page, mapOrgId: company.id } }],
     'GET /installers/:uid': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
     'GET /installers/:uid/activity': [OVERSEERS, { params: { uid }, query: page }],
@@ -114,11 +121,12 @@ beforeAll(async () => {
   const { installer, supervisor, meterIn, join, company } = world;
   const record = await install(installer, await meterIn('in_progress'));
   const taken = await meterIn('in_progress');
-  await move(supervisor, taken, 'assigned', { installerId: (await join('Third Hand', 'installer', company.id)).uid });
+  const spare = await join('Third Hand', 'installer', company.id);
+  await move(supervisor, taken, 'assigned', { installerId: spare.uid });
   await refusalOf(install(installer, taken));
   const [refused] = (await supervisor.get(`/installers/${installer.uid}`)).refusedRecords;
   const meter = await meterIn('in_progress', { customer: { plannedDate: '2031-01-01' } });
-  routes = describeRoutes({ meter, record, refusedId: refused.id });
+  routes = describeRoutes({ meter, record, refusedId: refused.id, spare });
   const { uid, displayName, email } = installer;
   secrets = [uid, displayName, email, meter.serial, record.meterSerial, ...Object.values(CUSTOMER).map(String)];
 });

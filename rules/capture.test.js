@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { captureTime, minutesOnSite, wasSentLate } from './capture.js';
 
+const ASSIGNMENT = '2030-04-30T08:00:00.000Z';
 const ARRIVAL = '2030-05-01T12:00:00.000Z';
 
 test.each([
@@ -8,9 +9,11 @@ test.each([
   ['no time is the arrival', null, ARRIVAL, true],
   ['a clock a little ahead is capped', '2030-05-01T12:02:00Z', ARRIVAL, true],
   ['a clock far ahead is not trusted', '2030-05-01T12:02:01Z', ARRIVAL, false],
+  ['the moment of the assignment is believed', ASSIGNMENT, ASSIGNMENT, true],
+  ['a time before the assignment counts on arrival', '2030-04-30T07:59:59Z', ARRIVAL, false],
   ['a clock that was reset is not trusted', '1970-01-01T00:00:00Z', ARRIVAL, false],
 ])('%s', (_, claimed, at, trusted) => {
-  expect(captureTime(claimed, ARRIVAL)).toEqual({ at, trusted });
+  expect(captureTime(claimed, ASSIGNMENT, ARRIVAL)).toEqual({ at, trusted });
 });
 
 test('time on site needs two trusted times, in order', () => {

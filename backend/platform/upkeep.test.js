@@ -27,5 +27,5 @@ test('codes, sessions and idempotency keys are each removed after their own term
   expect(await keptAfter(89 * DAY)).toEqual(['sessions', 'idempotency_keys']);
   expect(await keptAfter(179 * DAY)).toEqual(['idempotency_keys']);
   expect(await keptAfter(181 * DAY)).toEqual([]);
-  expect((await installer.get(`/meters/${serial}`)).status).toBe('in_progress');
+  expect(await backend.sql('select status from meters')).toEqual([{ status: 'in_progress' }]);
 });

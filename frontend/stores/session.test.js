@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createAccessTokens } from '#platform/access-tokens.js';
+import { tokenLasting } from '#testing/tokens.js';
 import { sharedField } from '@/testing/field';
 import { resources } from './resources';
 
@@ -10,7 +10,7 @@ const phaseOf = (phone) => phone.session().store.getState().phase;
 /** The phone's token has expired, and the phone does not know. */
 function withExpiredToken(phone) {
   const stored = JSON.parse(phone.secrets.get('sign-in'));
-  const accessToken = createAccessTokens(world.backend.platform.cipher, -60).issue(stored.uid);
+  const accessToken = tokenLasting(world.backend, -60, stored.accessToken);
   phone.secrets.set('sign-in', JSON.stringify({ ...stored, accessToken }));
 }
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { mayMove, needsAnotherInstaller, OPEN_STATUSES } from '@rules';
-import { createAccessTokens } from '#platform/access-tokens.js';
-import { caller } from '#testing/caller.js';
+import { caller, signIn } from '#testing/caller.js';
 import { CUSTOMER } from '#testing/rollout.js';
+import { tokenLasting } from '#testing/tokens.js';
 import { resources } from '@/stores/resources';
 import { startPhone } from './phone';
 
@@ -40,7 +40,9 @@ const screensOf = ({ role }, { company, installers, serials }) =>
 
 /** A new company with its people and meters, a phone for each person, and outsiders who must hear nothing of it. */
 export async function openScene({ backend, staff, register, secondStaff }, alter) {
-  const [company, rival] = await Promise.all(['Ours', 'Theirs'].map((name) => staff.post('/organisations', { name })));
+  const [company, rival] = await Promise.all(
+    ['Ours', 'Theirs'].map((name) => staff.post('/organisations', { name: `${name} ${randomUUID()}` })),
+  );
   const hire = (role, { id }) =>
     staff.post('/users', { displayName: role, email: `${randomUUID()}@people.example`, role, orgId: id });
   const users = await Promise.all([
@@ -49,13 +51,12 @@ export async function openScene({ backend, staff, register, secondStaff }, alter
     staff,
     secondStaff,
   ]);
-  const lasting = createAccessTokens(backend.platform.cipher, 3600);
   const actors = await Promise.all(
     users.map(async ({ uid, role, orgId, email }) => ({
       uid,
       role,
       orgId,
-      api: caller(backend.url, lasting.issue(uid)),
+      api: caller(backend.url, tokenLasting(backend, 3600, (await signIn(backend, email)).accessToken)),
       phone: await (await startPhone(backend, CROWD_TIMING)).signIn({ email }),
     })),
   );
@@ -145,7 +146,7 @@ const FAULTS = {
   restartApp: ({ actors }, who) => relaunch(pick(actors, who)),
   expireToken({ actors, backend }, who) {
     const actor = pick(actors, who);
-    const accessToken = createAccessTokens(backend.platform.cipher, -60).issue(actor.uid);
+    const accessToken = tokenLasting(backend, -60, JSON.parse(actor.phone.secrets.get('sign-in')).accessToken);
     const { secrets } = actor.phone;
     return relaunch(actor, () =>
       secrets.set('sign-in', JSON.stringify({ ...JSON.parse(secrets.get('sign-in')), accessToken })),

@@ -7,11 +7,7 @@ import { DONE, Done, Tokens } from '#platform/http/records.js';
 import { checkCode, mailCode } from './codes.js';
 import { refreshSession, signIn, signOut } from './sessions.js';
 
-const { email } = fields;
-const code = z
-  .string('Enter the code.')
-  .max(40)
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''));
+const { email, code } = fields;
 const codeChallenge = z.string().regex(/^[\w-]{43}$/, 'The code challenge must be a SHA-256 hash in base64url.');
 const token = z.string().max(1024);
 

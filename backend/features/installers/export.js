@@ -8,11 +8,11 @@ const CUSTOMER = '(select customer from meters m where m.serial = work.serial) a
 const INSTALLS = `
   select work.*, ${CUSTOMER},
     (select minutes_on_site from status_events e where e.serial = work.serial and e.version = work.version) as minutes
-  from installations work where installer_id = $1 and work_day >= $2 order by captured_at`;
+  from installations work where installer_id = $1 and map_org_id = $3 and work_day >= $2 order by captured_at`;
 
 const FAILURES = `
   select work.*, ${CUSTOMER} from status_events work
-  where installer_id = $1 and to_status = 'failed' and work_day >= $2 order by captured_at`;
+  where installer_id = $1 and map_org_id = $3 and to_status = 'failed' and work_day >= $2 order by captured_at`;
 
 // A text cell keeps a leading zero, and is never taken for a formula.
 const toCell = (value) =>
@@ -29,13 +29,13 @@ const toSheet = (sheet, items, columns) => ({
 });
 
 /** One installer's work in a period, as the bytes of an .xlsx file. */
-export async function exportWork(platform, account, uid, length) {
+export async function exportWork(platform, account, uid, { days: length, mapOrgId }) {
   const { default: writeExcelFile } = await import('write-excel-file/node');
   const { db, cipher } = platform;
-  const installer = await requireInstaller(platform, account, uid);
+  const installer = await requireInstaller(platform, account, uid, mapOrgId);
   const days = periodEndingToday(platform, account, length);
   const read = async (text, toItem) =>
-    (await db.as(account).query(text, [uid, days[0]])).map((row) => ({
+    (await db.as(account).query(text, [uid, days[0], installer.orgId])).map((row) => ({
       ...toItem(cipher, row),
       customer: cipher.open('customer', row.customer),
       minutes: row.minutes,

@@ -15,43 +15,44 @@ const TALLIES = `
   group by 1, 2, 3`;
 const MEASURES = ['installed', 'failed', 'verified', 'rejected', 'first_review', 'minutes', 'worked'];
 
-const STARTED = `select * from meters where installer_id = $1 and status = 'in_progress' order by started_at limit ${PREVIEW}`;
+const STARTED = `select * from meters where installer_id = $1 and map_org_id = $2 and status = 'in_progress' order by started_at limit ${PREVIEW}`;
 
 const REFUSED = `
   select id, serial, captured_at as "capturedAt", arrived_at as "arrivedAt"
-  from refused_records where installer_id = $1 and checked_at is null order by arrived_at`;
+  from refused_records where installer_id = $1 and map_org_id = $2 and checked_at is null order by arrived_at`;
 
 const FLAGGED = `
   select id, serial, flags, captured_at as "capturedAt", review_status as "reviewStatus", count(*) over () as total
-  from installations where installer_id = $1 and work_day >= $2 and flags <> '{}'
+  from installations where installer_id = $1 and map_org_id = $2 and work_day >= $3 and flags <> '{}'
   order by review_status <> 'pending', captured_at desc limit ${MOST_FLAGGED}`;
 
-const NEXT_PENDING = `select serial from installations where installer_id = $1 and review_status = 'pending' order by synced_at limit 1`;
+const NEXT_PENDING = `select serial from installations where installer_id = $1 and map_org_id = $2 and review_status = 'pending' order by synced_at limit 1`;
 
 export const periodEndingToday = ({ now }, account, length) => daysEnding(dayIn(now(), account.timeZone), length);
 
-export async function requireInstaller(platform, account, uid) {
-  const installer = await findInstaller(platform, account, uid);
+export async function requireInstaller(platform, account, uid, mapOrgId) {
+  const installer = await findInstaller(platform, account, uid, mapOrgId);
   if (!installer) throw new Refusal('not_found', 'That installer was not found.');
   return installer;
 }
 
-export async function installerProfile(platform, account, uid, length) {
+export async function installerProfile(platform, account, uid, { days: length, mapOrgId }) {
   const { query } = platform.db.as(account);
-  const installer = await requireInstaller(platform, account, uid);
+  const installer = await requireInstaller(platform, account, uid, mapOrgId);
+  const whose = [uid, installer.orgId];
   const days = periodEndingToday(platform, account, length);
   const [tallies, started, refused, flagged, [nextPending], activity] = await Promise.all([
     query(TALLIES, [installer.orgId, [uid, WHOLE_COMPANY], MEASURES, days[0], days.at(-1)]),
-    query(STARTED, [uid]),
-    query(REFUSED, [uid]),
-    query(FLAGGED, [uid, days[0]]),
-    query(NEXT_PENDING, [uid]),
-    activityOf(platform, account, uid, { limit: ACTIVITY_PAGE }),
+    query(STARTED, whose),
+    query(REFUSED, whose),
+    query(FLAGGED, [...whose, days[0]]),
+    query(NEXT_PENDING, whose),
+    activityOf(platform, account, installer, { limit: ACTIVITY_PAGE }),
   ]);
-  const recordOf = (whose) =>
+  const recordOf = (id) =>
     trackRecord(
       days,
-      tallies.filter((tally) => tally.installer_id === whose),
+      tallies.filter((tally) => tally.installer_id === id),
     );
   return {
     ...installer,

@@ -2,17 +2,20 @@ import * as z from 'zod';
 import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
-import { DONE, Done, StatusEvent } from '#platform/http/records.js';
+import { DONE, Done } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
-import { activityOf } from './activity.js';
+import { activityOf, ActivityRow } from './activity.js';
 import { exportWork } from './export.js';
 import { installerProfile, requireInstaller } from './profile.js';
 import { listInstallers } from './roster.js';
 import { Installer, InstallerProfile } from './schemas.js';
 
 const params = z.object({ uid: fields.id });
+// For staff, the company at which to see someone who has worked for several.
+const company = { mapOrgId: fields.id.optional() };
 const period = z.object({
+  ...company,
   days: z.coerce
     .number()
     .pipe(z.literal(RECORD_PERIODS, 'The period is 7, 14 or 30 days.'))
@@ -24,7 +27,7 @@ export default function installerRoutes(app, platform) {
 
   get(
     '/installers',
-    { querystring: pageQuery(fields.id, { mapOrgId: fields.id.optional() }), response: { 200: pageOf(Installer) } },
+    { querystring: pageQuery(fields.id, company), response: { 200: pageOf(Installer) } },
     async ({ account, query }) => {
       const installers = await listInstallers(platform, account, {
         cursor: FIRST_ID,
@@ -41,20 +44,19 @@ export default function installerRoutes(app, platform) {
   );
 
   get('/installers/:uid', { params, querystring: period, response: { 200: InstallerProfile } }, (request) =>
-    installerProfile(platform, request.account, request.params.uid, request.query.days),
+    installerProfile(platform, request.account, request.params.uid, request.query),
   );
 
   get(
     '/installers/:uid/activity',
-    { params, querystring: pageQuery(serialNumber), response: { 200: pageOf(StatusEvent) } },
+    { params, querystring: pageQuery(serialNumber, company), response: { 200: pageOf(ActivityRow) } },
     async ({ account, params: { uid }, query }) => {
-      await requireInstaller(platform, account, uid);
-      return activityOf(platform, account, uid, query);
+      return activityOf(platform, account, await requireInstaller(platform, account, uid, query.mapOrgId), query);
     },
   );
 
   get('/installers/:uid/work.xlsx', { params, querystring: period }, async (request, reply) => {
-    const workbook = await exportWork(platform, request.account, request.params.uid, request.query.days);
+    const workbook = await exportWork(platform, request.account, request.params.uid, request.query);
     return reply.type(XLSX_TYPE).header('content-disposition', 'attachment; filename="work.xlsx"').send(workbook);
   });
 

@@ -1,10 +1,12 @@
 import * as z from 'zod';
-import { Counts, DayCount, Flags, Meter, StatusEvent, UserProfile } from '#platform/http/records.js';
+import { Counts, DayCount, Flags, Meter, UserProfile } from '#platform/http/records.js';
+import { ActivityRow } from './activity.js';
 
 const text = z.string();
 const number = z.number();
 
 export const Installer = UserProfile.extend({
+  former: z.boolean().describe('They no longer install for this company.'),
   counts: Counts,
   presence: z.object({
     online: z.boolean(),
@@ -46,6 +48,6 @@ export const InstallerProfile = Installer.extend({
   companyRecord: TrackRecord,
   flagged: z.array(z.object({ id: text, serial: text, flags: Flags, capturedAt: text, reviewStatus: text })),
   flaggedTotal: number,
-  activity: z.array(StatusEvent),
+  activity: z.array(ActivityRow),
   activityCursor: text.nullable(),
 });

@@ -2,16 +2,15 @@ import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { audience, CLOSE_CODES, DAY, LIMITS, LIVE_TIMING, SECOND } from '#rules';
-import { createAccessTokens } from '#platform/access-tokens.js';
 import { CUSTOMER, move } from '#testing/rollout.js';
 import { drain, refusalOf, sharedRollout } from '#testing/shared-rollout.js';
+import { tokenLasting } from '#testing/tokens.js';
 
 const world = sharedRollout({ SOCKETS_PER_USER: '3' });
 const PEOPLE = ['staff', 'supervisor', 'installer', 'colleague', 'rivalSupervisor', 'rivalInstaller'];
 const newInstaller = (name) => world.join(name, 'installer', world.company.id);
 const membersOf = ({ uid }) => [...world.backend.platform.live.hub.socketsOf(uid)];
 const auth = (token) => JSON.stringify({ type: 'auth', token });
-const tokenLasting = (seconds, { uid }) => createAccessTokens(world.backend.platform.cipher, seconds).issue(uid);
 const isAboutMeters = ({ type }) => type.startsWith('meter.');
 
 async function connect(...texts) {
@@ -142,8 +141,11 @@ describe('signing a socket in', () => {
 
   test('it closes when its token expires, unless the token was renewed', async () => {
     const user = await newInstaller('Tobi Timed');
-    const brief = tokenLasting(6, user);
-    const renewed = await connect(auth(brief), auth(tokenLasting((30 * DAY) / SECOND, user)));
+    const brief = tokenLasting(world.backend, 6, user.accessToken);
+    const renewed = await connect(
+      auth(brief),
+      auth(tokenLasting(world.backend, (30 * DAY) / SECOND, user.accessToken)),
+    );
     const lapsing = await connect(auth(brief));
     expect(await lapsing.closed).toBe(CLOSE_CODES.notSignedIn);
     await world.meterIn('assigned', { installer: user });

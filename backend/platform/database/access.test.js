@@ -21,6 +21,7 @@ const VISIBLE = {
   users: ['true', 'org_id = :org', 'uid = :uid'],
   phones: ['true', 'org_id = :org', 'uid = :uid'],
   connected_phones: ['true', 'uid in (select uid from users where org_id = :org)', 'false'],
+  former_members: ['true', 'org_id = :org', 'false'],
   batches: ['true', 'false', 'false'],
   meters: ['true', COMPANY, HELD],
   status_events: ['true', COMPANY, HELD],
@@ -48,6 +49,8 @@ beforeAll(async () => {
     await crew.installer.post(`/meters/${serial}/transitions`, start, { 'idempotency-key': serial });
     await crew.installer.listen();
   }
+  const mover = await world.join('Mo Mover', 'installer', world.rival.id);
+  await world.staff.patch(`/users/${mover.uid}`, { orgId: world.company.id });
   const handOver = (meter) => move(supervisor, meter, 'assigned', { installerId: colleague.uid });
   await handOver(await meterIn('rejected'));
   const taken = await meterIn('in_progress');

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { CUSTOMER, install, move } from '#testing/rollout.js';
+import { refusalOf } from '#testing/shared-rollout.js';
+import { sharedField } from '@/testing/field';
+import { phoneOf } from '@/testing/phone';
+
+const world = sharedField();
+const WRITE = /^(POST|PUT|PATCH|DELETE) \/(?!writes|jobs|auth|me$)/;
+const READS = ['firstMeters', 'checkSerials', 'geocode', 'nextPendingSerial', 'exportWork'];
+const person = () => ({ displayName: 'New Hand', email: `${randomUUID()}@people.example` });
+const newest = async (user) => (await user.get('/notifications')).items[0].id;
+
+async function refusedRecord() {
+  const meter = await world.meterIn('in_progress');
+  await move(world.supervisor, meter, 'assigned', { installerId: world.colleague.uid });
+  await refusalOf(install(world.installer, meter));
+  return (await world.supervisor.get(`/installers/${world.installer.uid}`)).refusedRecords[0].id;
+}
+
+/** Each write that the app makes: who makes it, and its arguments. */
+const WRITES = {
+  registerBatch: ['staff', async () => [{ manufacturer: 'V', reference: '1', model: 'V', serials: ['LOST001'] }]],
+  allocate: ['staff', async () => [await world.register(2), world.company.id]],
+  assign: ['supervisor', async () => [[await world.meterIn('allocated')], world.installer.uid]],
+  saveCustomer: ['supervisor', async () => [(await world.meterIn('allocated')).serial, CUSTOMER]],
+  review: ['staff', async () => [await world.meterIn('installed'), 'verified']],
+  markChecked: ['supervisor', async () => [await refusedRecord()]],
+  addCompany: ['staff', async () => [{ name: randomUUID() }]],
+  changeCompany: ['staff', async () => [world.rival.id, { name: randomUUID() }]],
+  invite: ['supervisor', async () => [person()]],
+  changeUser: ['staff', async () => [(await world.newInstaller()).uid, { role: 'map_user' }]],
+  cancelInvite: ['supervisor', async () => [(await world.supervisor.post('/users', person())).uid]],
+  signOutEverywhere: ['supervisor', async () => [(await world.newInstaller()).uid]],
+  changeOwnSettings: ['supervisor', async () => [{ phone: '0800 555 0100' }]],
+  markRead: ['supervisor', async () => [await newest(world.supervisor)]],
+  markAllRead: ['supervisor', async () => [await newest(world.supervisor)]],
+};
+
+async function officeOf(who) {
+  const phone = await phoneOf(world.backend, world[who]);
+  await expect.poll(() => world.backend.sql('select from sessions where push_token is not null')).not.toEqual([]);
+  await expect.poll(phone.connection).toBe('live');
+  return phone;
+}
+
+test('every command is accounted for here', async () => {
+  const { commands } = (await officeOf('staff')).workspace();
+  expect(Object.keys(commands).sort()).toEqual([...Object.keys(WRITES), ...READS].sort());
+});
+
+test.each(Object.keys(WRITES))('%s goes through once, and says so, when its reply is lost', async (name) => {
+  const [who, prepare] = WRITES[name];
+  const args = await prepare();
+  const { commands, cache } = (await officeOf(who)).workspace();
+  await expect
+    .poll(async () => (await cache.reloadAll(), cache.store.getState().entries.me.data.pushToken))
+    .toBeTruthy();
+  const { switchboard } = world.backend;
+  const before = switchboard.requests.length;
+  const pattern = name === 'changeOwnSettings' ? /^PATCH/ : WRITE;
+  switchboard.loseReply(pattern);
+  switchboard.loseReply(/settle/);
+  await commands[name](...args);
+  const lines = switchboard.requests.slice(before).map(({ line }) => line);
+  expect(lines.filter((line) => pattern.test(line))).toHaveLength(1);
+  expect(lines.filter((line) => line.includes('settle'))).toHaveLength(2);
+});
+
+test('an outcome stays open for as long as the signal is gone, and is then told', async () => {
+  const phone = await officeOf('staff');
+  const { commands, writes } = phone.workspace();
+  phone.signal.lose();
+  const outcome = commands.addCompany({ name: 'Never Sent' }).catch(({ message }) => message);
+  await expect.poll(() => [writes.store.getState().unanswered, phone.connection()]).toEqual([1, 'offline']);
+  await expect(commands.addCompany({ name: 'Not Tried' })).rejects.toThrow('no connection, so nothing was changed');
+  phone.signal.regain();
+  expect(await outcome).toMatch('did not reach the server, so nothing was changed');
+});
+
+test('a move that stops part-way says how far it got', async () => {
+  const { staff, supervisor, installer, company } = world;
+  const serials = [...(await world.register(500)), ...(await world.register(20))];
+  const { items: meters } = await staff.post('/allocations', { serials: serials.slice(0, 500), mapOrgId: company.id });
+  for (const { serial } of meters) await supervisor.put(`/meters/${serial}/customer`, CUSTOMER);
+  const { commands } = (await officeOf('supervisor')).workspace();
+  const all = serials.map((serial) => ({ serial, version: 2 }));
+  await expect(commands.assign(all, installer.uid)).rejects.toThrow(
+    /^500 meters went through. For the other 20 meters: /,
+  );
+});
+
+test('“offline since” is the last contact, also after the app is reopened', async () => {
+  const phone = await officeOf('staff');
+  const since = () => phone.workspace().connection.store.getState().offlineSince;
+  phone.signal.lose();
+  await expect.poll(since).toBeTruthy();
+  const lostAt = since();
+  await phone.restart();
+  await expect.poll(since).toBe(lostAt);
+});
