@@ -55,7 +55,7 @@ test('allocating 500 meters causes a handful of refetches and one notice', async
   const serials = await world.register(500);
   const stock = resources.meters({ statuses: ['allocated'] });
   const phone = await watching(world.rivalSupervisor, stock);
-  await expect.poll(async () => (await world.rivalSupervisor.get('/me')).pushToken).toBe(phone.pushToken);
+  await expect.poll(phone.isRegistered).toBe(true);
   const { requests } = world.backend.switchboard;
   const before = requests.length;
 

@@ -82,7 +82,9 @@ export async function startPhone(backend, timing) {
     signal,
     secrets,
     pushes,
-    pushToken,
+    /** Whether the server would push to this phone. */
+    isRegistered: async () =>
+      (await caller(backend.url, JSON.parse(secrets.get('sign-in')).accessToken).get('/me')).pushToken === pushToken,
     frames,
     workspace,
     session: () => session,

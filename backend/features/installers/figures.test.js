@@ -53,11 +53,13 @@ async function play(history, name) {
     const { serial, status, holder } = meter;
     const claimed = now - step.offlineMinutes * MINUTE;
     const capturedAt = step.wrongClock ?? iso(claimed);
+    const assignedAt = having(log, { serial, to: 'assigned' }).at(-1)?.at;
+    const believed = !step.wrongClock && claimed >= assignedAt;
     const fix = { lat: 6.6018 + index / 1e6, lng: 3.3515, accuracyM: step.choice === 5 ? 80 : 8 };
     const note = (saved, more) => {
       const at = Date.parse(saved.updatedAt);
-      const captured = more?.fix && !step.wrongClock ? claimed : at;
-      const [to, trusted] = [saved.status, !step.wrongClock];
+      const captured = more?.fix && believed ? claimed : at;
+      const [to, trusted] = [saved.status, believed];
       Object.assign(meter, { status: to, version: saved.version, delivered: to !== 'assigned' });
       log.push({
         serial,
@@ -87,7 +89,7 @@ async function play(history, name) {
     } else if (status === 'in_progress') {
       const start = having(log, { serial }).at(-1);
       const first = !having(log, { serial, to: 'installed', by: holder }).length;
-      const timed = start.trusted && !step.wrongClock && claimed >= start.captured;
+      const timed = start.trusted && believed && claimed >= start.captured;
       const minutes = timed ? (claimed - start.captured) / MINUTE : null;
       note((await install(holder, meter, { ...fix, capturedAt })).meter, { fix, first, minutes });
     } else if (status === 'installed') {

@@ -9,8 +9,10 @@ const profileOf = ({ uid }, viewer = world.supervisor) => viewer.get(`/installer
 
 test('an install at 23:30 UTC counts on the next day in Lagos, for every viewer', async () => {
   const installer = await newInstaller('Night Owl');
+  const started = await world.meterIn('in_progress', { installer });
   world.backend.setClock('2030-05-02T09:00:00Z');
-  await world.meterIn('installed', { installer, record: { capturedAt: '2030-05-01T16:30:00-07:00' } });
+  const { capturedAt } = await install(installer, started, { capturedAt: '2030-05-01T16:30:00-07:00' });
+  expect(capturedAt).toBe('2030-05-01T23:30:00.000Z');
   const lastTwo = [
     { day: '2030-05-01', count: 0 },
     { day: '2030-05-02', count: 1 },
@@ -84,4 +86,11 @@ test('the export keeps serials and whatever people typed as text', async () => {
     Verified: 1,
     'Failed visits': 1,
   });
+});
+
+test('an install dated before its job was assigned counts on arrival, with its flags', async () => {
+  const installer = await newInstaller('Slow Clock');
+  const record = { capturedAt: new Date(Date.now() - 60 * 86_400_000).toISOString(), accuracyM: 90 };
+  const { serial } = await world.meterIn('installed', { installer, record });
+  expect(await profileOf(installer)).toMatchObject({ record: { installs: 1, timedVisits: 0 }, flagged: [{ serial }] });
 });

@@ -137,7 +137,7 @@ describe('a former holder', () => {
     const { installer, colleague, staff, supervisor } = world;
     const meter = await world.meterIn('in_progress');
     await assignTo(colleague, meter);
-    const capturedAt = new Date(Date.now() - 60_000).toISOString();
+    const capturedAt = meter.updatedAt;
     for (let sent = 0; sent < 2; sent += 1) {
       expect(await refusalOf(install(installer, meter, { capturedAt }))).toEqual({
         status: 409,

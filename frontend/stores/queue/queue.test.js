@@ -76,7 +76,7 @@ test('work queued by one installer is neither seen nor sent by the next, and goe
 
   const next = await world.newInstaller();
   await phone.signIn(next);
-  await expect.poll(async () => (await next.get('/me')).pushToken).toBe(phone.pushToken);
+  await expect.poll(phone.isRegistered).toBe(true);
   await phone.workspace().queue.drain();
   expect([phone.ledger().actions, phone.jobs(), await world.stepsOf(serial)]).toEqual([[], [], []]);
   expect((await installer.get('/me')).pushToken).toBeNull();
