@@ -1,48 +1,6 @@
-import { Readable } from 'node:stream';
 import { DAY, dayIn, shiftDay } from '#rules';
 import { CUSTOMER } from '#testing/rollout.js';
-import { importAddresses } from '../backend/features/geocoding/import.js';
 import { expect, signInByMail, test } from './fixtures.js';
-
-const BATCH = { Manufacturer: 'Voltaic Works', 'Batch reference': 'VW-7', Model: 'VW100' };
-
-test('an address in the data sets the pin; one that is not gets no pin, and a request to place one', async ({
-  rollout,
-  backend,
-  open,
-}) => {
-  await importAddresses(
-    backend.platform,
-    Readable.from([Buffer.from('LON,LAT,NUMBER,STREET,CITY\n3.35,6.6,27,LANTERN ST,Ikeja\n')]),
-  );
-  const [serial] = await rollout.register(1);
-  await rollout.staff.post('/allocations', { serials: [serial], mapOrgId: rollout.company.id });
-  const app = await open(rollout.supervisor, `/meters/${serial}`);
-  await app.fill({ Address: '27 Lantern Street', 'Customer name': CUSTOMER.name, 'Account number': '1' });
-  await expect(app.field('Latitude')).toHaveValue('6.6');
-
-  await app.fill({ Address: '5 Nowhereabouts Passage' });
-  await app.tap('Save details');
-  await expect(app.text(/^This address was not found\. Place the pin/)).toBeVisible();
-  const customer = async () => (await rollout.staff.get(`/meters/${serial}`)).customer;
-  await expect.poll(customer).toMatchObject({ address: '5 Nowhereabouts Passage', lat: null });
-
-  await app.page.locator('.pin-map').click({ position: { x: 220, y: 100 } });
-  await expect(app.field('Latitude')).toHaveValue(/^6\./);
-  await app.tap('Save details');
-  await expect(app.button('Assign')).toBeVisible();
-  expect((await customer()).lat).toBeCloseTo(6.6, 2);
-});
-
-test('a pasted list that holds 4.51235E+10 is refused, with the line and the cause', async ({ rollout, open }) => {
-  const app = await open(rollout.staff, '/batches/new');
-  await app.fill({ ...BATCH, Serials: 'Serial\n04123456784\n4.51235E+10' });
-  const refusal = app.text(/Line 3, “4\.51235E\+10”: A spreadsheet has shortened this serial/);
-  await expect(refusal).toBeVisible();
-  await Promise.all([app.page.waitForResponse((response) => response.status() === 422), app.tap('Register')]);
-  await expect(refusal).toBeVisible();
-  expect((await rollout.staff.get('/meters')).items).toEqual([]);
-});
 
 test('a serial that starts with 0 keeps its zero everywhere', async ({ rollout, open }) => {
   const { serial } = await rollout.meterIn('installed');

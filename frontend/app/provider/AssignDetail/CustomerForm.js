@@ -2,22 +2,37 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useLive } from '@/components/hooks/useLive';
 import PinMap from '@/components/map/PinMap';
-import { AppText, Card, Column, DateField, Field, Notice, Row, Section } from '@/components/ui';
+import { AppText, Button, Card, Column, DateField, Field, Notice, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { asFields } from './usePin';
-
-// "6.6018, 3.3515", as maps copy it.
-const PAIR = /^\s*(-?\d+\.\d+)\s*[,;\s]\s*(-?\d+\.\d+)\s*$/;
 
 export const customerFields = ({ customer, note, plannedDate }) => ({
   name: customer?.name ?? '',
   accountNo: customer?.accountNo ?? '',
   address: customer?.address ?? '',
-  lat: String(customer?.lat ?? ''),
-  lng: String(customer?.lng ?? ''),
+  ...(customer?.lat == null ? { lat: '', lng: '' } : asFields(customer)),
+  // The address that the pin was placed for.
+  pinAddress: customer?.address ?? '',
   plannedDate,
   note: note ?? '',
 });
+
+function PinAdvice({ pin }) {
+  if (!pin.advice) {
+    return (
+      !pin.point && (
+        <AppText kind="small" tone="quiet">
+          Tap the map to place the pin, or give its coordinates, map link or plus code under Latitude.
+        </AppText>
+      )
+    );
+  }
+  const answers = [
+    pin.isUnconfirmed && <Button key="keep" small kind="plain" label="Keep this pin" onPress={pin.keep} />,
+    pin.lookupFailed && <Button key="again" small kind="plain" label="Look up again" onPress={pin.locate} />,
+  ].filter(Boolean);
+  return <Notice {...pin.advice}>{answers.length > 0 && answers}</Notice>;
+}
 
 function PinPicker({ pin, form }) {
   const { point, centre } = pin;
@@ -26,6 +41,7 @@ function PinPicker({ pin, form }) {
   const nearby = useLive(point || centre ? null : resources.somePins).data?.items;
   const [focus, setFocus] = useState(null);
   const wanted =
+    (pin.isUnconfirmed && centre && [centre]) ||
     (point && JSON.stringify(point) !== placedAt && [point]) ||
     (!point && (centre ? [centre] : nearby?.length && nearby));
   if (wanted && JSON.stringify(wanted) !== JSON.stringify(focus)) setFocus(wanted);
@@ -38,24 +54,18 @@ function PinPicker({ pin, form }) {
   }
   const coordinate = (name) => ({
     ...form.field(name),
-    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
-    onChange(text) {
-      const [, lat, lng] = PAIR.exec(text) ?? [];
-      pin.setByHand(lat ? { lat, lng } : { [name]: text });
-    },
+    value: pin.textOf(name),
+    // Android's number pad drops the letters and signs of a pasted link.
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation' }),
+    autoCapitalize: 'none',
+    onChange: (text) => pin.setByHand({ [name]: text }),
+    // A whole place is split only now, because its end cannot be told while it is being typed.
+    onBlur: pin.tidy,
   });
 
   return (
     <>
-      {pin.advice ? (
-        <Notice {...pin.advice} />
-      ) : (
-        !point && (
-          <AppText kind="small" tone="quiet">
-            Tap the map to place the pin, or type its coordinates.
-          </AppText>
-        )
-      )}
+      <PinAdvice pin={pin} />
       <PinMap
         label="The customer’s pin"
         pins={point ? [{ ...point, id: 'pin', tone: 'good', label: 'Customer' }] : []}

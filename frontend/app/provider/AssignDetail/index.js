@@ -14,22 +14,18 @@ import { AppText, Awaiting, Button, ConfirmSheet, Notice, Problem } from '@/comp
 import { resources } from '@/stores/resources';
 import CustomerForm, { customerFields } from './CustomerForm';
 import Handover from './Handover';
-import { readCoordinate, usePin } from './usePin';
+import { usePin } from './usePin';
 
 function Detail({ live, meter }) {
   const { commands } = useWorkspace();
   const me = useMe();
   const form = useForm(customerFields(meter));
-  const pin = usePin(form, meter.customer?.address);
+  const pin = usePin(form, customerFields(meter));
   const leaving = useLeaveGuard(form.isEdited);
   const editable = mayEditCustomer(me, meter);
 
   async function save() {
-    const values = { ...form.values, ...(await pin.locate()) };
-    await commands.saveCustomer(
-      meter.serial,
-      parseInput(inputs.customer, { ...values, lat: readCoordinate(values.lat), lng: readCoordinate(values.lng) }),
-    );
+    await commands.saveCustomer(meter.serial, parseInput(inputs.customer, await pin.valuesToSave()));
   }
 
   const saving = (

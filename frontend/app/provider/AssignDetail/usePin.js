@@ -1,68 +1,121 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { foldText, readPin, Refusal } from '@rules';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 
-const ADVICE = {
-  house: { tone: 'good', text: 'The address was found, and the pin is on it.' },
-  street: { tone: 'warning', text: 'Only the street was found. Place the pin on the map.' },
-  town: { tone: 'warning', text: 'Only the town was found. Place the pin on the map.' },
-  none: { tone: 'warning', text: 'This address was not found. Place the pin on the map, or type its coordinates.' },
-  failed: {
-    tone: 'warning',
-    text: 'The address could not be looked up. Place the pin on the map, or type its coordinates.',
-  },
+const FINDINGS = {
+  street: 'Only the street was found.',
+  town: 'Only the town was found.',
+  none: 'This address was not found.',
+  failed: 'The address could not be looked up.',
 };
+const FOUND = { tone: 'good', text: 'The address was found, and the pin is on it.' };
+const PLACE_IT = 'Place the pin on the map, or type its coordinates.';
+const OLD_PIN = 'The pin is still at the old address. Place it anew, or keep it if it is right.';
+const UNCONFIRMED = 'Not saved: the address has changed. Place the pin anew, or choose “Keep this pin” above the map.';
 
-/** A typed coordinate: null when blank, NaN when it is no number. */
-export const readCoordinate = (text) => (text.trim() ? Number(text.replace(',', '.').replace('−', '-')) : null);
+const asField = (degrees) => degrees.toFixed(7).replace(/\.?0+$/, '');
+export const asFields = ({ lat, lng }) => ({ lat: asField(lat), lng: asField(lng) });
 
-export const asFields = ({ lat, lng }) => ({
-  lat: String(Number(lat.toFixed(7))),
-  lng: String(Number(lng.toFixed(7))),
-});
+const sameAddress = (a = '', b = '') => foldText(a) === foldText(b);
+const samePin = (a, b) => a.lat === b.lat && a.lng === b.lng;
+const hasPin = ({ lat, lng }) => Boolean(lat.trim() || lng.trim());
+const refuse = (field, message) => new Refusal('invalid_input', message, { fields: { [field]: message } });
 
-/** The pin of a customer form. Only a house match sets it unasked; a looser match just centres the map. */
-export function usePin(form, savedAddress) {
+/** A pin that was placed before any address was typed belongs to the first one. */
+const pinFitsAddress = (values, saved) =>
+  !values.pinAddress ||
+  sameAddress(values.address, values.pinAddress) ||
+  (sameAddress(values.address, saved.address) && samePin(values, saved));
+
+function adviceOn({ precision }, point, isUnconfirmed) {
+  const finding = FINDINGS[precision];
+  if (isUnconfirmed) return { tone: 'warning', text: finding ? `${finding} ${OLD_PIN}` : OLD_PIN };
+  if (point) return precision === 'house' ? FOUND : null;
+  return finding ? { tone: 'warning', text: `${finding} ${PLACE_IT}` } : null;
+}
+
+/** The pin of a customer form. Only a house match sets it unasked, and it never outlives its address unconfirmed. */
+export function usePin(form, saved) {
   const { commands } = useWorkspace();
   const [found, setFound] = useState({});
-  const lookup = useRef({ address: savedAddress, done: Promise.resolve({}) });
-  const wasGeocoded = useRef(false);
-  const [lat, lng] = [form.values.lat, form.values.lng].map(readCoordinate);
-  const point = lat !== null && lng !== null && Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+  const lookup = useRef(null);
+  // A lookup ends several renders after it began.
+  const latest = useRef(null);
+  useLayoutEffect(() => {
+    latest.current = form.values;
+  });
 
-  async function geocode(address) {
+  function set(change) {
+    latest.current = { ...latest.current, ...change };
+    form.set(change);
+  }
+
+  async function geocode(attempt) {
+    const { address } = attempt;
     const result = await commands
       .geocode(address)
       .catch(({ status }) => ({ precision: status === 404 ? 'none' : 'failed' }));
-    if (lookup.current.address !== address || lookup.current.overruled) return {};
-    const isHouse = result.precision === 'house';
-    // A pin that belonged to the address typed before must not stay on.
-    const change = isHouse ? asFields(result) : wasGeocoded.current ? { lat: '', lng: '' } : {};
-    wasGeocoded.current = isHouse;
-    setFound(result);
-    form.set(change);
-    return change;
+    if (lookup.current !== attempt) return;
+    attempt.precision = result.precision;
+    setFound({ ...result, address });
+    if (result.precision === 'house') set({ ...asFields(result), pinAddress: address });
+  }
+
+  /** Looks the address up, if this user has changed it and it has no pin of its own yet. */
+  function locate() {
+    const { address } = latest.current;
+    const previous = lookup.current;
+    const isSame = previous && sameAddress(previous.address, address);
+    const isSettled = hasPin(latest.current) && pinFitsAddress(latest.current, saved);
+    if (isSettled && !latest.current.pinAddress) set({ pinAddress: address });
+    if (isSettled || !address.trim()) return undefined;
+    if (isSame && previous.precision !== 'failed') return previous.done;
+
+    // A match for what was typed before has no claim to stay.
+    if (previous?.precision === 'house') set({ lat: saved.lat, lng: saved.lng, pinAddress: saved.pinAddress });
+    lookup.current = isSame || !sameAddress(address, saved.address) ? { address } : null;
+    if (lookup.current) lookup.current.done = geocode(lookup.current);
+    return lookup.current?.done;
   }
 
   function setByHand(change) {
-    wasGeocoded.current = false;
-    lookup.current = { ...lookup.current, overruled: true, done: Promise.resolve({}) };
-    setFound(({ lat, lng }) => ({ lat, lng }));
-    form.set(change);
+    const { lat, lng, address } = latest.current;
+    lookup.current = null;
+    setFound(({ precision, ...centre }) => centre);
+    set({ lat, lng, ...change, pinAddress: address });
   }
 
-  const keptOldPin = point && found.precision && found.precision !== 'house';
+  async function valuesToSave() {
+    const { address } = latest.current;
+    await locate();
+    const values = latest.current;
+    if (values.address !== address) return valuesToSave();
+    const { point, problem } = readPin(values);
+    if (problem) throw refuse('lat', problem);
+    if (point && values.address.trim() && !pinFitsAddress(values, saved)) throw refuse('pinAddress', UNCONFIRMED);
+    return { ...values, lat: point?.lat, lng: point?.lng };
+  }
+
+  const { point } = readPin(form.values);
+  const finding = sameAddress(found.address, form.values.address) ? found : {};
+  const isUnconfirmed = Boolean(point) && !pinFitsAddress(form.values, saved);
   return {
     point,
     centre: found.lat === undefined ? null : found,
-    advice: keptOldPin
-      ? { tone: 'warning', text: 'The exact address was not found. Check that the pin is still right.' }
-      : ADVICE[found.precision],
-    setByHand,
-    /** Looks the address up if it has changed. Resolves to the change that this made to the form. */
-    locate() {
-      const address = form.values.address.trim();
-      if (address && address !== lookup.current.address) lookup.current = { address, done: geocode(address) };
-      return lookup.current.done;
+    advice: adviceOn(finding, point, isUnconfirmed),
+    isUnconfirmed,
+    lookupFailed: finding.precision === 'failed',
+    /** A field's text. While the other field holds the whole place, this one shows its part of it. */
+    textOf(name) {
+      const { point: whole } = readPin({ ...form.values, [name]: '' });
+      return whole ? asField(whole[name]) : form.values[name];
     },
+    locate,
+    setByHand,
+    keep: () => setByHand({}),
+    /** Writes a place that one field holds into both. */
+    tidy: () => point && !samePin(asFields(point), form.values) && set(asFields(point)),
+    /** The form's values, once the pin is settled. Refuses a pin that is unreadable or unconfirmed. */
+    valuesToSave,
   };
 }

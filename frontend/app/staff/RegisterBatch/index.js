@@ -1,36 +1,17 @@
-import { useMemo, useState } from 'react';
-import { batchObjection, inputs, LIMITS, parseInput, plural, problemInWords, readSerialList } from '@rules';
+import { useState } from 'react';
+import { inputs, LIMITS, parseInput, plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useForm } from '@/components/hooks/useForm';
 import { useLeaveGuard } from '@/components/hooks/useLeaveGuard';
 import { useLive } from '@/components/hooks/useLive';
-import { useSettled } from '@/components/hooks/useSettled';
+import { useTask } from '@/components/hooks/useTask';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { Button, Card, ConfirmSheet, Field, LinkRow, Notice, Problem, Section } from '@/components/ui';
+import { Button, Card, ConfirmSheet, Field, LinkRow, Notice, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
-
-const PROBLEMS_SHOWN = 5;
-
-function Preview({ list }) {
-  const { serials, problems } = list;
-  if (problems.length) {
-    return (
-      <Notice
-        tone="danger"
-        title={`${plural(problems.length, 'line')} cannot be read`}
-        text={problems.slice(0, PROBLEMS_SHOWN).map(problemInWords).join('\n')}
-      />
-    );
-  }
-  const objection = batchObjection(list);
-  return objection ? (
-    <Problem error={objection} />
-  ) : (
-    <Notice tone="good" title={`${plural(serials.length, 'serial')} will be registered`} text={serials.join(', ')} />
-  );
-}
+import Preview, { linesInWords } from './Preview';
+import { useSerialList } from './useSerialList';
 
 function RecentBatches() {
   const clock = useClock();
@@ -58,14 +39,26 @@ export default function RegisterBatch({ navigation }) {
   const form = useForm({ manufacturer: '', reference: '', model: '', serials: '' });
   const [registered, setRegistered] = useState(null);
   const leaving = useLeaveGuard(form.isEdited);
-  const pasted = useSettled(form.values.serials);
-  const list = useMemo(
-    () => pasted.trim() && pasted.length <= LIMITS.pastedListLength && readSerialList(pasted),
-    [pasted],
-  );
+  const list = useSerialList(form.values.serials);
+  const checking = useTask();
+  const [doubts, setDoubts] = useState([]);
 
   async function register() {
-    setRegistered(await commands.registerBatch(parseInput(inputs.batch, form.values)));
+    const batch = parseInput(inputs.batch, { ...form.values, serials: list.toRegister() });
+    setRegistered(await commands.registerBatch(batch).finally(list.checkAgain));
+    list.reset();
+  }
+
+  async function confirmOrRegister() {
+    const unconfirmed = await list.doubtsToConfirm();
+    if (unconfirmed.length) setDoubts(unconfirmed);
+    else form.submit(register);
+  }
+
+  function leaveOutDuplicates() {
+    list.leaveOutDuplicates();
+    // This mends the field as an edit would, so its refusal goes.
+    form.set({ serials: form.values.serials });
   }
 
   const done = registered && !form.isEdited && (
@@ -81,10 +74,20 @@ export default function RegisterBatch({ navigation }) {
       />
     </Notice>
   );
+  // On a small phone the field at fault may be out of sight.
+  const refusal = form.problem?.message ?? Object.keys(form.values).map(form.errorOf).find(Boolean);
   const footer = (
     <>
-      <Problem error={form.problem} />
-      <Button label="Register" busy={form.busy} onPress={() => form.submit(register)} />
+      {!!refusal && <Notice tone="danger" text={refusal} />}
+      {list.duplicates.length > 0 && (
+        <Button
+          small
+          kind="plain"
+          label={`Leave out ${plural(list.duplicates.length, 'duplicate')}`}
+          onPress={leaveOutDuplicates}
+        />
+      )}
+      <Button label="Register" busy={form.busy || checking.busy} onPress={() => checking.run(confirmOrRegister)} />
     </>
   );
 
@@ -106,10 +109,20 @@ export default function RegisterBatch({ navigation }) {
           tall
           autoCapitalize="characters"
           {...form.field('serials')}
+          error={form.values.serials ? undefined : form.errorOf('serials')}
         />
-        {!!list && !!form.values.serials && !form.errorOf('serials') && <Preview list={list} />}
+        {!!form.values.serials.trim() && <Preview list={list} />}
         <RecentBatches />
       </Page>
+      {doubts.length > 0 && (
+        <ConfirmSheet
+          title={`Check ${plural(doubts.length, 'line')}`}
+          message={linesInWords(doubts)}
+          action="Register anyway"
+          onConfirm={() => void form.submit(register)}
+          onClose={() => setDoubts([])}
+        />
+      )}
       {leaving && <ConfirmSheet {...leaving} />}
     </Screen>
   );
