@@ -34,9 +34,10 @@ function markerFor(mark) {
     .on('add', ({ target }) => target.getElement().setAttribute('aria-label', mark.label));
 }
 
-export default function LeafletMap({ pins, box, onMark, onPlace, embedded }) {
+export default function LeafletMap({ pins, box, onMark, onPlace, onMove, embedded }) {
   const element = useRef(null);
   const map = useRef(null);
+  const fitting = useRef(false);
   const markers = useRef(new Map());
   const [view, setView] = useState(null);
   const marks = useMarks(pins, view);
@@ -44,15 +45,25 @@ export default function LeafletMap({ pins, box, onMark, onPlace, embedded }) {
 
   const place = useEffectEvent(({ latlng }) => onPlace?.(latlng.wrap()));
   const open = useEffectEvent((id) => onMark(marks.find((mark) => mark.id === id)));
-  const fit = useEffectEvent(() =>
+  const fit = useEffectEvent(() => {
+    if (!box) return;
+    // Leaflet reports this move as it does the user's.
+    fitting.current = true;
     map.current.fitBounds(
       [
         [box.south, box.west],
         [box.north, box.east],
       ],
       { animate: false },
-    ),
-  );
+    );
+    fitting.current = false;
+  });
+  const noteMove = useEffectEvent(() => fitting.current || onMove?.());
+  const resize = useEffectEvent(() => {
+    map.current.invalidateSize();
+    // A map that does not report moves cannot tell whether a fit would undo one.
+    if (onMove) fit();
+  });
 
   useEffect(() => {
     // Inside a page, the wheel scrolls the page.
@@ -65,6 +76,7 @@ export default function LeafletMap({ pins, box, onMark, onPlace, embedded }) {
     });
     Leaflet.control.scale({ imperial: false }).addTo(leaflet);
     leaflet.on('click', (event) => place(event));
+    leaflet.on('movestart', () => noteMove());
     leaflet.on('moveend', () => {
       const bounds = leaflet.getBounds().pad(0.2);
       setView({
@@ -72,7 +84,7 @@ export default function LeafletMap({ pins, box, onMark, onPlace, embedded }) {
         box: { south: bounds.getSouth(), north: bounds.getNorth(), west: bounds.getWest(), east: bounds.getEast() },
       });
     });
-    const resizing = new window.ResizeObserver(([{ contentRect }]) => contentRect.width && leaflet.invalidateSize());
+    const resizing = new window.ResizeObserver(([{ contentRect }]) => contentRect.width && resize());
     resizing.observe(element.current);
     map.current = leaflet;
     const drawn = markers.current;

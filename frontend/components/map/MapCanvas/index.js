@@ -27,11 +27,12 @@ function viewOf({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return { box, zoom: Math.log2(360 / longitudeDelta) };
 }
 
-function GoogleMap({ pins, box, onMark, onPlace }) {
+function GoogleMap({ pins, box, onMark, onPlace, onMove }) {
   const map = useRef(null);
-  const [view, setView] = useState(() => viewOf(regionOf(box)));
+  const [firstRegion] = useState(() => regionOf(box));
+  const [view, setView] = useState(() => viewOf(firstRegion));
   const marks = useMarks(pins, view);
-  const fit = useEffectEvent(() => map.current?.animateToRegion(regionOf(box), 250));
+  const fit = useEffectEvent(() => box && map.current?.animateToRegion(regionOf(box), 250));
   const boxKey = JSON.stringify(box);
   useEffect(() => {
     fit();
@@ -42,9 +43,13 @@ function GoogleMap({ pins, box, onMark, onPlace }) {
       ref={map}
       provider="google"
       style={StyleSheet.absoluteFill}
-      initialRegion={regionOf(box)}
+      initialRegion={firstRegion}
       toolbarEnabled={false}
-      onRegionChangeComplete={(region) => setView(viewOf(region))}
+      onPanDrag={onMove}
+      onRegionChangeComplete={(region, { isGesture }) => {
+        setView(viewOf(region));
+        if (isGesture) onMove?.();
+      }}
       onPress={({ nativeEvent: { coordinate } }) => onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude })}
     >
       {marks.map((mark) => (
@@ -107,6 +112,7 @@ function Coordinates({ pins, onMark }) {
   );
 }
 
+/** Fits `box` whenever it changes, and stays put while there is none. `onMove` hears the user's own moves. */
 export default function MapCanvas(props) {
   return Constants.expoConfig.extra.mapKeys[Platform.OS] ? <GoogleMap {...props} /> : <Coordinates {...props} />;
 }

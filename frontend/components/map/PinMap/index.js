@@ -1,7 +1,7 @@
 import { Suspense, useState } from 'react';
 import { View } from 'react-native';
 import { metresBetween } from '@rules';
-import { LinkRow, Sheet, Spinner } from '@/components/ui';
+import { Button, LinkRow, Sheet, Spinner } from '@/components/ui';
 import { boxAround } from '../geometry';
 import MapCanvas from '../MapCanvas';
 import styles from './styles';
@@ -11,21 +11,26 @@ const SAME_PLACE_M = 25;
 
 /**
  * The one map. `pins` are `{ id, lat, lng, tone, label, person?, dimmed? }`. With `onPlace`, a tap places a pin.
- * It fits itself to the first pins it gets, and again when `focus` (some points) changes.
+ * It follows its pins until the user moves it. With `focus` (some points) it fits those, whenever they change.
  */
 export default function PinMap({ label, pins, focus, onOpen, onPlace, fill }) {
   const [zoomed, setZoomed] = useState(null);
+  const [moved, setMoved] = useState(false);
   const [crowd, setCrowd] = useState(null);
-  const [firstBox, setFirstBox] = useState(null);
-  if (!firstBox && pins.length && !onPlace) setFirstBox(boxAround(pins));
-  const box = zoomed ?? (focus ? boxAround(focus) : (firstBox ?? boxAround([])));
+  const canFollow = !focus && !onPlace;
+  const box = moved ? null : (zoomed ?? boxAround(canFollow ? pins : (focus ?? [])));
+
+  function look(at) {
+    setMoved(false);
+    setZoomed(at);
+  }
 
   function onMark(mark) {
     if (mark.person) return;
     if (!mark.count) return onOpen?.(mark.id);
     const members = mark.members();
     if (members.every((member) => metresBetween(member, mark) < SAME_PLACE_M)) setCrowd(members);
-    else setZoomed({ ...boxAround(members), at: Date.now() });
+    else look({ ...boxAround(members), at: Date.now() });
   }
 
   function open(id) {
@@ -36,8 +41,20 @@ export default function PinMap({ label, pins, focus, onOpen, onPlace, fill }) {
   return (
     <View role="group" aria-label={label} style={[styles.frame, fill ? styles.fill : styles.inset]}>
       <Suspense fallback={<Spinner />}>
-        <MapCanvas pins={pins} box={box} onMark={onMark} onPlace={onPlace} embedded={!fill} />
+        <MapCanvas
+          pins={pins}
+          box={box}
+          onMark={onMark}
+          onPlace={onPlace}
+          onMove={canFollow ? () => setMoved(true) : undefined}
+          embedded={!fill}
+        />
       </Suspense>
+      {canFollow && (moved || zoomed) && (
+        <View style={styles.showAll}>
+          <Button small harmless kind="plain" icon="scan-outline" label="Show all" onPress={() => look(null)} />
+        </View>
+      )}
       {crowd && (
         <Sheet title="Meters at this place" onClose={() => setCrowd(null)}>
           {crowd.map((pin) => (

@@ -10,6 +10,15 @@ export default StyleSheet.create({
     overflow: 'hidden',
     zIndex: 0,
   },
+  showAll: {
+    position: 'absolute',
+    top: gaps.sm,
+    right: gaps.sm,
+    // Above Leaflet's panes and controls.
+    zIndex: 1001,
+    borderRadius: corners.md,
+    backgroundColor: palette.raised,
+  },
   inset: { height: 240 },
   fill: { flex: 1, margin: gaps.md, marginTop: 0 },
 });
