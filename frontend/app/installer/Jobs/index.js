@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FITTED_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
@@ -32,9 +31,10 @@ function grouped(jobs, only) {
   });
 }
 
-export default function Jobs() {
+export default function Jobs({ navigation, route }) {
   const me = useMe();
-  const [filter, setFilter] = useState();
+  const filter = route.params?.status;
+  const setFilter = (status) => navigation.setParams({ status });
   const { live, jobs } = useJobs();
   const showsFinished = filter === 'fitted';
   const finished = useLive(showsFinished ? resources.meters({ statuses: FITTED_STATUSES }) : null);

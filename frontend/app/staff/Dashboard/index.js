@@ -50,7 +50,7 @@ function Pending({ dashboard: { pendingVerifications, oldestPending }, onSeeAll 
     ({ syncedAt }) => syncedAt,
   );
   const seeAll = pendingVerifications > oldestPending.length && (
-    <Button small kind="quiet" label="See all" onPress={onSeeAll} />
+    <Button small harmless kind="quiet" label="See all" onPress={onSeeAll} />
   );
   return (
     <Section title={`Pending verification · ${pendingVerifications.toLocaleString('en')}`} action={seeAll}>

@@ -11,7 +11,7 @@ export default function Meters({ navigation, route: { params } }) {
   const isDesk = useIsDesk();
   const companies = companyOptions(useLive(resources.organisations).data?.items);
   const mapOrgId = params?.mapOrgId;
-  const byCompany = companies.length > 1 && (
+  const byCompany = (companies.length > 1 || Boolean(mapOrgId)) && (
     <SelectField
       name="Company filter"
       icon="business-outline"
@@ -26,6 +26,7 @@ export default function Meters({ navigation, route: { params } }) {
       {isDesk && byCompany && <Column grow>{byCompany}</Column>}
       <Button
         small
+        harmless
         icon="add"
         label={isDesk ? 'Register batch' : 'Batch'}
         aria-label="Register batch"
@@ -41,7 +42,7 @@ export default function Meters({ navigation, route: { params } }) {
       scope={{ mapOrgId }}
       tools={tools}
       extra={!isDesk && byCompany}
-      emptyText="Register a batch to begin."
+      emptyText={mapOrgId ? 'None has been allocated to this company.' : 'Register a batch to begin.'}
     />
   );
 }

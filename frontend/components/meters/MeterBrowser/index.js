@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { normaliseSerial } from '@rules';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import { useSettled } from '@/components/hooks/useSettled';
@@ -14,17 +14,30 @@ import { MeterRow, TableHeading } from '../MeterRow';
 import { statusOptions } from '../options';
 import { useSelection } from '../useSelection';
 
+// A shorter search is matched only against the start of a serial.
+const FULL_SEARCH = 3;
+
+function NoMeters({ search, status, emptyText }) {
+  if (search && normaliseSerial(search).length < FULL_SEARCH) {
+    const text = `No serial here starts with “${search}”. A longer search looks anywhere in the serial.`;
+    return <Blank icon="search" title={`Type at least ${FULL_SEARCH} characters`} text={text} />;
+  }
+  if (search || status) return <Blank icon="search" title="No meters match" text="Try another serial or status." />;
+  return <Blank icon="cube-outline" title="No meters here" text={emptyText} />;
+}
+
 /**
- * A whole screen of meters: search, a status filter kept in the route, and the selection that the role can act on.
+ * A whole screen of meters: search, a status filter, and the selection that the role can act on. The filter is
+ * kept in the route, so that a link replaces all of it.
  * `scope` narrows the list further; `tools` stand beside the search and `extra` above the rows.
  */
 export default function MeterBrowser({ title, subtitle, statuses, scope, tools, extra, emptyText }) {
   const me = useMe();
   const navigation = useNavigation();
-  const { status } = useRoute().params ?? {};
+  const { status, search: typed = '' } = useRoute().params ?? {};
   const isDesk = useIsDesk();
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed.trim());
+  const settled = useSettled(typed.trim());
+  const search = typed && settled;
   const filter = { ...scope, search, statuses: status ? [status] : scope?.statuses };
   const meters = useLive(resources.meters(filter), { hold: true });
 
@@ -40,7 +53,11 @@ export default function MeterBrowser({ title, subtitle, statuses, scope, tools, 
     <>
       <Row>
         <Column grow>
-          <SearchField label="Search by serial" value={typed} onChange={setTyped} />
+          <SearchField
+            label="Search by serial"
+            value={typed}
+            onChange={(text) => navigation.setParams({ search: text || undefined })}
+          />
         </Column>
         {tools}
       </Row>
@@ -54,12 +71,6 @@ export default function MeterBrowser({ title, subtitle, statuses, scope, tools, 
       {isDesk && <TableHeading />}
     </>
   );
-  const empty =
-    search || status ? (
-      <Blank icon="search" title="No meters match" text="Try another serial or status." />
-    ) : (
-      <Blank icon="cube-outline" title="No meters here" text={emptyText} />
-    );
 
   return (
     <Screen
@@ -74,7 +85,7 @@ export default function MeterBrowser({ title, subtitle, statuses, scope, tools, 
         keyOf={({ serial }) => serial}
         stampOf={({ revision }) => revision}
         header={!isDesk && extra ? extra : undefined}
-        empty={empty}
+        empty={<NoMeters search={search} status={status} emptyText={emptyText} />}
         renderRow={(meter) => {
           const checked = selection.has(meter.serial);
           return (
