@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
@@ -10,7 +10,7 @@ import InviteSheet from '@/components/people/InviteSheet';
 import InstallerProfile from '@/components/profile/InstallerProfile';
 import { AppText, Blank, Button, Chips, Column, Row, SearchField } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import { arrangeRoster } from '../rosterOrder';
+import { arrangeRoster, matchesSearch } from '../rosterOrder';
 import RosterRow from '../RosterRow';
 import styles from './styles';
 
@@ -42,12 +42,16 @@ export default function Roster({ orgId, header }) {
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState('attention');
   const [inviting, setInviting] = useState(false);
-  const [chosenUid, setChosenUid] = useState(null);
-  const rows = roster.data && arrangeRoster(roster.data.items, { search, order }, clock);
+  const chosenUid = useRoute().params?.installer;
+  const everyone = roster.data && arrangeRoster(roster.data.items, { search: '', order }, clock);
+  const rows = roster.data && everyone.filter((installer) => matchesSearch(installer, search));
   // Chosen once: the profile must not change by itself when the order does.
-  if (!chosenUid && roster.data?.items.length && rows.length) setChosenUid(rows[0].uid);
+  const firstUid = rows?.[0]?.uid;
+  useEffect(() => {
+    if (isDesk && !chosenUid && firstUid) navigation.setParams({ installer: firstUid });
+  }, [isDesk, chosenUid, firstUid, navigation]);
 
-  const open = (uid) => (isDesk ? setChosenUid(uid) : navigation.navigate('Installer', { uid }));
+  const open = (uid) => (isDesk ? navigation.setParams({ installer: uid }) : navigation.navigate('Installer', { uid }));
   const empty = search ? (
     <Blank icon="search" title="Nobody matches" text="Try another name." />
   ) : (
@@ -64,6 +68,7 @@ export default function Roster({ orgId, header }) {
             </Column>
             <Button
               small
+              harmless
               icon="person-add-outline"
               label="Invite"
               aria-label="Invite installer"
@@ -81,7 +86,7 @@ export default function Roster({ orgId, header }) {
           header={
             <>
               {header}
-              {rows?.length > 0 && <Summary installers={rows} />}
+              {everyone?.length > 0 && <Summary installers={everyone} />}
             </>
           }
           empty={empty}

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useFinger, useFrozen } from '@/components/hooks/useFinger';
 import { Awaiting, Column, Spinner } from '@/components/ui';
@@ -8,6 +9,7 @@ import { useChangedRows } from '../useChangedRows';
 import { useRefreshControl } from '../useRefreshControl';
 import Cell from './Cell';
 import styles from './styles';
+import WhileInFront from './WhileInFront';
 
 /**
  * The list for something from `useLive`. A row whose `stampOf` changes is highlighted; nothing moves while a
@@ -30,12 +32,19 @@ export default function LiveList({
   const shown = useFrozen(rows, finger.isDown);
   const listKey = `${live.key} ${view}`;
   const changed = useChangedRows(listKey, shown, keyOf, stampOf);
-  const [atTop, setAtTop] = useState(true);
+  const inFront = useIsFocused();
   const refreshControl = useRefreshControl();
   const list = useRef(null);
+  const lastInFront = useRef(listKey);
   useEffect(() => {
+    if (!inFront || lastInFront.current === listKey) return;
+    lastInFront.current = listKey;
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listKey]);
+  }, [listKey, inFront]);
+
+  // FlashList holds on to the key of the first row in view. The top has a key of its own, so that a new first row
+  // is seen; a changed row gets a new one, so that the list does not follow it to another place.
+  const anchorOf = (row, index) => `${listKey} ${index ? `${keyOf(row)} ${stampOf(row)}` : 'top'}`;
 
   const renderItem = ({ item, index }) => (
     <View style={styles.row}>
@@ -46,32 +55,31 @@ export default function LiveList({
 
   return (
     <View style={styles.fill} {...finger.handlers}>
-      <FlashList
-        ref={list}
-        testID="list"
-        data={shown ?? []}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={renderItem}
-        CellRendererComponent={Cell}
-        onEndReached={live.loadMore}
-        onEndReachedThreshold={1}
-        // At the top, a new first row should come into view.
-        maintainVisibleContentPosition={{ disabled: atTop }}
-        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          header && (
-            <Column gap="sm" style={styles.row}>
-              {header}
-            </Column>
-          )
-        }
-        ListEmptyComponent={shown ? empty : <Awaiting live={live} />}
-        ListFooterComponent={live.data?.nextCursor && !live.error ? <Spinner /> : footer}
-      />
+      <WhileInFront inFront={inFront}>
+        <FlashList
+          ref={list}
+          testID="list"
+          data={shown ?? []}
+          keyExtractor={anchorOf}
+          getItemType={typeOf}
+          renderItem={renderItem}
+          CellRendererComponent={Cell}
+          onEndReached={live.loadMore}
+          onEndReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            header && (
+              <Column gap="sm" style={styles.row}>
+                {header}
+              </Column>
+            )
+          }
+          ListEmptyComponent={shown ? empty : <Awaiting live={live} />}
+          ListFooterComponent={live.data?.nextCursor && !live.error ? <Spinner /> : footer}
+        />
+      </WhileInFront>
     </View>
   );
 }

@@ -57,7 +57,11 @@ export default function InstallerProfile({ uid }) {
   const [days, setDays] = useState(USUAL_PERIOD);
   const [moving, setMoving] = useState(null);
   const [twoColumns, setTwoColumns] = useState(useIsDesk());
-  const profile = useLive(resources.installer(uid, days), { hold: true });
+  // The period on show stays, and stays live, until the chosen one has loaded.
+  const [shownDays, setShownDays] = useState(days);
+  const chosen = useLive(resources.installer(uid, days));
+  if (chosen.data && shownDays !== days) setShownDays(days);
+  const profile = useLive(resources.installer(uid, shownDays));
   const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
   const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, ...params });
 
@@ -86,7 +90,7 @@ export default function InstallerProfile({ uid }) {
             </>
             <>
               <Where installer={installer} />
-              <TrackRecord installer={installer} days={days} onDays={setDays} />
+              <TrackRecord installer={installer} chosen={{ ...chosen, days }} onDays={setDays} />
               <EvidenceFlags installer={installer} />
               <RecentActivity installer={installer} />
             </>

@@ -15,6 +15,7 @@ import {
   Divider,
   Figure,
   LinkRow,
+  Notice,
   Pill,
   Problem,
   Row,
@@ -115,13 +116,23 @@ function ExportButton({ installer: { uid, displayName, days } }) {
   );
 }
 
-export default function TrackRecord({ installer, days, onDays }) {
+function AwaitedPeriod({ chosen: { days, error, slow }, shownDays }) {
+  if (days === shownDays || !(error || slow)) return null;
+  const title = error ? `The last ${days} days could not be loaded` : `Loading the last ${days} days`;
+  return (
+    <Notice tone="warning" icon="time-outline" title={title} text={`These figures are still for ${shownDays} days.`} />
+  );
+}
+
+/** The chips name the period of the figures. `chosen` is the load of the one asked for, with its `days`. */
+export default function TrackRecord({ installer, chosen, onDays }) {
   const { record, companyRecord } = installer;
   return (
     <Section
       title="Track record"
-      action={<Chips label="Period" options={PERIOD_OPTIONS} value={days} onChange={onDays} />}
+      action={<Chips label="Period" options={PERIOD_OPTIONS} value={installer.days} onChange={onDays} />}
     >
+      <AwaitedPeriod chosen={chosen} shownDays={installer.days} />
       {record.installs + record.failures === 0 ? (
         <Card>
           <LinkRow

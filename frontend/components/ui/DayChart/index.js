@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import BarChart from 'react-native-chart-kit/dist/BarChart';
 import { gaps, palette, typefaces } from '@/styles/tokens';
+import { axisFor } from './axis';
 import styles from './styles';
 
-const SEGMENTS = 4;
 const AXIS_WIDTH = 64;
 const LIBRARY_BAR_WIDTH = 32;
 
@@ -12,6 +12,7 @@ const LIBRARY_BAR_WIDTH = 32;
 export default function DayChart({ days }) {
   const [width, setWidth] = useState(0);
   const counts = days.map(({ count }) => count);
+  const axis = axisFor(Math.max(0, ...counts));
   const labelEvery = Math.ceil(days.length / (width > 500 ? 15 : 7));
   const config = {
     backgroundGradientFromOpacity: 0,
@@ -46,8 +47,8 @@ export default function DayChart({ days }) {
           width={width + gaps.lg}
           height={styles.frame.height}
           fromZero
-          fromNumber={Math.ceil(Math.max(1, ...counts) / SEGMENTS) * SEGMENTS}
-          segments={SEGMENTS}
+          fromNumber={axis.top}
+          segments={axis.segments}
           showBarTops={false}
           chartConfig={config}
           style={styles.chart}
