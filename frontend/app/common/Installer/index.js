@@ -1,11 +1,12 @@
 import Screen from '@/components/live/Screen';
 import InstallerProfile from '@/components/profile/InstallerProfile';
-import { useInstallerName } from '../useInstallerName';
+import { useInstaller } from '../useInstaller';
 
 export default function Installer({ route: { params } }) {
+  const installer = useInstaller(params);
   return (
-    <Screen wide title={useInstallerName(params.uid) ?? 'Installer'} subtitle="Installer profile">
-      <InstallerProfile uid={params.uid} />
+    <Screen wide title={installer?.displayName ?? 'Installer'} subtitle="Installer profile">
+      <InstallerProfile uid={params.uid} orgId={params.orgId} />
     </Screen>
   );
 }

@@ -5,13 +5,14 @@ import Screen from '@/components/live/Screen';
 import { ActivityRow, toTimeline } from '@/components/profile/Activity';
 import { Blank } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import { useInstallerName } from '../useInstallerName';
+import { useInstaller } from '../useInstaller';
 
 export default function InstallerActivity({ route: { params } }) {
-  const live = useLive(resources.activity(params.uid));
+  const installer = useInstaller(params);
+  const live = useLive(resources.activity(params.uid, params.orgId));
   const clock = useClock();
   return (
-    <Screen title="Activity" subtitle={useInstallerName(params.uid)}>
+    <Screen title="Activity" subtitle={installer?.displayName}>
       <LiveList
         live={live}
         rows={live.data && toTimeline(live.data.items, clock)}

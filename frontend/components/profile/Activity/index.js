@@ -44,7 +44,7 @@ export function ActivityRow({ row }) {
   );
 }
 
-export function RecentActivity({ installer: { uid, activity, activityCursor } }) {
+export function RecentActivity({ installer: { uid, orgId, activity, activityCursor } }) {
   const navigation = useNavigation();
   const rows = toTimeline(activity, useClock());
   return (
@@ -71,7 +71,7 @@ export function RecentActivity({ installer: { uid, activity, activityCursor } })
             harmless
             kind="quiet"
             label="All activity"
-            onPress={() => navigation.navigate('InstallerActivity', { uid })}
+            onPress={() => navigation.navigate('InstallerActivity', { uid, orgId })}
           />
         )}
       </Card>

@@ -30,6 +30,7 @@ function MainAction({ installer, assignAll }) {
     return (
       open > 0 && (
         <Button
+          harmless
           kind="plain"
           icon="swap-horizontal"
           label={`Reassign all open jobs (${open.toLocaleString('en')})`}
@@ -42,6 +43,7 @@ function MainAction({ installer, assignAll }) {
   return (
     nextPendingSerial && (
       <Button
+        harmless
         icon="shield-checkmark-outline"
         label={`Review ${plural(counts.installed, 'pending record')}`}
         onPress={review}
@@ -51,7 +53,7 @@ function MainAction({ installer, assignAll }) {
 }
 
 /** One installer, most urgent first. Everything on it is live. */
-export default function InstallerProfile({ uid }) {
+export default function InstallerProfile({ uid, orgId }) {
   const navigation = useNavigation();
   const mayAssign = useMe().role === 'map_user';
   const [days, setDays] = useState(USUAL_PERIOD);
@@ -59,11 +61,11 @@ export default function InstallerProfile({ uid }) {
   const [twoColumns, setTwoColumns] = useState(useIsDesk());
   // The period on show stays, and stays live, until the chosen one has loaded.
   const [shownDays, setShownDays] = useState(days);
-  const chosen = useLive(resources.installer(uid, days));
+  const chosen = useLive(resources.installer(uid, days, orgId));
   if (chosen.data && shownDays !== days) setShownDays(days);
-  const profile = useLive(resources.installer(uid, shownDays));
+  const profile = useLive(resources.installer(uid, shownDays, orgId));
   const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
-  const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, ...params });
+  const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, orgId, ...params });
 
   return (
     <Column grow onLayout={({ nativeEvent: { layout } }) => layout.width && setTwoColumns(layout.width >= TWO_COLUMNS)}>
@@ -76,7 +78,14 @@ export default function InstallerProfile({ uid }) {
               <Section
                 title="Meters held"
                 action={
-                  <Button small kind="quiet" label="See all" aria-label="See all meters" onPress={() => showMeters()} />
+                  <Button
+                    small
+                    harmless
+                    kind="quiet"
+                    label="See all"
+                    aria-label="See all meters"
+                    onPress={() => showMeters()}
+                  />
                 }
               >
                 <CountTiles

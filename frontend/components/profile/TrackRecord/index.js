@@ -96,12 +96,13 @@ function Outcomes({ record: { installs, verified, rejected } }) {
   );
 }
 
-function ExportButton({ installer: { uid, displayName, days } }) {
+function ExportButton({ installer: { uid, orgId, displayName, days } }) {
   const { commands } = useWorkspace();
   const { today } = useClock();
   const task = useTask();
   const name = `${displayName.replace(/[^\p{L}\p{N}]+/gu, '-').slice(0, 40)}-${days}-days-to-${today}.xlsx`;
-  const exportWork = () => task.run(async () => offerFile(name, XLSX_TYPE, await commands.exportWork(uid, days)));
+  const exportWork = () =>
+    task.run(async () => offerFile(name, XLSX_TYPE, await commands.exportWork(uid, days, orgId)));
   return (
     <>
       <Button

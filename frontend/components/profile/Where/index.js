@@ -9,10 +9,10 @@ import MapLegend from '@/components/meters/MapLegend';
 import { Card, LinkRow, Pill, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 
-export default function Where({ installer: { uid, displayName, lastLocation } }) {
+export default function Where({ installer: { uid, orgId, displayName, lastLocation } }) {
   const navigation = useNavigation();
   const clock = useClock();
-  const jobs = useLive(resources.pins({ installerId: uid, statuses: OPEN_STATUSES }));
+  const jobs = useLive(resources.pins({ installerId: uid, mapOrgId: orgId, statuses: OPEN_STATUSES }));
   const stale = lastLocation && clock.now - Date.parse(lastLocation.at) > THRESHOLDS.staleLocationMs;
   const person = lastLocation && {
     ...lastLocation,
