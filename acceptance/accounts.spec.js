@@ -39,7 +39,7 @@ test('an invite whose mail is refused says so, and can be corrected and cancelle
   await app.text('Ada Obi').click();
   await app.tap('Manage account');
   await app.tap('Correct details');
-  await app.fill({ 'E-mail': 'ada@people.example' });
+  await app.dialog().getByLabel('E-mail').fill('ada@people.example');
   await app.tap('Save');
   await expect(app.toast()).toContainText('Invite sent to ada@people.example.');
   await app.tap('Manage account');

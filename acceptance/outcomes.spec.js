@@ -134,6 +134,7 @@ test('a sheet that a colleague’s move closes leaves word of it', async ({ roll
 test('unsent work says that it is unsent, and an error goes with its cause', async ({ rollout, open }) => {
   const { serial } = await rollout.meterIn('in_progress');
   const app = await open(rollout.installer, `/meters/${serial}`);
+  await expect(app.button('Report failure')).toBeVisible();
   await goOffline(app);
   await app.tap('Report failure');
   await app.field('Reason').selectOption('no_space');
@@ -186,6 +187,7 @@ test('a dropped record’s message is in sight wherever Jobs is scrolled', async
   for (let count = 0; count < 10; count += 1) meters.push(await rollout.meterIn('assigned'));
   const [meter] = meters;
   const app = await open(rollout.installer, `/meters/${meter.serial}`, SMALL);
+  await expect(app.button('Start')).toBeVisible();
   await goOffline(app);
   await app.tap('Start');
   await app.tap('Back');
