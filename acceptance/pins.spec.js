@@ -60,9 +60,10 @@ test('a changed address is not saved with the old pin until that is kept', async
 test('a failed lookup is tried again on saving', async ({ rollout, backend, open }) => {
   await importHouse(backend);
   const { app, customer } = await openCustomer(rollout, open);
-  await app.page.route('**/geocode', (route) => route.abort(), { times: 1 });
+  await app.page.route('**/geocode', (route) => route.abort());
   await app.fill({ Address: '\u200E١٤ Beacon Street', 'Account number': '1' });
   await expect(app.button('Look up again')).toBeVisible();
+  await app.page.unroute('**/geocode');
   await save(app);
   expect(await customer()).toMatchObject({ address: '14 Beacon Street', ...HOUSE });
 });

@@ -8,7 +8,7 @@ import { useTask } from '@/components/hooks/useTask';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { Button, Card, ConfirmSheet, Field, LinkRow, Notice, Section } from '@/components/ui';
+import { AppText, Button, Card, ConfirmSheet, Field, LinkRow, Notice, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import Preview, { linesInWords } from './Preview';
 import { useSerialList } from './useSerialList';
@@ -78,7 +78,11 @@ export default function RegisterBatch({ navigation }) {
   const refusal = form.problem?.message ?? Object.keys(form.values).map(form.errorOf).find(Boolean);
   const footer = (
     <>
-      {!!refusal && <Notice tone="danger" text={refusal} />}
+      {!!refusal && (
+        <AppText kind="small" tone="danger" role="alert">
+          {refusal}
+        </AppText>
+      )}
       {list.duplicates.length > 0 && (
         <Button
           small
