@@ -1,4 +1,5 @@
 import { DAY, dayIn, shiftDay } from '#rules';
+import { install, move } from '#testing/rollout.js';
 import { CUSTOMER } from '#testing/rollout.js';
 import { expect, signInByMail, test } from './fixtures.js';
 
@@ -21,7 +22,8 @@ test('an install at 23:30 UTC, with the utility in Africa/Lagos, counts on the n
   open,
 }) => {
   const capturedAt = `${shiftDay(dayIn(Date.now(), 'Africa/Lagos'), -2)}T23:30:00Z`;
-  const { serial } = await rollout.meterIn('installed', { record: { capturedAt } });
+  const started = await move(rollout.installer, await rollout.olderJob(), 'in_progress');
+  const { meterSerial: serial } = await install(rollout.installer, started, { capturedAt });
   const views = [
     [rollout.staff, '/dashboard', 'America/Los_Angeles'],
     [rollout.supervisor, `/installers/${rollout.installer.uid}`, 'Pacific/Auckland'],
@@ -86,8 +88,10 @@ test('staff change a role and disable an account, and the open app follows at on
   await staff.fill({ 'Search users': 'jide' });
   await staff.item(`user-${rollout.colleague.email}`).click();
   await staff.tap('Change role to supervisor');
+  await staff.tap('Change role');
   await expect(person.page.getByRole('tab', { name: 'Stock' })).toBeVisible();
 
+  await staff.item(`user-${rollout.colleague.email}`).click();
   await staff.tap('Disable account');
   await staff.tap('Disable');
   await expect(person.text('Account not activated')).toBeVisible();

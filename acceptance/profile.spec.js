@@ -10,7 +10,7 @@ const NARROW = { width: 360, height: 740 };
 const daysFromToday = (days) => shiftDay(dayIn(Date.now(), 'Africa/Lagos'), days);
 
 /** Ife has been on one job for three hours, after some finished work. Jide has not been heard from. */
-async function aBadMorning({ installer, colleague, meterIn, join, company }) {
+async function aBadMorning({ installer, colleague, meterIn, olderJob, join, company }) {
   for (const status of ['verified', 'verified', 'rejected', 'failed']) await meterIn(status);
   const flagged = await meterIn('installed', { record: { accuracyM: 90 } });
   const location = {
@@ -19,7 +19,7 @@ async function aBadMorning({ installer, colleague, meterIn, join, company }) {
     accuracyM: 12,
     at: new Date(Date.now() - 3.2 * HOUR).toISOString(),
   };
-  const stuck = await move(installer, await meterIn('assigned'), 'in_progress', { location });
+  const stuck = await move(installer, await olderJob(), 'in_progress', { location });
   for (const days of [-1, -1, 0])
     await meterIn('assigned', { installer: colleague, customer: { plannedDate: daysFromToday(days) } });
   return { stuck, flagged, spare: await join('Abel Available', 'installer', company.id) };

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { DAY } from '#rules';
 import { caller, signIn } from './caller.js';
 
 // All names and places here are made up.
@@ -116,5 +117,11 @@ export async function startRollout(backend, { timeZone = 'Africa/Lagos' } = {}) 
     return meter;
   }
 
-  return { staff, company, rival, ...people, join, register, meterIn };
+  /** A job that was assigned some days ago, so that work on it can be dated before now. Needs a stand-in. */
+  async function olderJob(options) {
+    backend.setClock(Date.now() - 5 * DAY);
+    return meterIn('assigned', options).finally(() => backend.setClock(Date.now()));
+  }
+
+  return { staff, company, rival, ...people, join, register, meterIn, olderJob };
 }

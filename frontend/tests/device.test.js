@@ -66,3 +66,13 @@ describe('a GPS fix', () => {
     expect(await fixWhen(() => Date.now() - 8 * 365 * 86_400_000)).toMatchObject({ lat: 1, lng: 2, accuracyM: 3 });
   });
 });
+
+test('a GPS fix at 0, 0 is no fix', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockImplementation(async () => ({
+    timestamp: Date.now(),
+    coords: { latitude: 0, longitude: 0, accuracy: 3 },
+  }));
+  expect((await Promise.all([freshFix(), jest.runAllTimersAsync()]))[0]).toBeNull();
+  jest.useRealTimers();
+});

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { foldText, readPin, Refusal } from '@rules';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 
@@ -19,7 +19,6 @@ export const asFields = ({ lat, lng }) => ({ lat: asField(lat), lng: asField(lng
 const sameAddress = (a = '', b = '') => foldText(a) === foldText(b);
 const samePin = (a, b) => a.lat === b.lat && a.lng === b.lng;
 const hasPin = ({ lat, lng }) => Boolean(lat.trim() || lng.trim());
-const refuse = (field, message) => new Refusal('invalid_input', message, { fields: { [field]: message } });
 
 /** A pin that was placed before any address was typed belongs to the first one. */
 const pinFitsAddress = (values, saved) =>
@@ -39,16 +38,7 @@ export function usePin(form, saved) {
   const { commands } = useWorkspace();
   const [found, setFound] = useState({});
   const lookup = useRef(null);
-  // A lookup ends several renders after it began.
-  const latest = useRef(null);
-  useLayoutEffect(() => {
-    latest.current = form.values;
-  });
-
-  function set(change) {
-    latest.current = { ...latest.current, ...change };
-    form.set(change);
-  }
+  const { latest, set } = form;
 
   async function geocode(attempt) {
     const { address } = attempt;
@@ -63,11 +53,11 @@ export function usePin(form, saved) {
 
   /** Looks the address up, if this user has changed it and it has no pin of its own yet. */
   function locate() {
-    const { address } = latest.current;
+    const { address } = latest();
     const previous = lookup.current;
     const isSame = previous && sameAddress(previous.address, address);
-    const isSettled = hasPin(latest.current) && pinFitsAddress(latest.current, saved);
-    if (isSettled && !latest.current.pinAddress) set({ pinAddress: address });
+    const isSettled = hasPin(latest()) && pinFitsAddress(latest(), saved);
+    if (isSettled && !latest().pinAddress) set({ pinAddress: address });
     if (isSettled || !address.trim()) return undefined;
     if (isSame && previous.precision !== 'failed') return previous.done;
 
@@ -79,20 +69,21 @@ export function usePin(form, saved) {
   }
 
   function setByHand(change) {
-    const { lat, lng, address } = latest.current;
+    const { lat, lng, address } = latest();
     lookup.current = null;
     setFound(({ precision, ...centre }) => centre);
     set({ lat, lng, ...change, pinAddress: address });
   }
 
   async function valuesToSave() {
-    const { address } = latest.current;
+    const { address } = latest();
     await locate();
-    const values = latest.current;
+    const values = latest();
     if (values.address !== address) return valuesToSave();
     const { point, problem } = readPin(values);
-    if (problem) throw refuse('lat', problem);
-    if (point && values.address.trim() && !pinFitsAddress(values, saved)) throw refuse('pinAddress', UNCONFIRMED);
+    if (problem) throw Refusal.ofField('lat', problem);
+    if (point && values.address.trim() && !pinFitsAddress(values, saved))
+      throw Refusal.ofField('pinAddress', UNCONFIRMED);
     return { ...values, lat: point?.lat, lng: point?.lng };
   }
 
