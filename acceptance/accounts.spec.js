@@ -33,7 +33,7 @@ test('an invite whose mail is refused says so, and can be corrected and cancelle
   await app.fill({ Name: 'Ada Obi', 'E-mail': 'typo@people.example' });
   await app.tap('Send invite');
   await expect(app.toast()).toContainText('is invited, but the mail server refused the address');
-  await app.tap('Dismiss notice');
+  await expect(app.item('installer-Ada Obi')).toContainText('Invite not mailed');
   await expect(app.item('installer-Ada Obi')).toContainText('typo@people.example');
 
   await app.text('Ada Obi').click();
@@ -45,7 +45,7 @@ test('an invite whose mail is refused says so, and can be corrected and cancelle
   await app.tap('Manage account');
   await app.tap('Cancel invite');
   await app.tap('Remove invite');
-  await expect.poll(async () => (await rollout.supervisor.get('/installers')).items).toHaveLength(2);
+  await expect(app.item(/^installer-/)).toHaveCount(2);
 });
 
 test('staff move an installer, whose past work is still reached from its meter', async ({ rollout, open }) => {

@@ -234,3 +234,29 @@ test('“Reassign all” shows that it is loading', async ({ rollout, open }) =>
   slow.release();
   await expect(app.choice(/Jide Joiner/)).toBeVisible();
 });
+
+test('a failure that outlives its sheet names its meter, and goes when a retry succeeds', async ({
+  rollout,
+  backend,
+  open,
+}) => {
+  const { serial } = await rollout.meterIn('allocated');
+  const app = await open(rollout.supervisor, '/stock');
+  const slow = await gate(app.page, '**/assignments');
+  backend.switchboard.fail(/assignments/);
+  async function assign() {
+    await app.tap('Assign');
+    await app.choice(/Jide Joiner/).click();
+    await app.tap('Assign to Jide Joiner');
+  }
+  await app.select(serial);
+  await assign();
+  await app.tap('Close');
+  slow.release();
+  await expect(app.toast()).toContainText(
+    `Assigning ${serial}: Something went wrong on the server. Nothing was changed.`,
+  );
+  await assign();
+  await expect(app.toast()).toContainText(['1 meter assigned']);
+  await expect(app.text(/Nothing was changed/)).toBeHidden();
+});

@@ -1,3 +1,4 @@
+import { move } from '#testing/rollout.js';
 import { expect, statusOf, test } from './fixtures.js';
 
 async function centreOf(locator) {
@@ -71,4 +72,31 @@ test('changing a role asks first', async ({ rollout, open }) => {
   expect((await colleague.get('/me')).role).toBe('installer');
   await app.tap('Change role');
   await expect(app.item(`user-${colleague.email}`)).toContainText('Supervisor');
+});
+
+test('a question is withdrawn when a colleague changes the account, and typed text is not dropped unasked', async ({
+  rollout,
+  open,
+}) => {
+  const { staff, colleague, rival } = rollout;
+  const app = await open(staff, '/users');
+  await app.item(`user-${colleague.email}`).click();
+  await app.tap('Change role to supervisor');
+  await staff.patch(`/users/${colleague.uid}`, { orgId: rival.id });
+  await expect(app.dialog()).toContainText('A colleague has just changed this account.');
+  await app.tap('Correct details');
+  await app.fill({ Name: 'Jide J' });
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await expect(app.field('Name')).toHaveValue('Jide J');
+});
+
+test('a review goes on when a colleague decides the open record', async ({ rollout, open }) => {
+  const [first, second] = [await rollout.meterIn('installed'), await rollout.meterIn('installed')];
+  const app = await open(rollout.staff, `/installers/${rollout.installer.uid}`);
+  await app.tap('Review 2 pending records');
+  await expect(app.button('Verify')).toBeVisible();
+  await move(rollout.staff, first, 'verified');
+  await app.tap('Next record');
+  await expect(app.page.getByRole('heading', { level: 1 })).toHaveText(second.serial);
 });

@@ -1,7 +1,10 @@
+import { listInWords } from './batches.js';
 import { dayIn, shiftDay, timeIn } from './days.js';
 import { DAY, HOUR, MINUTE, THRESHOLDS } from './limits.js';
 import { inviteHasExpired } from './people.js';
 import { countOf, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from './vocabulary.js';
+
+const NAMES_SHOWN = 4;
 
 export function spanInWords(ms) {
   if (ms < HOUR) return `${Math.max(0, Math.floor(ms / MINUTE))} min`;
@@ -48,21 +51,44 @@ export function attentionFor(installer, now, timeZone) {
     ['failed', false, counts.failed, () => `${counts.failed} failed`],
     ['undelivered', false, away && workload.undelivered, () => `${workload.undelivered} not on the phone yet`],
     ['invite', false, inviteHasExpired(installer, now), () => 'Invite expired'],
+    ['mail', false, ['failed', 'refused'].includes(installer.inviteMail), () => 'Invite not mailed'],
   ];
   return reasons.flatMap(([kind, urgent, applies, text], rank) =>
     applies ? { kind, rank, urgent, text: text() } : [],
   );
 }
 
-/** What a supervisor should know before taking these meters from their holder. */
-export function handoverWarnings(holder, meters) {
-  const started = meters.filter(({ status }) => status === 'in_progress').length;
-  const onPhone = meters.some(({ status, deliveredAt }) => OPEN_STATUSES.includes(status) && deliveredAt);
-  const { displayName, presence } = holder;
+/** What a supervisor should know before taking meters from their holders. `holdings` are `[holder, meters]` pairs. */
+export function handoverWarnings(holdings) {
+  const started = (meters) => meters.filter(({ status }) => status === 'in_progress').length;
+  const onPhone = (meters) => meters.some(({ status, deliveredAt }) => OPEN_STATUSES.includes(status) && deliveredAt);
+  function warn(applies, ofOne, ofSeveral) {
+    const concerned = holdings.filter(([{ presence }, meters]) => applies(presence, meters));
+    if (concerned.length < 2) return concerned.map(([holder, meters]) => ofOne(holder, meters));
+    return ofSeveral(
+      listInWords(
+        concerned.map(([{ displayName }]) => displayName),
+        NAMES_SHOWN,
+      ),
+    );
+  }
   return [
-    started &&
-      `${displayName} has started ${started === meters.length ? plural(started, 'job') : `${started} of these`}.`,
-    onPhone && presence.unsent && `${displayName}’s phone last reported ${plural(presence.unsent, 'unsent action')}.`,
-    onPhone && !presence.unsent && !presence.online && `${displayName}’s phone is offline and may hold unsent work.`,
-  ].filter(Boolean);
+    warn(
+      (presence, meters) => started(meters),
+      ({ displayName }, meters) =>
+        `${displayName} has started ${started(meters) === meters.length ? plural(meters.length, 'job') : `${started(meters)} of these`}.`,
+      (names) => `Jobs have been started by ${names}.`,
+    ),
+    warn(
+      ({ unsent }, meters) => unsent && onPhone(meters),
+      ({ displayName, presence }) =>
+        `${displayName}’s phone last reported ${plural(presence.unsent, 'unsent action')}.`,
+      (names) => `Unsent work was last reported by ${names}.`,
+    ),
+    warn(
+      ({ unsent, online }, meters) => !unsent && !online && onPhone(meters),
+      ({ displayName }) => `${displayName}’s phone is offline and may hold unsent work.`,
+      (names) => `The phones of ${names} are offline and may hold unsent work.`,
+    ),
+  ].flat();
 }

@@ -42,7 +42,7 @@ test('only an open job is overdue, from the day after its date', () => {
 });
 
 test('a handover warns of started jobs, and of a phone that may hold unsent work', () => {
-  const warnings = (presence, ...meters) => handoverWarnings({ displayName: 'Ife', presence }, meters);
+  const warnings = (presence, ...meters) => handoverWarnings([[{ displayName: 'Ife', presence }, meters]]);
   const onPhone = { status: 'assigned', deliveredAt: ago(HOUR) };
   expect(warnings({ online: true }, onPhone)).toEqual([]);
   expect(warnings({ online: false }, { ...onPhone, deliveredAt: null })).toEqual([]);
@@ -50,5 +50,10 @@ test('a handover warns of started jobs, and of a phone that may hold unsent work
   expect(warnings({ unsent: 2 }, onPhone, { ...onPhone, status: 'in_progress' })).toEqual([
     'Ife has started 1 of these.',
     'Ife’s phone last reported 2 unsent actions.',
+  ]);
+  const midJob = (displayName) => [{ displayName, presence: {} }, [{ ...onPhone, status: 'in_progress' }]];
+  expect(handoverWarnings([midJob('Ife'), midJob('Jide')])).toEqual([
+    'Jobs have been started by Ife, Jide.',
+    'The phones of Ife, Jide are offline and may hold unsent work.',
   ]);
 });

@@ -34,7 +34,7 @@ export function batchObjection({ serials, duplicates, problems }) {
   if (!duplicates.length) return null;
   return refuse(
     'duplicate_serials',
-    `Duplicate serials, listed twice or already registered: ${listInWords(duplicates)}.`,
+    `Duplicate serials, listed twice or already registered: ${listInWords(duplicates, 4)}.`,
     { duplicates },
   );
 }

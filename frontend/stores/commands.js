@@ -1,20 +1,30 @@
-import { LIMITS, plural, RECORD_PERIODS } from '@rules';
+import { LIMITS, listInWords, plural, RECORD_PERIODS } from '@rules';
 import { fetchPages, inGroupsOf } from './paging';
 import { asParams } from './resources';
+import { withdrawFailures } from './toasts';
+
+const serialsInWords = (meters) =>
+  listInWords(
+    meters.map((meter) => meter.serial ?? meter),
+    2,
+  );
 
 /** The changes that need the server there and then. An installer's work goes through the queue instead. */
 export function createCommands({ http, writes, cache }) {
   // The screen shows the outcome by the time the button stops spinning. A refusal may also mean it is out of date.
+  // `describe` names the change, for a failure that is shown away from its screen.
   const changing =
-    (request) =>
+    (describe, request) =>
     async (...args) => {
+      const subject = describe(...args);
       try {
         const result = await request(...args);
+        withdrawFailures(subject);
         await cache.reloadAll();
         return result;
       } catch (failure) {
         if (failure.status && failure.status < 500) await cache.reloadAll();
-        throw failure;
+        throw Object.assign(failure, { subject });
       }
     };
 
@@ -32,25 +42,67 @@ export function createCommands({ http, writes, cache }) {
   }
 
   return {
-    registerBatch: changing((batch) => writes.post('/batches', batch)),
-    allocate: changing((serials, mapOrgId) => writes.post('/allocations', { serials, mapOrgId })),
-    assign: changing((all, installerId) =>
-      inGroups(all, (meters) => writes.post('/assignments', { installerId, meters })),
+    registerBatch: changing(
+      ({ reference }) => `Registering batch ${reference}`,
+      (batch) => writes.post('/batches', batch),
     ),
-    saveCustomer: changing((serial, customer) => writes.put(`/meters/${serial}/customer`, customer)),
-    review: changing(({ serial, version }, to, reason) =>
-      writes.post(`/meters/${serial}/transitions`, { to, expectedVersion: version, reason }),
+    allocate: changing(
+      (serials) => `Allocating ${serialsInWords(serials)}`,
+      (serials, mapOrgId) => writes.post('/allocations', { serials, mapOrgId }),
     ),
-    markChecked: changing((id) => writes.post(`/refused-records/${id}/checked`)),
-    addCompany: changing((company) => writes.post('/organisations', company)),
-    changeCompany: changing((id, change) => writes.patch(`/organisations/${id}`, change)),
-    invite: changing((person) => writes.post('/users', person)),
-    changeUser: changing((uid, change) => writes.patch(`/users/${uid}`, change)),
-    cancelInvite: changing((uid) => writes.delete(`/users/${uid}`)),
-    signOutEverywhere: changing((uid) => writes.post(`/users/${uid}/sign-out`)),
-    changeOwnSettings: changing((change) => writes.patch('/me', change)),
-    markRead: changing((id) => writes.post(`/notifications/${id}/read`)),
-    markAllRead: changing((upTo) => writes.post('/notifications/read-all', { upTo })),
+    assign: changing(
+      (meters) => `Assigning ${serialsInWords(meters)}`,
+      (all, installerId) => inGroups(all, (meters) => writes.post('/assignments', { installerId, meters })),
+    ),
+    saveCustomer: changing(
+      (serial) => `Saving ${serial}`,
+      (serial, customer) => writes.put(`/meters/${serial}/customer`, customer),
+    ),
+    review: changing(
+      ({ serial }) => `Reviewing ${serial}`,
+      ({ serial, version }, to, reason) =>
+        writes.post(`/meters/${serial}/transitions`, { to, expectedVersion: version, reason }),
+    ),
+    markChecked: changing(
+      () => 'Marking as checked',
+      (id) => writes.post(`/refused-records/${id}/checked`),
+    ),
+    addCompany: changing(
+      ({ name }) => `Adding ${name}`,
+      (company) => writes.post('/organisations', company),
+    ),
+    changeCompany: changing(
+      () => 'Changing the company',
+      (id, change) => writes.patch(`/organisations/${id}`, change),
+    ),
+    invite: changing(
+      ({ email }) => `Inviting ${email}`,
+      (person) => writes.post('/users', person),
+    ),
+    changeUser: changing(
+      () => 'Changing the account',
+      (uid, change) => writes.patch(`/users/${uid}`, change),
+    ),
+    cancelInvite: changing(
+      () => 'Cancelling the invite',
+      (uid) => writes.delete(`/users/${uid}`),
+    ),
+    signOutEverywhere: changing(
+      () => 'Signing out everywhere',
+      (uid) => writes.post(`/users/${uid}/sign-out`),
+    ),
+    changeOwnSettings: changing(
+      () => 'Saving your settings',
+      (change) => writes.patch('/me', change),
+    ),
+    markRead: changing(
+      () => 'Marking as read',
+      (id) => writes.post(`/notifications/${id}/read`),
+    ),
+    markAllRead: changing(
+      () => 'Marking all as read',
+      (upTo) => writes.post('/notifications/read-all', { upTo }),
+    ),
     firstMeters: async (filter) =>
       filter.statuses.length
         ? (await fetchPages(http, '/meters', asParams(filter), LIMITS.metersPerRequest)).items

@@ -24,5 +24,14 @@ export function announce(text, { tone = 'good', onPress } = {}) {
 }
 
 /** For something the user asked for that did not happen, when its own screen or sheet is no longer there to say so. */
-export const announceFailure = (text) =>
-  toasts.setState(({ failures }) => ({ failures: [...failures, { text, tone: 'danger' }] }));
+export const announceFailure = ({ subject, message }) =>
+  toasts.setState(({ failures }) => ({
+    failures: [
+      ...failures.filter((other) => !subject || other.subject !== subject),
+      { subject, text: subject ? `${subject}: ${message}` : message, tone: 'danger' },
+    ],
+  }));
+
+/** The same change has now gone through. */
+export const withdrawFailures = (subject) =>
+  toasts.setState(({ failures }) => ({ failures: failures.filter((other) => other.subject !== subject) }));

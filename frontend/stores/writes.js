@@ -40,7 +40,8 @@ export function createWrites({ http, connection, newId, timing }) {
   }
 
   const write = (method) => async (url, data) => {
-    if (connection.store.getState().state === 'offline' && !(await http.isReachable()))
+    const { state, inDoubt } = connection.store.getState();
+    if ((inDoubt || ['offline', 'reconnecting'].includes(state)) && !(await http.isReachable()))
       throw new RequestFailure(0, { message: OFFLINE });
     const key = newId();
     try {

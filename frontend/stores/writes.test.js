@@ -66,8 +66,8 @@ test.each(Object.keys(WRITES))('%s goes through once, and says so, when its repl
 test('an outcome stays open for as long as the signal is gone, and is then told', async () => {
   const phone = await officeOf('staff');
   const { commands, writes } = phone.workspace();
-  phone.signal.lose();
   const outcome = commands.addCompany({ name: 'Never Sent' }).catch(({ message }) => message);
+  phone.signal.lose();
   await expect.poll(() => [writes.store.getState().unanswered, phone.connection()]).toEqual([1, 'offline']);
   await expect(commands.addCompany({ name: 'Not Tried' })).rejects.toThrow('no connection, so nothing was changed');
   phone.signal.regain();

@@ -7,7 +7,7 @@ import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 function refusalFor(faults, requested) {
   const { code, message, details } = faults[0].refusal;
   const serials = [...new Set(faults.filter(({ refusal }) => refusal.code === code).map(({ serial }) => serial))];
-  const atFault = requested > 1 ? ` Nothing was changed. At fault: ${listInWords(serials)}.` : '';
+  const atFault = requested > 1 ? ` Nothing was changed. At fault: ${listInWords(serials, 5)}.` : '';
   return new Refusal(code, message + atFault, { ...details, serials });
 }
 
@@ -35,12 +35,12 @@ async function refuseInstaller(
 }
 
 /** Tells a supervisor or reviewer who got there first, and with what. */
-async function refuseOvertaken({ db, cipher }, account, serial) {
+async function refuseOvertaken({ db, cipher }, account, serial, requested) {
   const [row] = await db
     .as(account)
     .query(`select ${EVENT_COLUMNS} from status_events e where serial = $1 order by version desc limit 1`, [serial]);
   const news = row && changeInWords(toStatusEvent(cipher, row), serial, timeIn(row.at, account.timeZone));
-  return new Refusal('version_changed', news && `${news} Your change was not made.`);
+  return new Refusal('version_changed', news && (requested > 1 ? news : `${news} Your change was not made.`));
 }
 
 function targetFault({ to }, { assignable, allocatable }) {
@@ -70,7 +70,7 @@ export async function judge(platform, account, command, { meters, target, at }) 
     if (account.role === 'installer' && check !== checks.at(-1))
       throw await refuseInstaller(platform, account, command, at);
     if (faults[0].refusal.code === 'version_changed')
-      faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial);
+      faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial, command.meters.length);
     throw refusalFor(faults, command.meters.length);
   }
   const fault = targetFault(command, target);

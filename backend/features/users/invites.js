@@ -4,7 +4,8 @@ import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
 import { findProfile, sealPerson } from './profiles.js';
 
-export const ADDRESS_TAKEN = 'That e-mail address already has an account or an invite. Utility staff can move it.';
+export const ADDRESS_TAKEN =
+  'That e-mail address already has an account or an invite, which utility staff can correct under Users.';
 
 /** Gives the new uid, or nothing when the e-mail address is taken. */
 export async function insertUser({ cipher, now }, writer, { role, orgId, status, ...person }) {

@@ -22,3 +22,28 @@ export function useSeen(meaning) {
   }, [current]);
   return seen === current;
 }
+
+let committedAt = 0;
+
+/** Call when a tap commits something. */
+export const noteCommit = () => (committedAt = Date.now());
+
+/** Whether the tap that uncovered this screen was so recent that another would be its double. */
+export function useDoubleTapWindow() {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    let timer;
+    const unsubscribe = uncoverings.subscribe(() => {
+      const left = committedAt + THRESHOLDS.unseenControlMs - Date.now();
+      if (left <= 0) return;
+      setOpen(true);
+      clearTimeout(timer);
+      timer = setTimeout(setOpen, left, false);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, []);
+  return open;
+}

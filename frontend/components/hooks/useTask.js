@@ -42,7 +42,7 @@ export function useTask() {
       );
     running.current = false;
     // The refetch behind a refusal may be removing this very button.
-    if (error) setTimeout(() => mounted.current || announceFailure(error.message), REDRAW_MS);
+    if (error) setTimeout(() => mounted.current || announceFailure(error), REDRAW_MS);
     setState({ busy: false, error });
     return !error;
   }

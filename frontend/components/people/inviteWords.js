@@ -1,5 +1,5 @@
 import { inviteHasExpired } from '@rules';
-import { announce, announceFailure } from '@/stores/toasts';
+import { announce } from '@/stores/toasts';
 
 const MAIL_TROUBLE = { failed: 'the e-mail could not be sent', refused: 'the mail server refused the address' };
 const REMEDIES = {
@@ -18,6 +18,7 @@ export function inviteInWords(user, clock) {
 /** Says what became of an invite's mail. The invite itself stands either way. */
 export function announceInvite({ email, inviteMail }) {
   if (inviteMail === 'sent') announce(`Invite sent to ${email}.`);
-  else if (inviteMail) announceFailure(`${email} is invited, but ${MAIL_TROUBLE[inviteMail]}. ${REMEDIES[inviteMail]}`);
+  else if (inviteMail)
+    announce(`${email} is invited, but ${MAIL_TROUBLE[inviteMail]}. ${REMEDIES[inviteMail]}`, { tone: 'danger' });
   else announce(`${email} is invited. It is not known yet whether the e-mail was sent.`, { tone: 'warning' });
 }

@@ -49,16 +49,23 @@ export default function MeterReview({ navigation, route: { params } }) {
   const flags = meter?.installations.at(-1)?.flags ?? [];
   const pending = meter && mayMove(me, meter, 'verified');
 
-  async function review(to, reason) {
-    await commands.review(meter, to, reason);
-    const { reviewing } = params;
-    const serial = reviewing && (await commands.nextPendingSerial(reviewing, meter.mapOrgId).catch(() => null));
-    const goesOn = reviewing && navigation.isFocused();
-    announce(`${meter.serial} is ${to}.${goesOn && serial ? ' Here is their next record.' : ''}`);
-    if (goesOn && serial) navigation.replace('Meter', { serial, reviewing });
-    else if (goesOn) navigation.goBack();
+  const { reviewing } = params;
+
+  async function goOn() {
+    const serial = await commands.nextPendingSerial(reviewing, meter.mapOrgId);
+    if (!navigation.isFocused()) return;
+    if (serial) navigation.replace('Meter', { serial, reviewing });
+    else navigation.goBack();
   }
 
+  async function review(to, reason) {
+    await commands.review(meter, to, reason);
+    announce(`${meter.serial} is ${to}.`);
+    // The verdict stands even if the next record cannot be fetched, and “Next record” then tries again.
+    if (reviewing) await goOn().catch(() => {});
+  }
+
+  const next = reviewing && meter && <Button label="Next record" busy={task.busy} onPress={() => task.run(goOn)} />;
   const buttons = (
     <Row wrap>
       <Button grow kind="danger" label="Reject" disabled={task.busy} onPress={() => ask('reject')} />
@@ -80,7 +87,12 @@ export default function MeterReview({ navigation, route: { params } }) {
   );
 
   return (
-    <Screen title={params.serial} subtitle={pending ? 'Verify' : 'Meter'} toolbar={notices} footer={pending && buttons}>
+    <Screen
+      title={params.serial}
+      subtitle={pending ? 'Verify' : 'Meter'}
+      toolbar={notices}
+      footer={pending ? buttons : next}
+    >
       <LivePage live={live}>
         {(shown) => (
           <>

@@ -15,11 +15,7 @@ import { announce } from '@/stores/toasts';
 import { openJobsOf, presenceInWords } from '../presence';
 import styles from './styles';
 
-const SHOWN_HOLDERS = 2;
-
-const warningsInWords = (warnings) =>
-  warnings.slice(0, SHOWN_HOLDERS).join(' ') +
-  (warnings.length > SHOWN_HOLDERS ? ` And ${warnings.length - SHOWN_HOLDERS} more like this.` : '');
+const SHOWN_HOLDERS = 3;
 
 export const assignVerb = (meters) => (meters.length && meters.every(needsAnotherInstaller) ? 'Reassign' : 'Assign');
 
@@ -87,7 +83,7 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
       meters.filter((meter) => meter.installerId === holder.uid && needsAnotherInstaller(meter)),
     ])
     .filter(([, held]) => held.length);
-  const warningsFor = (some) => some.flatMap(([holder, held]) => handoverWarnings(holder, held));
+  const warningsFor = (some) => handoverWarnings(some);
   const holdings = holders.filter(([holder]) => holder !== chosen);
   const warnings = warningsFor(holdings);
   const takings = holdings.map(([{ displayName }, held]) => `${plural(held.length, 'open job')} from ${displayName}`);
@@ -109,8 +105,7 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
           tone={warnings.length ? 'warning' : 'info'}
           title={`This takes ${listInWords(takings, SHOWN_HOLDERS)}.`}
           text={
-            warnings.length > 0 &&
-            `${warningsInWords(warnings)} Check with them first: a record sent after this is refused.`
+            warnings.length > 0 && `${warnings.join(' ')} Check with them first: a record sent after this is refused.`
           }
         />
       )}

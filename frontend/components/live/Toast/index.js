@@ -31,11 +31,12 @@ function Message({ toast }) {
 
 /** Lies over the top of a screen's content, so that it never hides the title or a warning. */
 export default function Toast() {
-  const toast = useStore(toasts, ({ news, failures }) => failures[0] ?? news);
+  const { news, failures } = useStore(toasts);
+  const shown = [failures[0], news].filter(Boolean);
   const inFront = useIsFocused();
   return (
     <View aria-live="polite" style={styles.lane}>
-      {toast && inFront && <Message key={toast.text} toast={toast} />}
+      {inFront && shown.map((toast) => <Message key={toast.text} toast={toast} />)}
     </View>
   );
 }

@@ -7,6 +7,7 @@ export default StyleSheet.create({
     top: 0,
     left: gaps.sm,
     right: gaps.sm,
+    gap: gaps.xs,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

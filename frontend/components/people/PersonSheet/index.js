@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { mayCorrect, ROLE_LABELS, ROLES_BY_ORGANISATION_TYPE } from '@rules';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
-import { Button, ConfirmSheet, Fact, Sheet } from '@/components/ui';
+import { Button, ConfirmSheet, Fact, Notice, Sheet } from '@/components/ui';
 import { announce } from '@/stores/toasts';
 import PhoneSheet from '../PhoneSheet';
 import ResendInvite from '../ResendInvite';
@@ -39,6 +39,7 @@ function questionsAbout({ uid, displayName: name, role, status }, me, commands) 
       title: `Cancel the invite of ${name}?`,
       message: 'They can no longer sign in, and the address can be invited again.',
       action: 'Remove invite',
+      removes: true,
       run: () => commands.cancelInvite(uid),
       done: `The invite of ${name} is cancelled.`,
     },
@@ -67,14 +68,28 @@ function questionsAbout({ uid, displayName: name, role, status }, me, commands) 
 }
 
 /** All that the viewer may do to one person's account. */
-export default function PersonSheet({ user, onClose }) {
+export default function PersonSheet({ user, onClose, onRemoved }) {
   const { commands } = useWorkspace();
   const me = useMe();
   const [step, setStep] = useState(null);
+  // A question is withdrawn when a colleague changes what it was asked about.
+  const post = `${user.orgId} ${user.role} ${user.status}`;
+  const [asked, setAsked] = useState({ post, busy: false });
+  const overtaken = asked.post !== post && !asked.busy;
   const back = () => setStep(null);
 
+  function ask(next) {
+    setAsked({ post, busy: false });
+    setStep(next);
+  }
+
   async function answer() {
-    await step.run();
+    setAsked({ post, busy: true });
+    await step.run().catch((failure) => {
+      setAsked({ post, busy: false });
+      throw failure;
+    });
+    if (step.removes) onRemoved?.();
     announce(step.done);
     onClose();
   }
@@ -83,13 +98,14 @@ export default function PersonSheet({ user, onClose }) {
   if (step === 'details') return <DetailsSheet user={user} onClose={onClose} />;
   if (step === 'phone')
     return <PhoneSheet phone={user.phone} save={(change) => commands.changeUser(user.uid, change)} onClose={onClose} />;
-  if (step) return <ConfirmSheet {...step} onConfirm={answer} onClose={back} />;
+  if (step && !overtaken) return <ConfirmSheet {...step} onConfirm={answer} onClose={back} />;
 
   const opener = (label, icon, next, kind = 'plain') => (
-    <Button key={label} harmless kind={kind} icon={icon} label={label} onPress={() => setStep(next)} />
+    <Button key={label} kind={kind} icon={icon} label={label} onPress={() => ask(next)} />
   );
   return (
     <Sheet title={user.displayName} subtitle={user.email} onClose={onClose}>
+      {overtaken && <Notice tone="warning" text="A colleague has just changed this account." />}
       <Fact label="Role">{ROLE_LABELS[user.role]}</Fact>
       <Fact label="Organisation">{user.orgName}</Fact>
       <Fact label="Phone">{user.phone}</Fact>

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { attentionFor } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
@@ -16,6 +17,9 @@ export default function Who({ installer }) {
   const clock = useClock();
   const [editing, setEditing] = useState(null);
   const { uid, displayName, orgName, email, phone, presence, status, former } = installer;
+  const navigation = useNavigation();
+  const besideRoster = useRoute().name !== 'Installer';
+  const leaveProfile = () => (besideRoster ? navigation.setParams({ installer: undefined }) : navigation.goBack());
   return (
     <Card role="region" aria-label="Who">
       <Row gap="ms">
@@ -76,7 +80,9 @@ export default function Who({ installer }) {
         />
       </Row>
       {status === 'invited' && <ResendInvite user={installer} />}
-      {editing === 'account' && <PersonSheet user={installer} onClose={() => setEditing(null)} />}
+      {editing === 'account' && (
+        <PersonSheet user={installer} onRemoved={leaveProfile} onClose={() => setEditing(null)} />
+      )}
       {editing === 'phone' && (
         <PhoneSheet
           phone={phone}

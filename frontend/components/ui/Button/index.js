@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useSeen } from '@/components/hooks/useSeen';
+import { noteCommit, useSeen } from '@/components/hooks/useSeen';
 import { palette, tones } from '@/styles/tokens';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -22,6 +22,7 @@ export function Button({ label, icon, kind = 'main', small, grow, busy, disabled
       aria-label={label}
       {...props}
       disabled={disabled || busy}
+      onPressOut={harmless ? undefined : noteCommit}
       waiting={!seen && !harmless}
       style={[styles.button, styles[kind], small && styles.small, grow && styles.grow]}
     >

@@ -13,7 +13,7 @@ export default function FormSheet({ form, action, kind, meaning, disabled, onSub
     </>
   );
   return (
-    <Sheet {...sheet} onClose={onClose} holdsText={form.isEdited} footer={footer}>
+    <Sheet {...sheet} onClose={onClose} holdsText={form.isEdited && !form.busy} footer={footer}>
       <FieldsLocked value={form.busy}>{children}</FieldsLocked>
     </Sheet>
   );

@@ -1,23 +1,33 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { uncoverControls } from '@/components/hooks/useSeen';
 import { gaps } from '@/styles/tokens';
 import AppText from '../AppText';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Column, Row } from '../Layout';
 import Motion from '../Motion';
+import { Notice } from '../Notice';
 import Unanswered from '../Unanswered';
 import styles from './styles';
 
-/** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, only its buttons close it. */
+/** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, closing it asks first. */
 export default function Sheet({ title, subtitle, onClose, holdsText, footer, children, scrolls = true }) {
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  const [leaving, setLeaving] = useState(false);
+  const close = () => (holdsText ? setLeaving(true) : onClose());
   useEffect(() => uncoverControls, []);
+
+  const question = leaving && holdsText && (
+    <Notice tone="warning" text="What you entered here will be lost.">
+      <Button small harmless kind="plain" label="Keep editing" onPress={() => setLeaving(false)} />
+      <Button small kind="danger" label="Discard" onPress={onClose} />
+    </Notice>
+  );
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, isDesk && styles.centred, { paddingTop: insets.top + gaps.lg }]}
@@ -47,7 +57,7 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
                 </AppText>
               )}
             </Column>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+            <IconButton label="Close" icon="close" onPress={close} />
           </Row>
           {scrolls ? (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
@@ -59,7 +69,7 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
           {!!footer && (
             <Column gap="sm" style={styles.footer}>
               <Unanswered />
-              {footer}
+              {question || footer}
             </Column>
           )}
         </Motion>
