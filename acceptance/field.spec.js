@@ -72,7 +72,7 @@ test('a half-filled form and the jobs survive a restart with no signal, sealed o
   open,
 }) => {
   const { serial } = await rollout.meterIn('assigned');
-  const app = await open(rollout.installer, `/meters/${serial}`);
+  const app = await open(rollout.installer, `/meters/${serial}`, { serviceWorkers: 'allow' });
   await expect(app.button('Start')).toBeVisible();
   await app.page.evaluate(() => navigator.serviceWorker.ready);
   await goOffline(app);

@@ -20,7 +20,8 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await use(async (user, path = '', { prepare, expectLive = Boolean(user), ...options } = {}) => {
-      const context = await newDevice(browser, options);
+      // Requests that pass a service worker cannot be held back by a test.
+      const context = await newDevice(browser, { serviceWorkers: 'block', ...options });
       contexts.push(context);
       context.on('weberror', (report) => errors.push(report.error().stack));
       const page = await context.newPage();
