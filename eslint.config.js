@@ -15,6 +15,18 @@ const BACKEND = ['**/backend', '\\#platform', '\\#testing'];
 const NATIVE = ['react-native', 'react-native-*', '@react-native*', 'expo', 'expo-*'];
 const ONE_WAY = 'Imports run one way: app → components → stores → services → rules, and features → platform → rules.';
 
+const message = 'Hermes, which runs the app on phones, does not have this.';
+const NOT_IN_HERMES = [
+  ...'toSorted union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom'
+    .split(' ')
+    .map((property) => ({ property, allowObjects: ['z'] })),
+  ...'Object.groupBy Map.groupBy Promise.withResolvers Array.fromAsync AbortSignal.timeout AbortSignal.any globalThis.crypto'
+    .split(' ')
+    .map((name) => name.split('.'))
+    .map(([object, property]) => ({ object, property })),
+  { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
+];
+
 export default defineConfig([
   { ignores: ['dist', 'data', 'test-results', 'frontend/{.expo,android,ios,dist}'] },
   js.configs.recommended,
@@ -35,6 +47,14 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       eqeqeq: ['error', 'smart'],
       'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['rules/**', 'frontend/**/*.js'],
+    ignores: ['**/*.{web,test,config}.js', 'frontend/{testing,scripts,plugins}/**'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message }],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES.map((entry) => ({ ...entry, message }))],
     },
   },
   forbid(['rules/**'], ['../*', 'node:*', ...BACKEND, ...NATIVE], 'The rules are pure, and run on both sides.'),

@@ -51,6 +51,10 @@ function configFor({
       mapKeys: { android: Boolean(ANDROID_MAPS_KEY), ios: Boolean(IOS_MAPS_KEY) },
     },
     plugins: [
+      // First, because a plugin's changes are made after those of the plugins that follow it.
+      './plugins/signing',
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: '#10B981' }],
+      'expo-background-task',
       // Text recognition needs iOS 15.5.
       ['expo-build-properties', { ios: { deploymentTarget: '15.5' }, android: { usesCleartextTraffic: development } }],
       ['expo-camera', { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false }],

@@ -19,6 +19,7 @@
           <input name="email" inputmode="email" autocapitalize="none" autocomplete="email" required autofocus
         /></label>
         <button>Send code</button>
+        <button id="have" type="button" class="quiet">I already have a code</button>
       </form>
       <form id="prove" class="card" method="post" hidden>
         <p>Enter the code sent to <strong id="address"></strong>. It works for 10 minutes.</p>

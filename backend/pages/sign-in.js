@@ -3,13 +3,20 @@ import { byId, onSubmit, post, query, show } from './forms.js';
 const codeChallenge = query.code_challenge;
 let email;
 
-onSubmit('ask', async (typed) => {
-  await post('/auth/code', { email: typed.email, codeChallenge });
-  email = typed.email;
+function askForProof(address) {
+  email = address;
   byId('address').textContent = email;
   byId('prove').reset();
   show('prove');
+}
+
+onSubmit('ask', async (typed) => {
+  await post('/auth/code', { email: typed.email, codeChallenge });
+  askForProof(typed.email);
 });
+
+// For a page that was closed while its user read their mail, and has been opened again.
+byId('have').addEventListener('click', () => byId('ask').reportValidity() && askForProof(byId('ask').email.value));
 
 // The server has checked redirect_uri before serving this page.
 onSubmit('prove', async ({ code }) => {

@@ -1,12 +1,17 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { SECOND } from '@rules';
 
 const scratch = () => new Directory(Paths.cache, 'unsealed');
 
-/** Removes the plain files that an export or an interrupted upload left behind. */
+// Where expo-camera and expo-image-manipulator write their pictures.
+const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator'];
+
+/** Removes the plain files that an export, or an interrupted upload or photo, left behind. */
 export function clearScratch() {
-  if (scratch().exists) scratch().delete();
+  for (const folder of [scratch(), ...LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name))])
+    if (folder.exists) folder.delete();
 }
 
 function temporaryFile(name, bytes) {
@@ -28,4 +33,8 @@ export function discardFile(uri) {
 }
 
 /** Hands a file to the user. It stays until the next start, because the receiving app reads it later. */
-export const offerFile = (name, mimeType, bytes) => shareAsync(temporaryFile(name, bytes).uri, { mimeType });
+export async function offerFile(name, mimeType, bytes) {
+  const shared = shareAsync(temporaryFile(name, bytes).uri, { mimeType });
+  // iOS never answers when the chosen app is then cancelled. A failure comes at once.
+  await Promise.race([shared, new Promise((resolve) => setTimeout(resolve, SECOND))]);
+}

@@ -10,3 +10,10 @@ export const openSystemSettings = () => Linking.openSettings();
 
 /** A phone has the app installed; a browser has to be asked to keep it. */
 export function keepAppOffline() {}
+
+/** Hears the sign-in page's link, also when it starts the app or comes after the prompt has given up. */
+export function onSignInLink(handler) {
+  const hear = (url) => url?.startsWith(APP_REDIRECT) && handler(url);
+  Linking.getInitialURL().then(hear);
+  Linking.addEventListener('url', ({ url }) => hear(url));
+}

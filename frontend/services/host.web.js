@@ -10,3 +10,6 @@ export const openSystemSettings = null;
 export function keepAppOffline() {
   navigator.serviceWorker?.register('/app/offline.js', { scope: '/app' }).catch(() => {});
 }
+
+// The popup hands its link to the prompt.
+export function onSignInLink() {}

@@ -5,21 +5,32 @@ const TRIES = 3;
 const RETRY_MS = 2 * SECOND;
 const FIX_TIMEOUT_MS = 45 * SECOND;
 
-// The browser build can say "granted" in `status` and still have `granted: false`.
-const isGranted = ({ status }) => status === 'granted';
-export const mayLocate = async () => isGranted(await Location.getForegroundPermissionsAsync());
-export const askToLocate = async () => isGranted(await Location.requestForegroundPermissionsAsync());
+/** `precise`, `approximate` or `denied`. Both phones say "granted" of a position that may be kilometres off. */
+function accessOf({ status, ios, android }) {
+  // The browser build can say "granted" in `status` and still have `granted: false`.
+  if (status !== 'granted') return 'denied';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'precise';
+}
+
+export const locationAccess = async () => accessOf(await Location.getForegroundPermissionsAsync());
+export const askToLocate = async () => accessOf(await Location.requestForegroundPermissionsAsync());
 
 export const isFresh = (fix) => Boolean(fix) && Date.now() - Date.parse(fix.at) <= THRESHOLDS.freshFixMs;
 
 async function locate() {
+  // Android would otherwise insist on network location too, and give no GPS fix to a user who declines it.
+  const mayShowUserSettingsDialog = !(await Location.hasServicesEnabledAsync());
   let previous;
   for (let attempt = 0; attempt < TRIES; attempt += 1) {
     const {
       coords,
       timestamp,
       mocked = false,
-    } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, maximumAge: 0 });
+    } = await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      maximumAge: 0,
+      mayShowUserSettingsDialog,
+    });
     const age = Date.now() - timestamp;
     // A fix that keeps step with a wrong phone clock is new, however old it looks.
     const keepsStep = previous && timestamp > previous.timestamp && Math.abs(age - previous.age) < RETRY_MS;

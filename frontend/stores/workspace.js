@@ -1,14 +1,17 @@
 import { dayIn, MINUTE } from '@rules';
 import { createHttp, send } from '@/services/http';
-import { createPushChannel } from '@/services/push/channel';
+import { createAlerts } from './alerts';
 import { createCache } from './cache';
 import { createCommands } from './commands';
 import { createConnection } from './connection';
 import { openQueue } from './queue';
 import { createReporter } from './reporter';
 import { resources } from './resources';
+import { announceFailure } from './toasts';
 import { createWrites } from './writes';
 
+const KEY_LOST =
+  'This phone lost the key to its saved data, so any work that it had not sent is gone. Check your jobs, and tell your supervisor.';
 // Cleared with the read cache.
 const LAST_CONTACT = 'cache:last-contact';
 
@@ -35,25 +38,15 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
   const cache = createCache({ http, vault, timing, isLive: connection.isLive, onSaved });
   const onAnswered = ({ serial }) => cache.hear({ type: 'meter.updated', serial });
   const queue = await openQueue({ http, vault, device, timing, onAnswered });
-  const push = createPushChannel({ onFrame: connection.onFrame, obtainToken: device.alerts.obtainToken });
+  const alerts = createAlerts({ http, vault, connection, system: device.alerts });
   const me = () => cache.read(resources.me).data;
   let post, today, fieldWork;
-  let registering = null;
 
   function onResync() {
     cache.outdateAll();
     queue.drain();
     fieldWork?.reporter.checkIn();
-    registering ??= registerPush();
-  }
-
-  async function registerPush() {
-    try {
-      const pushToken = await push.register();
-      if (pushToken) await http.patch('/me', { pushToken });
-    } catch {
-      registering = null;
-    }
+    alerts.register();
   }
 
   function onSaved(key, data) {
@@ -97,12 +90,13 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     cache.store.subscribe(followRole),
     cache.watch(resources.me),
     connection.onFrame(cache.hear),
-    push.onMessage((notification) => device.alerts.show(notification).catch(() => {})),
+    alerts.stop,
     device.onWake(connection.wake),
   ];
   followRole();
   followDay();
   connection.start();
+  if (vault.workWasLost) announceFailure({ message: KEY_LOST });
 
   function stop() {
     clearInterval(dayTimer);
@@ -120,6 +114,13 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     writes,
     commands: createCommands({ http, writes, cache }),
     stop,
+
+    /** One round of work for an app that is not in front. It leans on no timer, since those stand still there. */
+    async catchUp() {
+      await queue.drain();
+      await cache.reloadAll();
+      await alerts.showMissed(me());
+    },
     /** Ends the sign-in. The queue and its photos stay for their owner; the read cache goes. */
     async leave() {
       stop();

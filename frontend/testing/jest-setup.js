@@ -27,7 +27,11 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss() {} },
+}));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
@@ -40,15 +44,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  getForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
-  getCurrentPositionAsync: jest.fn(async () => ({
-    timestamp: Date.now(),
-    coords: { latitude: 6.6018, longitude: 3.3515, accuracy: 7 },
-  })),
+jest.mock('expo-location', () => require('./native-modules').location);
+// As on iOS when the chosen app is cancelled, it never answers.
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => {})) }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
 }));
+// As on Android when the user comes back by the app's icon.
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(async () => ({ type: 'dismiss' })) }));
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -56,20 +61,11 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: async () => {},
   requestPermissionsAsync: async () => ({ granted: true }),
   scheduleNotificationAsync: jest.fn(async () => {}),
-  getLastNotificationResponse: () => null,
+  getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse() {},
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   dismissAllNotificationsAsync: async () => {},
 }));
 
-jest.mock('expo-camera', () => {
-  const { useEffect, useImperativeHandle } = require('react');
-  return {
-    Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
-    CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'picture.jpg' }) }));
-      useEffect(onCameraReady, [onCameraReady]);
-      return null;
-    },
-  };
-});
+jest.mock('expo-camera', () => require('./native-modules').camera);
+jest.mock('expo-image-manipulator', () => require('./native-modules').manipulator);

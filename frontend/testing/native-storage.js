@@ -2,6 +2,9 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import v8 from 'node:v8';
+import vm from 'node:vm';
 
 export { randomUUID } from 'node:crypto';
 
@@ -32,16 +35,26 @@ export class File extends Directory {
   write = (bytes) => fs.writeFileSync(this.uri, bytes);
 }
 
+const wrappers = [];
+
+/** As on Android: wrappers share one native database, which closes when any of them is collected. */
 export class SQLiteStorage {
   constructor(name) {
+    this.name = name;
+    wrappers.push([name, new WeakRef(this)]);
     this.folder = new Directory(Paths.document, 'SQLite', name);
     this.folder.create();
   }
-  #file = (key) => new File(this.folder, encodeURIComponent(key));
+  #openFolder() {
+    if (wrappers.some(([name, wrapper]) => name === this.name && !wrapper.deref()))
+      throw new Error('Access to closed resource');
+    return this.folder;
+  }
+  #file = (key) => new File(this.#openFolder(), encodeURIComponent(key));
   getItemAsync = async (key) => (this.#file(key).exists ? fs.readFileSync(this.#file(key).uri, 'utf8') : null);
   setItemAsync = async (key, text) => this.#file(key).write(text);
   removeItemAsync = async (key) => fs.rmSync(this.#file(key).uri, { force: true });
-  getAllKeysAsync = async () => fs.readdirSync(this.folder.uri).map(decodeURIComponent);
+  getAllKeysAsync = async () => fs.readdirSync(this.#openFolder().uri).map(decodeURIComponent);
   clearAsync = async () => Promise.all((await this.getAllKeysAsync()).map(this.removeItemAsync));
 }
 
@@ -60,7 +73,15 @@ export async function aesEncryptAsync(plain, key) {
   return { combined: async () => new Uint8Array(combined) };
 }
 
+// As on older Android, the output is as long as the ciphertext and its tag, and ends in zeros.
 export async function aesDecryptAsync(sealed, key) {
   const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12)).setAuthTag(sealed.subarray(-16));
-  return new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]));
+  return new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final(), Buffer.alloc(16)]));
+}
+
+export async function collectGarbage() {
+  v8.setFlagsFromString('--expose-gc');
+  // A weak reference holds its target until the current task has ended.
+  await sleep(0);
+  vm.runInNewContext('gc')();
 }

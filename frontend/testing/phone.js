@@ -98,7 +98,10 @@ export async function startPhone(backend, timing) {
     async signIn({ email }) {
       const { codeChallenge, codeVerifier } = pkcePair();
       await caller(backend.url).post('/auth/code', { email, codeChallenge });
-      await session.signIn({ email, code: backend.codeFor(email), codeVerifier });
+      const state = randomUUID();
+      await session.resume();
+      await session.beginSignIn({ state, codeVerifier });
+      await session.finishSignIn(`?${new URLSearchParams({ state, email, code: backend.codeFor(email) })}`);
       return phone;
     },
 

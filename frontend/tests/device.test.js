@@ -1,14 +1,12 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { ImageManipulator } from 'expo-image-manipulator';
 import * as Location from 'expo-location';
 import { asUpload, clearScratch } from '@/services/files';
 import { freshFix } from '@/services/location';
 import { shrinkPhoto } from '@/services/photos';
+import { phone } from '@/testing/native-modules';
 import { Paths } from '@/testing/native-storage';
-
-jest.mock('expo-image-manipulator', () => ({ SaveFormat: {}, ImageManipulator: { manipulate: jest.fn() } }));
 
 beforeEach(() => {
   Paths.cache = fs.mkdtempSync(path.join(os.tmpdir(), 'meter-tracker-cache-'));
@@ -28,21 +26,24 @@ test('the plain copy of an interrupted upload is removed at the next start', () 
   expect(fs.readdirSync(Paths.cache)).toEqual([]);
 });
 
+test('pictures that a killed app left in the libraries’ caches are removed at the next start', () => {
+  for (const folder of ['Camera', 'ImageManipulator']) {
+    fs.mkdirSync(path.join(Paths.cache, folder));
+    fs.writeFileSync(path.join(Paths.cache, folder, 'left.jpg'), 'picture');
+  }
+  clearScratch();
+  expect(fs.readdirSync(Paths.cache)).toEqual([]);
+});
+
 test.each([
   [3000, 4000, { height: 1600 }],
   [4000, 3000, { width: 1600 }],
   [640, 480, { width: 640 }],
-])('a %i by %i picture is resized to %j, and leaves no plain copy', async (width, height, size) => {
-  const [taken, saved] = ['taken.jpg', 'saved.jpg'].map((name) => path.join(Paths.cache, name));
-  for (const file of [taken, saved]) fs.writeFileSync(file, 'picture');
-  const context = {
-    renderAsync: async () => ({ width, height, saveAsync: async () => ({ uri: saved, base64: 'AQI=' }) }),
-    resize: jest.fn(() => context),
-  };
-  ImageManipulator.manipulate.mockReturnValue(context);
-  expect([...(await shrinkPhoto(taken))]).toEqual([1, 2]);
-  expect(context.resize).toHaveBeenCalledWith(size);
-  expect(fs.readdirSync(Paths.cache)).toEqual([]);
+])('a %i by %i picture is resized to %j', async (width, height, size) => {
+  const taken = path.join(Paths.cache, 'taken.jpg');
+  fs.writeFileSync(taken, Uint8Array.of(1, 2));
+  phone.size = [width, height];
+  expect([[...(await shrinkPhoto(taken))], phone.resizedTo]).toEqual([[1, 2], size]);
 });
 
 describe('a GPS fix', () => {

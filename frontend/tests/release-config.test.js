@@ -3,8 +3,11 @@ import path from 'node:path';
 import { Platform } from 'react-native';
 import appConfig from '../app.config';
 import { excludeDocuments } from '../plugins/out-of-backups';
+import { signWithOwnKey } from '../plugins/signing';
 
 const expoFile = (name) => path.join(path.dirname(require.resolve('expo/package.json')), name);
+
+const templateFile = (name) => String(execFileSync('tar', ['-xzOf', expoFile('template.tgz'), `package/${name}`]));
 
 function introspect(env) {
   const options = {
@@ -39,19 +42,23 @@ const CHECKS = {
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/no_backup',
     });
+    const gradle = signWithOwnKey(signWithOwnKey(templateFile('android/app/build.gradle')));
+    expect(
+      gradle.match(/signingConfig signingConfigs\.\w+|ANDROID_KEY_ALIAS/g).map((line) => line.split('.').pop()),
+    ).toEqual(['ANDROID_KEY_ALIAS', 'debug', 'release']);
   },
 
-  ios({ ios: { infoPlist } }) {
+  ios({ ios: { infoPlist, entitlements } }) {
+    expect(entitlements).toEqual({});
     expect(
       Object.keys(infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
     ).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false });
-    expect(infoPlist.UIBackgroundModes).toBeUndefined();
-    const appDelegate = String(
-      execFileSync('tar', ['-xzOf', expoFile('template.tgz'), 'package/ios/HelloWorld/AppDelegate.swift']),
-    );
+    expect(infoPlist.UIBackgroundModes).toContain('processing');
+    expect(infoPlist.UIBackgroundModes).not.toContain('remote-notification');
+    const appDelegate = templateFile('ios/HelloWorld/AppDelegate.swift');
     expect(excludeDocuments(excludeDocuments(appDelegate)).match(/isExcludedFromBackup = true/g)).toHaveLength(1);
   },
 };

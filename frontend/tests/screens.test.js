@@ -1,77 +1,22 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import * as Location from 'expo-location';
-import * as Notifications from 'expo-notifications';
-import { Linking, NativeModules, Platform } from 'react-native';
-import { Paths } from '@/testing/native-storage';
+import { NativeModules, Platform } from 'react-native';
+import { appOnPhone, sees, tab, tap, tapText } from '@/testing/app-on-phone';
 
-let backend, serials, session, App, http;
-
-beforeAll(async () => {
-  backend = fork(path.join(__dirname, '../../backend/testing/serve-rollout.js'));
-  const [rollout] = await once(backend, 'message');
-  serials = rollout.serials;
-  Paths.document = fs.mkdtempSync(path.join(os.tmpdir(), 'meter-tracker-phone-'));
-  // The app reads its server's address as it loads.
-  Constants.expoConfig.extra.apiUrl = rollout.url;
-  ({ session } = require('@/stores'));
-  App = require('@/app/App').default;
-  http = require('@/services/http');
-  // Answers from a real server arrive whenever they do, which no act() can wrap.
-  const report = console.error;
-  jest
-    .spyOn(console, 'error')
-    .mockImplementation((first, ...rest) => String(first).includes('act(') || report(first, ...rest));
-});
-
-afterEach(async () => {
-  Constants.expoConfig.extra.mapKeys = {};
-  await act(() => session.signOut());
-});
-
-afterAll(async () => {
-  backend.disconnect();
-  await once(backend, 'exit');
-  fs.rmSync(Paths.document, { recursive: true });
-});
-
-async function tokensOf(who) {
-  backend.send(who);
-  return (await once(backend, 'message'))[0];
-}
-
-async function openAs(who) {
-  await require('@/services/device').device.secrets.write(
-    'sign-in',
-    JSON.stringify(http.credentialsFrom(await tokensOf(who))),
-  );
-  await session.resume();
-  render(<App />);
-  await screen.findByText('Live');
-}
-
-const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-const tapText = async (text) => fireEvent.press((await screen.findAllByText(text))[0]);
-const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-const tab = (name) => fireEvent.press(screen.getByRole('tab', { name }));
+const app = appOnPhone();
 const tabNames = () => screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel.split(',')[0]);
 
 test('the sign-in screen', async () => {
-  await session.resume();
-  render(<App />);
+  await app.session.resume();
+  app.show();
   expect(await screen.findByRole('button', { name: 'Sign in', disabled: false })).toBeOnTheScreen();
 });
 
 test('the staff screens', async () => {
-  await openAs('staff');
+  await app.openAs('staff');
   expect(tabNames()).toEqual(['Dashboard', 'Meters', 'Companies', 'Notifications', 'Profile']);
-  await tapText(serials.installed);
+  await tapText(app.serials.installed);
   await sees('Pending verification');
   await sees(/This build has no map key/);
   await tap('Reject');
@@ -80,7 +25,7 @@ test('the staff screens', async () => {
   await tap('Back');
 
   tab('Meters');
-  fireEvent.press(await screen.findByRole('checkbox', { name: `Select ${serials.registered}` }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: `Select ${app.serials.registered}` }));
   await tap('Allocate');
   await sees('Allocate 1 meter');
   await tap('Close');
@@ -101,9 +46,9 @@ test('the staff screens', async () => {
 
 test('the supervisor’s screens', async () => {
   Constants.expoConfig.extra.mapKeys = { [Platform.OS]: true };
-  await openAs('supervisor');
+  await app.openAs('supervisor');
   expect(tabNames()).toEqual(['Stock', 'Installers', 'Map', 'Notifications', 'Profile']);
-  await tapText(serials.allocated);
+  await tapText(app.serials.allocated);
   expect(await screen.findByDisplayValue('Chidinma Obiorah')).toBeOnTheScreen();
   fireEvent.press(screen.UNSAFE_getByType('MapView'), {
     nativeEvent: { coordinate: { latitude: 6.5, longitude: 3.25 } },
@@ -124,7 +69,7 @@ test('the supervisor’s screens', async () => {
   await sees('Jide Joiner');
   await tap('Close');
   await tap('Failed: 1');
-  await sees(serials.failed);
+  await sees(app.serials.failed);
   await tap('Back');
   await tap('All activity');
   await sees('Customer absent');
@@ -132,21 +77,21 @@ test('the supervisor’s screens', async () => {
 
 test('the installer’s screens, with the serial read from the meter’s face', async () => {
   NativeModules.TextRecognition = {};
-  const printed = serials.in_progress.replace(/^(\d\d)(\d{4})/, '$1 $2 ');
+  const printed = app.serials.in_progress.replace(/^(\d\d)(\d{4})/, '$1 $2 ');
   TextRecognition.recognize.mockResolvedValue({
     blocks: [{ lines: ['230V 5(80)A 50Hz', printed].map((text) => ({ text })) }],
   });
-  await openAs('installer');
+  await app.openAs('installer');
   expect(tabNames()).toEqual(['Jobs', 'Map', 'Notifications', 'Profile']);
 
-  await tapText(serials.in_progress);
+  await tapText(app.serials.in_progress);
   await tap('Report failure');
   await sees('Send report');
   await tap('Close');
   await tap('Complete installation');
   await tap('Read the serial with the camera');
   await tap('Take photo');
-  expect(await screen.findByDisplayValue(serials.in_progress)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue(app.serials.in_progress)).toBeOnTheScreen();
   await sees('GPS fix ±7 m');
   await tap('Back');
   await tap('Back');
@@ -154,42 +99,8 @@ test('the installer’s screens, with the serial read from the meter’s face', 
   tab('Map');
   await sees('6.60180, 3.35150');
   tab(/Notifications/);
-  await sees(`Meter ${serials.assigned} was assigned to you.`);
+  await sees(`Meter ${app.serials.assigned} was assigned to you.`);
   tab('Profile');
   await tapText('Outbox');
   await sees('Nothing is waiting to be sent');
-});
-
-test('with location denied, Start offers the phone’s settings', async () => {
-  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ status: 'denied' });
-  const openSettings = jest.spyOn(Linking, 'openSettings');
-  await openAs('installer');
-  await tapText(serials.assigned);
-  await tap('Start');
-  await tap('Open settings');
-  expect(openSettings).toHaveBeenCalledTimes(1);
-  expect(session.store.getState().workspace.queue.store.getState().actions).toEqual([]);
-});
-
-test('a push is shown by the phone, and tapping it opens its meter', async () => {
-  await openAs('colleague');
-  const { cache } = session.store.getState().workspace;
-  await waitFor(async () => {
-    await cache.reloadAll();
-    expect(cache.store.getState().entries.me.data.pushToken).not.toBeNull();
-  });
-  const { accessToken } = await tokensOf('supervisor');
-  const data = { to: 'assigned', expectedVersion: 5, installerId: session.store.getState().workspace.uid };
-  await http.send(Constants.expoConfig.extra.apiUrl, {
-    method: 'post',
-    url: `/meters/${serials.failed}/transitions`,
-    data,
-    headers: { authorization: `Bearer ${accessToken}` },
-  });
-
-  await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalled());
-  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
-  expect(request.content.body).toBe(`Meter ${serials.failed} was reassigned to you.`);
-  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
-  await sees('Customer absent');
 });

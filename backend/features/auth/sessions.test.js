@@ -63,6 +63,12 @@ describe('a refresh token', () => {
     expect(await refresh(session)).toHaveProperty('accessToken');
   });
 
+  test('is never cached, nor is a sign-in', async () => {
+    const { refreshToken } = await signIn(world.backend, world.installer.email);
+    for (const path of ['/auth/refresh', '/auth/login'])
+      expect((await world.anyone.call('POST', path, { refreshToken })).headers.get('cache-control')).toBe('no-store');
+  });
+
   test('ends after 90 days unused', async () => {
     const session = await signIn(world.backend, world.installer.email);
     world.backend.setClock(Date.now() + 91 * DAY);

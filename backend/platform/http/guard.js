@@ -8,8 +8,9 @@ export function addGuard(app, { accessTokens, accounts }, countRequest) {
   app.decorateRequest('account', null);
   app.addHook('onRequest', async (request, reply) => {
     const { public: isPublic, roles } = request.routeOptions.config;
+    // A public POST may answer with tokens.
+    if (!isPublic || request.method === 'POST') reply.header('cache-control', 'no-store');
     if (isPublic || request.is404) return countRequest(request);
-    reply.header('cache-control', 'no-store');
     const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     try {
       request.account = await accounts.find(accessTokens.read(token));

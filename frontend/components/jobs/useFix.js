@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { askToLocate, freshFix, isFresh, mayLocate } from '@/services/location';
+import { askToLocate, freshFix, isFresh, locationAccess } from '@/services/location';
 
 /**
  * Location permission, and a GPS fix taken in the background while `wanted`. `permit()` asks if need be, and sets
- * `blocked` when it is refused.
+ * `blocked` to `denied` or `approximate` unless a precise position is allowed.
  */
 export function useFix(wanted) {
   const [state, setState] = useState({ fix: null, searching: false });
-  const [blocked, setBlocked] = useState(false);
+  const [blocked, setBlocked] = useState(null);
   const search = useRef(null);
 
   function find() {
@@ -20,22 +20,22 @@ export function useFix(wanted) {
     return search.current;
   }
 
-  const warmUp = useEffectEvent((allowed) => allowed && find());
+  const warmUp = useEffectEvent((access) => access === 'precise' && find());
   useEffect(() => {
-    if (wanted) mayLocate().then((allowed) => warmUp(allowed));
+    if (wanted) locationAccess().then((access) => warmUp(access));
   }, [wanted]);
 
   return {
     ...state,
     find,
     blocked,
-    unblock: () => setBlocked(false),
+    unblock: () => setBlocked(null),
     /** The fix in hand if it is still fresh. */
     inHand: () => (isFresh(state.fix) ? state.fix : undefined),
     async permit() {
-      const allowed = await askToLocate();
-      setBlocked(!allowed);
-      return allowed;
+      const access = await askToLocate();
+      setBlocked(access === 'precise' ? null : access);
+      return access === 'precise';
     },
   };
 }

@@ -1,1 +1,4 @@
-export const mapLinkTo = ({ lat, lng }) => `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
+import { openLink } from '../openLink';
+
+export const openInMaps = ({ lat, lng }) =>
+  openLink(`https://www.google.com/maps/search/?api=1&query=${lat},${lng}`, `the place ${lat}, ${lng}`);

@@ -1,6 +1,6 @@
-import { Linking } from 'react-native';
+import { openLink } from '../openLink';
 
-export const callPerson = ({ phone }) => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`, '_self');
+export const callPerson = ({ phone }) => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`, phone, '_self');
 
 export const mailPerson = ({ email }) =>
-  Linking.openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`, '_self');
+  openLink(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`, email, '_self');

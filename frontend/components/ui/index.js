@@ -35,3 +35,4 @@ export { StatusPill } from './Pill';
 export { default as Tappable } from './Tappable';
 export { default as TimelineEntry } from './TimelineEntry';
 export { default as Unanswered } from './Unanswered';
+export { default as AboveKeyboard } from './AboveKeyboard';

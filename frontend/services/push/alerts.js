@@ -29,6 +29,8 @@ export const systemAlerts = {
   },
   show: (notification) =>
     Notifications.scheduleNotificationAsync({
+      // A push and the background task may both bring it.
+      identifier: notification.id,
       content: { title: 'Meter Tracker', body: notification.text, data: notification },
       trigger: { channelId: CHANNEL },
     }),

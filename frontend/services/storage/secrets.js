@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-// Readable while the screen is locked, so that sending goes on; never copied to a backup or another phone.
+// Readable while the screen is locked, for the background task; never copied to a backup or another phone.
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const readSecret = (name) => SecureStore.getItemAsync(name, options);

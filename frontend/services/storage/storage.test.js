@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { CUSTOMER } from '#testing/rollout.js';
 import { credentialsFrom } from '@/services/http';
 import { resources } from '@/stores/resources';
+import { toasts } from '@/stores/toasts';
 import { sharedField } from '@/testing/field';
-import { keychain, Paths, SQLiteStorage } from '@/testing/native-storage';
+import { collectGarbage, keychain, Paths } from '@/testing/native-storage';
 import { startPhone } from '@/testing/phone';
 import { openShelves } from './shelves';
 import { createVault } from './vault';
@@ -68,9 +70,8 @@ test('data from a newer release is refused, and left as it is', async () => {
 test('a phone’s cache and queue of format 1 open whole', async ({ onTestFinished }) => {
   const { uid, key, records, photos, serials } = fixture;
   keychain.set(`key.${uid}`, key);
-  const database = new SQLiteStorage(`vault-${uid}`);
-  for (const [name, text] of Object.entries(records)) await database.setItemAsync(name, text);
   const shelves = await openShelves(uid);
+  for (const [name, text] of Object.entries(records)) await shelves.records.write(name, Buffer.from(text, 'base64'));
   for (const [name, text] of Object.entries(photos)) await shelves.photos.write(name, Buffer.from(text, 'base64'));
 
   const phone = await startPhone(world.backend);
@@ -94,4 +95,31 @@ test('a phone’s cache and queue of format 1 open whole', async ({ onTestFinish
   expect(phone.ledger().drafts[serials[1]].fields).toEqual({ reading: '12,5' });
   const photo = await phone.workspace().queue.readPhoto(phone.ledger().actions[1].photos[0]);
   expect([...photo.subarray(0, 2)]).toEqual([0xff, 0xd8]);
+});
+
+test('storage outlives an earlier sign-in’s, whenever that is collected', async () => {
+  const uid = randomUUID();
+  await (async () => void (await openShelves(uid)))();
+  const vault = createVault(await openShelves(uid));
+  await collectGarbage();
+  await vault.write('queue', [1]);
+  expect(await vault.read('queue')).toEqual([1]);
+});
+
+test.each([[[]], [[0]], [[1, 2, 0, 0]], [Array(16).fill(0)]])(
+  'the bytes %j are read back as they were',
+  async (bytes) => {
+    const vault = createVault(await openShelves(randomUUID()));
+    await vault.writePhoto('photo', Uint8Array.from(bytes));
+    expect([...(await vault.readPhoto('photo'))]).toEqual(bytes);
+  },
+);
+
+test('a key that the phone has lost is told to its user, and leaves no orphaned photos', async () => {
+  const { phone, serial, installer } = await world.inTheField(['in_progress']);
+  phone.signal.lose();
+  await phone.install(serial);
+  await phone.restart(() => keychain.delete(`key.${installer.uid}`));
+  expect(toasts.getState().failures.at(-1).text).toMatch('any work that it had not sent is gone');
+  expect(filesOnDisk().filter((file) => file.includes(path.join('photos', installer.uid)))).toEqual([]);
 });

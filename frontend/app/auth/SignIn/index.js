@@ -43,10 +43,10 @@ export default function SignIn({ message }) {
   const [request, , prompt] = useAuthRequest({ clientId: 'meter-tracker', redirectUri }, DISCOVERY);
 
   async function signIn() {
-    const { type, params } = await prompt();
-    if (type === 'error') throw new Error('The sign-in did not finish. Try again.');
-    if (type === 'success')
-      await session.signIn({ email: params.email, code: params.code, codeVerifier: request.codeVerifier });
+    const { url, state, codeVerifier } = request;
+    // Without `showInRecents`, Android closes the page as soon as its user leaves it to read their mail.
+    const answer = await prompt({ url: await session.beginSignIn({ url, state, codeVerifier }), showInRecents: true });
+    if (answer.url) await session.finishSignIn(answer.url);
   }
 
   return (

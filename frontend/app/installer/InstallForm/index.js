@@ -14,7 +14,6 @@ import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import { distanceInWords } from '@/components/meters/distance';
 import { AppText, Awaiting, Button, Field, IconButton, Notice, Problem, Section } from '@/components/ui';
-import { discardFile } from '@/services/files';
 import { shrinkPhoto } from '@/services/photos';
 import { canReadText, readLines } from '@/services/text-recognition';
 
@@ -61,7 +60,7 @@ function Form({ job, reassigned }) {
   const closed = !reassigned && job.status !== 'in_progress';
 
   async function readSerial(uri) {
-    const found = findSerialOnFace(await readLines(uri).finally(() => discardFile(uri)), serial);
+    const found = findSerialOnFace(await readLines(uri), serial);
     if (!found) throw new Error('No serial could be read. Move closer, or type it.');
     form.set({ confirmedSerial: found });
   }

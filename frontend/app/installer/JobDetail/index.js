@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { FITTED_STATUSES, OPEN_STATUSES, REWORK_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useTask } from '@/components/hooks/useTask';
@@ -11,7 +10,7 @@ import { useJob } from '@/components/jobs/useJobs';
 import { useVisitAction } from '@/components/jobs/useVisitAction';
 import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { mapLinkTo } from '@/components/map/links';
+import { openInMaps } from '@/components/map/links';
 import CustomerCard from '@/components/meters/CustomerCard';
 import { eventReason, eventTitle } from '@/components/meters/eventWords';
 import History from '@/components/meters/History';
@@ -95,7 +94,7 @@ export default function JobDetail({ navigation, route: { params } }) {
                   kind="plain"
                   icon="navigate-outline"
                   label="Open in a maps app"
-                  onPress={() => Linking.openURL(mapLinkTo(shown.customer))}
+                  onPress={() => openInMaps(shown.customer)}
                 />
               </CustomerCard>
               {!OPEN_STATUSES.includes(shown.status) && !shown.pending && <Records meter={shown} />}

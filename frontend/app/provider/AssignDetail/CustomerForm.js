@@ -4,6 +4,7 @@ import { useLive } from '@/components/hooks/useLive';
 import PinMap from '@/components/map/PinMap';
 import { AppText, Button, Card, Column, DateField, Field, Notice, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
+import UseMyPosition from './UseMyPosition';
 import { asFields } from './usePin';
 
 export const customerFields = ({ customer, note, plannedDate }) => ({
@@ -72,6 +73,7 @@ function PinPicker({ pin, form }) {
         focus={focus}
         onPlace={place}
       />
+      <UseMyPosition onPlace={(fix) => pin.setByHand(asFields(fix))} />
       <Row top>
         <Column grow>
           <Field label="Latitude" {...coordinate('lat')} />

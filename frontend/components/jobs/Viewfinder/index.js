@@ -1,10 +1,17 @@
 import { CameraView } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { SECOND } from '@rules';
 import { useTask } from '@/components/hooks/useTask';
 import { Button, IconButton, Notice, Problem, Row, Sheet } from '@/components/ui';
+import { discardFile } from '@/services/files';
 import styles from './styles';
 
 const READY_TRIES = 20;
+// Android reports no error for a camera that another app holds: it just never becomes ready.
+const START_MS = 8 * SECOND;
+// Android decodes its largest size unless told, and takes the nearest it has to this. iOS gives 1920 by 1080.
+const PICTURE_SIZE = Platform.select({ android: '2048x1536' });
 
 // In a browser the camera says it is ready before its first frame.
 async function capture(camera) {
@@ -17,25 +24,38 @@ async function capture(camera) {
   }
 }
 
-/** Takes one picture and hands its URI to `onPicture`, which may refuse it by throwing. */
+/** Takes one picture and hands its URI to `onPicture`, which may refuse it by throwing. The file then goes. */
 export default function Viewfinder({ title, subtitle, onPicture, onClose }) {
   const camera = useRef(null);
   const [ready, setReady] = useState(false);
   const [torch, setTorch] = useState(false);
   const [start, setStart] = useState({ tries: 0, failed: false });
   const task = useTask();
-  const shoot = async () => (await task.run(async () => onPicture(await capture(camera.current)))) && onClose();
+
+  useEffect(() => {
+    if (ready) return undefined;
+    const timer = setTimeout(setStart, START_MS, { tries: start.tries, late: true });
+    return () => clearTimeout(timer);
+  }, [ready, start.tries]);
+
+  const failed = start.failed || (start.late && !ready);
+
+  function tryAgain() {
+    setReady(false);
+    setStart({ tries: start.tries + 1 });
+  }
+
+  async function takePicture() {
+    const uri = await capture(camera.current);
+    await onPicture(uri).finally(() => discardFile(uri));
+  }
+
+  const shoot = async () => (await task.run(takePicture)) && onClose();
   const footer = (
     <>
-      {start.failed && (
+      {failed && (
         <Notice tone="danger" text="The camera did not start. Close any other app that is using it.">
-          <Button
-            small
-            harmless
-            kind="plain"
-            label="Try the camera again"
-            onPress={() => setStart({ tries: start.tries + 1 })}
-          />
+          <Button small harmless kind="plain" label="Try the camera again" onPress={tryAgain} />
         </Notice>
       )}
       <Problem error={task.error} />
@@ -50,7 +70,7 @@ export default function Viewfinder({ title, subtitle, onPicture, onClose }) {
           harmless
           icon="camera"
           label="Take photo"
-          disabled={!ready || start.failed}
+          disabled={!ready || failed}
           busy={task.busy}
           onPress={shoot}
         />
@@ -65,6 +85,7 @@ export default function Viewfinder({ title, subtitle, onPicture, onClose }) {
         onMountError={() => setStart({ ...start, failed: true })}
         facing="back"
         enableTorch={torch}
+        pictureSize={PICTURE_SIZE}
         onCameraReady={() => setReady(true)}
         style={styles.camera}
       />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
-import { AppText, Column, IconButton, Row, Unanswered } from '@/components/ui';
+import { AboveKeyboard, AppText, Column, IconButton, Row, Unanswered } from '@/components/ui';
 import Banners from '../Banners';
 import ConnectionPill from '../ConnectionPill';
 import Toast from '../Toast';
@@ -18,7 +18,7 @@ export default function Screen({ title, subtitle, wide, toolbar, footer, childre
   // The tab bar already keeps clear of the home bar.
   const edges = { paddingTop: insets.top, paddingBottom: isTab && !isDesk ? 0 : insets.bottom };
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+    <AboveKeyboard role="main" style={styles.screen}>
       <View style={[styles.column, wide && styles.wide, edges]}>
         <Row gap="xs" style={[styles.header, !isTab && styles.withBack]}>
           {!isTab && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
@@ -52,6 +52,6 @@ export default function Screen({ title, subtitle, wide, toolbar, footer, childre
         )}
       </View>
       <DoubleTapShield />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -1,11 +1,11 @@
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Linking, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { AppText, Column, Icon, IconButton, LinkRow, Row } from '@/components/ui';
 import { palette, tones } from '@/styles/tokens';
 import { useMarks } from '../geometry';
-import { mapLinkTo } from '../links';
+import { openInMaps } from '../links';
 import styles from './styles';
 
 const MOST_LISTED = 50;
@@ -96,11 +96,7 @@ function Coordinates({ pins, onMark }) {
               onPress={() => onMark(pin)}
             />
           </Column>
-          <IconButton
-            label={`Open ${pin.label} in a maps app`}
-            icon="open-outline"
-            onPress={() => Linking.openURL(mapLinkTo(pin))}
-          />
+          <IconButton label={`Open ${pin.label} in a maps app`} icon="open-outline" onPress={() => openInMaps(pin)} />
         </Row>
       ))}
       {pins.length > MOST_LISTED && (

@@ -1,21 +1,20 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { Platform } from 'react-native';
 import AppText from '../AppText';
 import { IconButton } from '../Button';
 import { FieldFrame } from '../Field';
 import Tappable from '../Tappable';
+import Calendar from './Calendar';
 
 /** A plain date, `2027-01-31`, or null. */
 export default function DateField({ label, value, onChange, error }) {
   const [open, setOpen] = useState(false);
   const clear = !!value && <IconButton label={`Clear ${label}`} icon="close" onPress={() => onChange(null)} />;
 
-  function onPicked({ type }, date) {
+  function onDone(date) {
     setOpen(false);
-    if (type === 'set') onChange(format(date, 'yyyy-MM-dd'));
+    if (date) onChange(format(date, 'yyyy-MM-dd'));
   }
 
   return (
@@ -27,15 +26,7 @@ export default function DateField({ label, value, onChange, error }) {
           </AppText>
         </Tappable>
       </FieldFrame>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display={Platform.select({ ios: 'inline' })}
-          themeVariant="dark"
-          value={value ? parseISO(value) : new Date()}
-          onChange={onPicked}
-        />
-      )}
+      {open && <Calendar initial={value ? parseISO(value) : new Date()} onDone={onDone} />}
     </>
   );
 }

@@ -10,9 +10,10 @@ export default function SelectField({ label, name = label, placeholder, options,
     <FieldFrame label={label} {...frame}>
       <Picker
         disabled={locked}
-        items={options}
+        items={options.map((option) => ({ ...option, key: option.value }))}
         value={value ?? ''}
-        onValueChange={(chosen) => onChange(chosen || null)}
+        // The library also reports the same value again whenever the options change.
+        onValueChange={(chosen) => chosen !== (value ?? '') && onChange(chosen || null)}
         placeholder={{ label: placeholder, value: '' }}
         pickerProps={{ 'aria-label': name }}
         touchableWrapperProps={{ role: 'combobox', 'aria-label': name }}

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { uncoverControls } from '@/components/hooks/useSeen';
 import { gaps } from '@/styles/tokens';
+import AboveKeyboard from '../AboveKeyboard';
 import AppText from '../AppText';
 import { Button, IconButton } from '../Button';
 import { Column, Row } from '../Layout';
@@ -11,11 +12,13 @@ import Motion from '../Motion';
 import { Notice } from '../Notice';
 import Unanswered from '../Unanswered';
 import styles from './styles';
+import { useTurn } from './useTurn';
 
 /** A bottom sheet, or a dialog at a desk. It is open while it is mounted. With `holdsText`, closing it asks first. */
 export default function Sheet({ title, subtitle, onClose, holdsText, footer, children, scrolls = true }) {
   const insets = useSafeAreaInsets();
   const isDesk = useIsDesk();
+  const hasTurn = useTurn();
   const [leaving, setLeaving] = useState(false);
   const close = () => (holdsText ? setLeaving(true) : onClose());
   useEffect(() => uncoverControls, []);
@@ -27,11 +30,15 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
     </Notice>
   );
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, isDesk && styles.centred, { paddingTop: insets.top + gaps.lg }]}
-      >
+    <Modal
+      visible={hasTurn}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <AboveKeyboard style={[styles.scrim, isDesk && styles.centred, { paddingTop: insets.top + gaps.lg }]}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => !holdsText}
@@ -73,7 +80,7 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
             </Column>
           )}
         </Motion>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,0 +1,2 @@
+// Only iOS needs its sheets to take turns.
+export const useTurn = () => true;

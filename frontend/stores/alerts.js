@@ -1,0 +1,40 @@
+import { createPushChannel } from '@/services/push/channel';
+
+// Cleared with the read cache.
+const NEWEST_HEARD = 'cache:newest-notification';
+const MOST_AT_ONCE = 5;
+
+/** The device's own notifications: pushes as they come, and `showMissed()` for those that came while it slept. */
+export function createAlerts({ http, vault, connection, system }) {
+  const push = createPushChannel({ onFrame: connection.onFrame, obtainToken: system.obtainToken });
+  let registering = null;
+
+  /** Gives those of `notifications` that this device had not heard of. */
+  const markHeard = (notifications) =>
+    vault.exclusively(NEWEST_HEARD, async () => {
+      const newest = (await vault.read(NEWEST_HEARD)) ?? 0;
+      const fresh = notifications.filter(({ id }) => Number(id) > newest);
+      if (fresh.length) await vault.write(NEWEST_HEARD, Number(fresh[0].id));
+      return fresh;
+    });
+
+  async function register() {
+    try {
+      const pushToken = await push.register();
+      if (pushToken) await http.patch('/me', { pushToken });
+    } catch {
+      registering = null;
+    }
+  }
+
+  return {
+    register: () => (registering ??= register()),
+    stop: push.onMessage((notification) => Promise.allSettled([system.show(notification), markHeard([notification])])),
+
+    async showMissed({ notifyEnabled }) {
+      const { items } = await http.get('/notifications', { limit: MOST_AT_ONCE });
+      const missed = (await markHeard(items)).filter(({ read }) => notifyEnabled && !read);
+      for (const notification of missed.reverse()) await system.show(notification);
+    },
+  };
+}

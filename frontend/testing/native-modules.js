@@ -1,0 +1,86 @@
+// Stand-ins for the camera, pictures and location, which behave as the libraries' native source does.
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
+import { Platform, View } from 'react-native';
+import { Paths } from './native-storage';
+
+const USUAL = {
+  location: 'precise',
+  camera: 'working',
+  manipulator: 'working',
+  picture: 'picture',
+  size: [4000, 3000],
+};
+
+/** What the phone is like in this test. `bitmaps` holds those that have not been released. */
+export const phone = { ...USUAL, bitmaps: new Set(), reset: () => Object.assign(phone, USUAL) };
+
+function cached(folder, bytes) {
+  const file = path.join(Paths.cache, folder, `${randomUUID()}.jpg`);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  fs.writeFileSync(file, bytes);
+  return file;
+}
+
+export const camera = {
+  Camera: {
+    requestCameraPermissionsAsync: async () => ({ granted: phone.camera !== 'denied' }),
+    getCameraPermissionsAsync: async () => ({ granted: phone.camera !== 'denied' }),
+  },
+  CameraView({ ref, onCameraReady, onMountError, pictureSize }) {
+    useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: cached('Camera', phone.picture) }) }));
+    // A camera that another app holds says nothing at all.
+    const start = useEffectEvent(() => ({ working: onCameraReady, broken: onMountError })[phone.camera]?.({}));
+    useEffect(() => void start(), []);
+    return <View testID="camera" pictureSize={pictureSize} />;
+  },
+};
+
+function native(members) {
+  const object = { ...members, release: () => phone.bitmaps.delete(object) };
+  phone.bitmaps.add(object);
+  return object;
+}
+
+export const manipulator = {
+  SaveFormat: {},
+  ImageManipulator: {
+    manipulate(source) {
+      const bytes = source.bytes ?? fs.readFileSync(source);
+      const context = native({
+        resize: (size) => Object.assign(phone, { resizedTo: size }) && context,
+        async renderAsync() {
+          if (phone.manipulator === 'out of memory') throw new Error('Out of memory');
+          const saveAsync = async () => ({ uri: cached('ImageManipulator', bytes), base64: bytes.toString('base64') });
+          return native({ bytes, width: phone.size[0], height: phone.size[1], saveAsync });
+        },
+      });
+      return context;
+    },
+  },
+};
+
+const ACCURACY = {
+  ios: { precise: 'full', approximate: 'reduced' },
+  android: { precise: 'fine', approximate: 'coarse' },
+};
+
+const permission = async () => ({
+  status: phone.location === 'denied' ? 'denied' : 'granted',
+  [Platform.OS]: { accuracy: ACCURACY[Platform.OS][phone.location] },
+});
+
+export const location = {
+  Accuracy: {},
+  getForegroundPermissionsAsync: permission,
+  requestForegroundPermissionsAsync: permission,
+  hasServicesEnabledAsync: async () => true,
+  getCurrentPositionAsync: jest.fn(async ({ mayShowUserSettingsDialog = true }) => {
+    // The phone has GPS on and network location off, and its user declines to change that.
+    if (Platform.OS === 'android' && mayShowUserSettingsDialog) throw new Error('Unsatisfied device settings');
+    const accuracy = phone.location === 'approximate' ? 2000 : 7;
+    return { timestamp: Date.now(), coords: { latitude: 6.6018, longitude: 3.3515, accuracy } };
+  }),
+};
