@@ -13,6 +13,7 @@ export function useForm(initial, onEdit) {
   const values = { ...initial, ...edits };
   const changes = Object.fromEntries(Object.entries(edits).filter(([name, value]) => value !== initial[name]));
   const current = useRef(null);
+  const sent = useRef(null);
   useLayoutEffect(() => {
     current.current = { initial, values };
   });
@@ -35,6 +36,8 @@ export function useForm(initial, onEdit) {
     values,
     /** The values as they are now, for work that has had to wait. */
     latest: () => current.current.values,
+    /** The same, noted as the ones that are being saved. */
+    take: () => (sent.current = current.current.values),
     set,
     errorOf,
     busy: task.busy,
@@ -46,8 +49,9 @@ export function useForm(initial, onEdit) {
     field: (name) => ({ value: values[name], onChange: (value) => set({ [name]: value }), error: errorOf(name) }),
 
     async submit(work) {
+      sent.current = values;
       const succeeded = await task.run(work);
-      const isUnsaved = ([name, value]) => value !== values[name] && value !== current.current.initial[name];
+      const isUnsaved = ([name, value]) => value !== sent.current[name] && value !== current.current.initial[name];
       setMended({});
       if (succeeded) setEdits((before) => Object.fromEntries(Object.entries(before).filter(isUnsaved)));
       return succeeded;

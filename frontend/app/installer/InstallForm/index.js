@@ -85,7 +85,7 @@ function Form({ job, reassigned }) {
         'fix',
         'There is no GPS fix. Move to open sky and submit again. Nothing you entered is lost.',
       );
-    await queue.add('install', job, checked(job, form.latest(), fix));
+    await queue.add('install', job, checked(job, form.take(), fix));
     Haptics.notificationAsync().catch(() => {});
     if (navigation.isFocused()) navigation.goBack();
   }

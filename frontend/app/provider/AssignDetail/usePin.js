@@ -78,7 +78,7 @@ export function usePin(form, saved) {
   async function valuesToSave() {
     const { address } = latest();
     await locate();
-    const values = latest();
+    const values = form.take();
     if (values.address !== address) return valuesToSave();
     const { point, problem } = readPin(values);
     if (problem) throw Refusal.ofField('lat', problem);
