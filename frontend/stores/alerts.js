@@ -1,8 +1,9 @@
 import { createPushChannel } from '@/services/push/channel';
 
 // Cleared with the read cache.
-const NEWEST_HEARD = 'cache:newest-notification';
+const HEARD = 'cache:heard-notifications';
 const MOST_AT_ONCE = 5;
+const MOST_REMEMBERED = 50;
 
 /** The device's own notifications: pushes as they come, and `showMissed()` for those that came while it slept. */
 export function createAlerts({ http, vault, connection, system }) {
@@ -11,10 +12,10 @@ export function createAlerts({ http, vault, connection, system }) {
 
   /** Gives those of `notifications` that this device had not heard of. */
   const markHeard = (notifications) =>
-    vault.exclusively(NEWEST_HEARD, async () => {
-      const newest = (await vault.read(NEWEST_HEARD)) ?? 0;
-      const fresh = notifications.filter(({ id }) => Number(id) > newest);
-      if (fresh.length) await vault.write(NEWEST_HEARD, Number(fresh[0].id));
+    vault.exclusively(HEARD, async () => {
+      const heard = (await vault.read(HEARD)) ?? [];
+      const fresh = notifications.filter(({ id }) => !heard.includes(id));
+      if (fresh.length) await vault.write(HEARD, [...fresh.map(({ id }) => id), ...heard].slice(0, MOST_REMEMBERED));
       return fresh;
     });
 

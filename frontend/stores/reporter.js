@@ -45,6 +45,7 @@ export function createReporter({ http, queue, timing }) {
       timer = null;
       soon();
     },
+    reportNow: () => (turn = turn.then(report)),
     stop() {
       stopWatching();
       clearTimeout(timer);

@@ -8,11 +8,13 @@ export const toasts = createStore(() => ({ news: null, failures: [] }));
 
 let timer;
 
-export const hideToast = (toast) =>
+export function hideToast(toast) {
+  toast.onDismiss?.();
   toasts.setState(({ news, failures }) => ({
     news: news === toast ? null : news,
     failures: failures.filter((other) => other !== toast),
   }));
+}
 
 export const clearToasts = () => toasts.setState({ news: null, failures: [] });
 
@@ -24,11 +26,11 @@ export function announce(text, { tone = 'good', onPress } = {}) {
 }
 
 /** For something the user asked for that did not happen, when its own screen or sheet is no longer there to say so. */
-export const announceFailure = ({ subject, message }) =>
+export const announceFailure = ({ subject, message, onDismiss }) =>
   toasts.setState(({ failures }) => ({
     failures: [
       ...failures.filter((other) => !subject || other.subject !== subject),
-      { subject, text: subject ? `${subject}: ${message}` : message, tone: 'danger' },
+      { subject, text: subject ? `${subject}: ${message}` : message, tone: 'danger', onDismiss },
     ],
   }));
 

@@ -12,6 +12,7 @@ import { createWrites } from './writes';
 
 const KEY_LOST =
   'This phone lost the key to its saved data, so any work that it had not sent is gone. Check your jobs, and tell your supervisor.';
+const LOSS_UNSEEN = 'loss-unseen';
 // Cleared with the read cache.
 const LAST_CONTACT = 'cache:last-contact';
 
@@ -96,7 +97,9 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
   followRole();
   followDay();
   connection.start();
-  if (vault.workWasLost) announceFailure({ message: KEY_LOST });
+  // Kept until it is dismissed, since the background task may be the first to find it.
+  if (vault.workWasLost) await vault.write(LOSS_UNSEEN, true);
+  if (await vault.read(LOSS_UNSEEN)) announceFailure({ message: KEY_LOST, onDismiss: () => vault.remove(LOSS_UNSEEN) });
 
   function stop() {
     clearInterval(dayTimer);
@@ -119,6 +122,7 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     async catchUp() {
       await queue.drain();
       await cache.reloadAll();
+      await fieldWork?.reporter.reportNow();
       await alerts.showMissed(me());
     },
     /** Ends the sign-in. The queue and its photos stay for their owner; the read cache goes. */

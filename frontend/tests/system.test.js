@@ -106,6 +106,8 @@ test('a pocketed phone, whose timers stand still, sends its queue and shows its 
     [name, { minimumInterval: 15 }],
   ]);
   expect((await app.ask('call', 'staff', 'get', `/meters/${job.serial}`)).status).toBe('in_progress');
+  const { presence } = await app.ask('call', 'supervisor', 'get', `/installers/${job.installerId}`);
+  expect([presence.unsent, typeof presence.unsentReportedAt]).toEqual([0, 'string']);
   expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.data.meterSerial)).toEqual([
     job.serial,
     news.serial,

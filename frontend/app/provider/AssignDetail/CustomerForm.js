@@ -73,7 +73,7 @@ function PinPicker({ pin, form }) {
         focus={focus}
         onPlace={place}
       />
-      <UseMyPosition onPlace={(fix) => pin.setByHand(asFields(fix))} />
+      <UseMyPosition form={form} onPlace={pin.setByHand} />
       <Row top>
         <Column grow>
           <Field label="Latitude" {...coordinate('lat')} />

@@ -5,19 +5,26 @@ import LocationPrompt from '@/components/jobs/LocationPrompt';
 import { useFix } from '@/components/jobs/useFix';
 import { distanceInWords } from '@/components/meters/distance';
 import { AppText, Button, Problem } from '@/components/ui';
+import { asFields } from './usePin';
+
+const pinOf = ({ lat, lng }) => `${lat} ${lng}`;
 
 /** Places the pin where the supervisor stands, which needs no map. */
-export default function UseMyPosition({ onPlace }) {
+export default function UseMyPosition({ form, onPlace }) {
   const gps = useFix(false);
   const task = useTask();
-  const [accuracyM, setAccuracyM] = useState(0);
+  const [used, setUsed] = useState(null);
+  const accuracyM = used && pinOf(used) === pinOf(form.values) ? used.accuracyM : 0;
 
   async function place() {
     if (!(await gps.permit())) return;
+    const before = pinOf(form.latest());
     const fix = await gps.find();
+    // A pin placed during the wait is the later word.
+    if (pinOf(form.latest()) !== before) return;
     if (!fix) throw new Error('There is no GPS fix. Move to open sky and try again.');
-    setAccuracyM(fix.accuracyM);
-    onPlace(fix);
+    setUsed({ ...asFields(fix), accuracyM: fix.accuracyM });
+    onPlace(asFields(fix));
   }
 
   return (
