@@ -11,9 +11,10 @@ const forbid = (files, group, message) => ({
 
 const LAYERS = ['app', 'components', 'stores', 'services'];
 const above = (layer) => LAYERS.slice(0, LAYERS.indexOf(layer)).flatMap((name) => [`@/${name}`, `../**/${name}`]);
-const BACKEND = ['**/backend', '\\#platform', '\\#testing'];
+const BACKEND = ['**/backend', '\\#platform', '\\#routines', '\\#testing'];
 const NATIVE = ['react-native', 'react-native-*', '@react-native*', 'expo', 'expo-*'];
-const ONE_WAY = 'Imports run one way: app → components → stores → services → rules, and features → platform → rules.';
+const ONE_WAY =
+  'Imports run one way: app → components → stores → services → rules, and features → platform → routines → rules.';
 
 const message = 'Hermes, which runs the app on phones, does not have this.';
 const NOT_IN_HERMES = [
@@ -58,6 +59,7 @@ export default defineConfig([
     },
   },
   forbid(['rules/**'], ['../*', 'node:*', ...BACKEND, ...NATIVE], 'The rules are pure, and run on both sides.'),
+  forbid(['backend/routines/**'], ['**/features', '\\#platform', '**/frontend'], ONE_WAY),
   forbid(['backend/platform/**'], ['**/features', '**/commands', '**/frontend'], ONE_WAY),
   forbid(['backend/features/**'], ['**/commands/*', '**/demo', '**/frontend', '\\#testing'], ONE_WAY),
   ...LAYERS.map((layer) => forbid([`frontend/${layer}/**`], [...above(layer), ...BACKEND], ONE_WAY)),

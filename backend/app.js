@@ -16,6 +16,7 @@ import geocodingRoutes from './features/geocoding/routes.js';
 import installationRoutes from './features/installations/routes.js';
 import installerRoutes from './features/installers/routes.js';
 import jobRoutes from './features/jobs/routes.js';
+import syncRoutes from './features/jobs/sync-routes.js';
 import liveRoutes from './features/live/routes.js';
 import meterRoutes from './features/meters/routes.js';
 import notificationRoutes from './features/notifications/routes.js';
@@ -36,6 +37,7 @@ const FEATURES = [
   geocodingRoutes,
   installationRoutes,
   jobRoutes,
+  syncRoutes,
   installerRoutes,
   dashboardRoutes,
   notificationRoutes,

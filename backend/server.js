@@ -2,10 +2,12 @@ import { StartError } from '#platform/config.js';
 import { openPlatform } from '#platform/index.js';
 import { startUpkeep } from '#platform/upkeep.js';
 import { buildApp } from './app.js';
+import { indexJobs } from './features/jobs/index-keys.js';
 
 /** Opens the database and listens. `options` go to `openPlatform` and `buildApp`. */
 export async function startServer(config, options) {
   const platform = await openPlatform(config, options);
+  await indexJobs(platform);
   const stopUpkeep = startUpkeep(platform);
   const app = await buildApp(platform, options);
 

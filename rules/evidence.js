@@ -6,6 +6,8 @@ export const FLAG_LABELS = {
   far_from_address: 'Far from the address',
   mocked_location: 'Mocked location',
   account_mismatch: 'Account mismatch',
+  account_reused: 'Another meter on this account',
+  details_changed: 'Details changed meanwhile',
   seal_reused: 'Seal used before',
   photo_reused: 'Photo used before',
 };
@@ -30,12 +32,23 @@ export const withoutSeparators = (text) =>
     .replace(/[.,/\\_#:]/g, '')
     .toUpperCase();
 
-export function flagsFor(record, customer, { sealSeen, photoSeen }) {
+export const isFarFrom = (fix, customer) =>
+  !customer.approximate && metresBetween(fix, customer) > THRESHOLDS.farFromAddressM;
+
+export const isOtherAccount = (typed, customer) => withoutSeparators(typed) !== withoutSeparators(customer.accountNo);
+
+const JUDGED_DETAILS = ['address', 'lat', 'lng'];
+
+/** A record is judged against `customer`, as its installer saw it. `current` is the customer now. */
+export function flagsFor(record, customer, { sealSeen, photoSeen, accountSeen, current = customer }) {
   const raised = {
     low_accuracy: record.accuracyM > THRESHOLDS.lowAccuracyM,
-    far_from_address: metresBetween(record, customer) > THRESHOLDS.farFromAddressM,
+    far_from_address: isFarFrom(record, customer),
     mocked_location: record.mocked,
-    account_mismatch: withoutSeparators(record.accountNo) !== withoutSeparators(customer.accountNo),
+    account_mismatch: isOtherAccount(record.accountNo, customer),
+    account_reused: accountSeen,
+    details_changed:
+      isOtherAccount(current.accountNo, customer) || JUDGED_DETAILS.some((field) => current[field] !== customer[field]),
     seal_reused: sealSeen,
     photo_reused: photoSeen,
   };

@@ -5,6 +5,7 @@ import { LIMITS } from './limits.js';
 import { readReading } from './reading.js';
 import { Refusal } from './refusals.js';
 import { isSerial, normaliseSerial, SERIAL_RULE } from './serials.js';
+import { CORRECTIONS } from './steps.js';
 import { cleanText, plainText, ungrouped } from './text.js';
 import { FAILURE_REASONS, ROLES, STATUSES } from './vocabulary.js';
 
@@ -87,6 +88,28 @@ function checkReason({ to, reason, note: remark, installerId }, context) {
   if (to === 'assigned' && !installerId) complain('installerId', 'Choose an installer.');
 }
 
+const REASONLESS = ['undo_start', 'pair'];
+const ONE_METER = ['undo_start', 'pair', 'change_meter'];
+
+function checkCorrection({ kind, reason, meters, replacement, jobId }, context) {
+  const complain = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
+  if (!reason && !REASONLESS.includes(kind)) complain('reason', 'Say why.');
+  if (ONE_METER.includes(kind) && meters.length > 1) complain('meters', 'This correction is for one meter at a time.');
+  if (kind === 'pair' && !jobId) complain('jobId', 'Choose the job.');
+  if (kind === 'change_meter' && (!replacement || replacement === meters[0]?.serial))
+    complain('replacement', 'Choose another meter.');
+}
+
+const seenMeters = bulk(z.object({ serial, expectedVersion: version }));
+// What a queued action says of its own making. `seenRevision` is the meter's `revision` as its installer saw it.
+const fromTheField = {
+  capturedAt: moment.nullish(),
+  seenRevision: version.nullish(),
+  // The capture time of an install that waits behind this action, so that a refusal can be noted.
+  queuedInstallAt: moment.nullish(),
+};
+const amendable = { reading, sealNo: text('seal number'), accountNo: text('account number') };
+
 export const fields = { id, serial, version, email, code, moment, day, location };
 
 /** Each input's rules, for the form that collects it and the route that receives it. */
@@ -131,7 +154,21 @@ export const inputs = {
   }),
   serialCheck: z.object({ serials: bulk(serial) }),
   allocation: z.object({ serials: bulk(serial), mapOrgId: id }),
-  assignment: z.object({ installerId: id, meters: bulk(z.object({ serial, expectedVersion: version })) }),
+  assignment: z.object({ installerId: id, meters: seenMeters }),
+  correction: z
+    .object({
+      kind: z.enum(CORRECTIONS, 'That is not a kind of correction.'),
+      reason: anyText('reason', LIMITS.noteLength).nullish(),
+      meters: seenMeters,
+      replacement: serial.nullish(),
+      replacementVersion: version.optional(),
+      jobId: id.nullish(),
+      cancelJob: z.boolean().default(false),
+      ...fromTheField,
+    })
+    .superRefine(checkCorrection),
+  amendment: z.object({ expectedVersion: version, ...amendable, ...fromTheField }),
+  accountCheck: z.object({ accountNo: amendable.accountNo, jobId: id.nullish() }),
   customer: z
     .object({
       name: text('customer’s name'),
@@ -139,6 +176,10 @@ export const inputs = {
       address: text('address', LIMITS.addressLength),
       lat: lat.nullish(),
       lng: lng.nullish(),
+      approximate: z.boolean().optional(),
+      phone,
+      area: anyText('area', LIMITS.nameLength).nullish(),
+      expectedRevision: version.optional(),
       plannedDate: day.nullish(),
       note,
     })
@@ -156,9 +197,7 @@ export const inputs = {
       installerId: id.nullish(),
       mapOrgId: id.nullish(),
       location,
-      capturedAt: moment.nullish(),
-      // The capture time of an install that waits behind this action, so that a refusal can be noted.
-      queuedInstallAt: moment.nullish(),
+      ...fromTheField,
     })
     .superRefine(checkReason),
   installation: z
@@ -166,9 +205,8 @@ export const inputs = {
       meterSerial: serial,
       expectedVersion: version,
       confirmedSerial: text('serial on the meter', 100).overwrite(normaliseSerial),
-      reading,
-      sealNo: text('seal number'),
-      accountNo: text('account number'),
+      ...amendable,
+      seenRevision: version.nullish(),
       lat,
       lng,
       accuracyM,

@@ -13,6 +13,7 @@ const CATALOGUE = {
   not_allowed: [403, 'You are not allowed to do that.'],
   not_found: [404, 'That was not found.'],
   version_changed: [409, 'This meter has changed since you loaded it.'],
+  edits_clash: [409, 'A colleague has changed the same details.'],
   too_large: [413, 'That is too large to send.'],
   invalid_input: [422, 'Something in the form is not right.'],
   duplicate_serials: [422, 'Some serials are duplicates.'],

@@ -18,6 +18,33 @@ export const FITTED_STATUSES = ['installed', 'verified'];
 export const REWORK_STATUSES = ['failed', 'rejected'];
 export const UNFINISHED_STATUSES = [...OPEN_STATUSES, ...REWORK_STATUSES];
 
+export const VISIT_OUTCOMES = ['installed', 'failed'];
+export const VERDICTS = ['verified', 'rejected'];
+/** What an installer's phone keeps: a record can be amended until it is reviewed. */
+export const ON_PHONE_STATUSES = [...UNFINISHED_STATUSES, 'installed'];
+
+/** Each step as the button that takes it, as a line of history, and as a deed done to %. */
+export const STEP_WORDS = Object.fromEntries(
+  Object.entries({
+    allocate: ['Allocate', 'Allocated', 'allocated %'],
+    assign: ['Assign', 'Assigned', 'assigned %'],
+    start: ['Start', 'Started', 'started %'],
+    install: ['Complete installation', 'Installed', 'installed %'],
+    fail: ['Report failure', 'Failed', 'reported % as failed'],
+    verify: ['Verify', 'Verified', 'verified %'],
+    reject: ['Reject', 'Rejected', 'rejected %'],
+    recall: ['Recall', 'Recalled', 'recalled %'],
+    unassign: ['Unassign', 'Unassigned', 'unassigned %'],
+    release: ['Release the job', 'Job released', 'released the job of %'],
+    pair: ['Give it a meter', 'Took a waiting job', 'gave % a waiting job'],
+    change_meter: ['Change meter', 'Meter changed', 'moved a job to or from %'],
+    withdraw: ['Withdraw', 'Withdrawn', 'withdrew %'],
+    reinstate: ['Reinstate', 'Reinstated', 'reinstated %'],
+    undo_start: ['Undo start', 'Start undone', 'undid the start of %'],
+    amend: ['Correct the record', 'Record corrected', 'corrected %'],
+  }).map(([name, [action, title, deed]]) => [name, { action, title, deed }]),
+);
+
 export const ROLE_LABELS = { staff: 'Utility staff', map_user: 'Supervisor', installer: 'Installer' };
 export const ROLES = Object.keys(ROLE_LABELS);
 
@@ -34,6 +61,9 @@ export const FAILURE_REASONS = {
   no_supply: { label: 'No supply', side: 'ours' },
   other: { label: 'Other', side: 'ours' },
 };
+
+/** The failures that another meter would mend. */
+export const METER_FAULTS = ['meter_faulty', 'wrong_meter_type'];
 
 export const countOf = (counts, statuses) => statuses.reduce((sum, status) => sum + (counts[status] ?? 0), 0);
 

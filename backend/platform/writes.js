@@ -9,6 +9,21 @@ const CLAIM = `
 const STORE = 'update idempotency_keys set result = $3 where uid = $1 and key = $2';
 const STORED = 'select request, result from idempotency_keys where key = $1';
 
+const LOST_A_RACE = ['40001', '40P01'];
+const MOST_ROUNDS = 10;
+
+/** Runs `attempt` again whenever what it read changed before it could write. */
+export async function untilUnraced(attempt) {
+  for (let round = 0; round < MOST_ROUNDS; round += 1) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!LOST_A_RACE.includes(error.code)) throw error;
+    }
+  }
+  throw new Refusal('unavailable', 'Those meters are changing too fast. Try again.');
+}
+
 /** The result stored under a key, provided that it was stored for this `request`. */
 export function storedResult(cipher, stored, request) {
   if (stored.request === request) return cipher.open('result', stored.result);
@@ -18,28 +33,30 @@ export function storedResult(cipher, stored, request) {
 
 /**
  * Runs a write as one transaction, and once for each Idempotency-Key. `work(tx)` gives `{ result, events }`, and may
- * give `afterwards`: a step outside the database, such as sending mail, that gives the final result.
+ * give `afterwards`: a step outside the database, such as sending mail, that may give the final result.
  */
 export async function writeOnce({ db, cipher, live, now }, account, work) {
   const { uid, write } = account;
   const store = (writer, result) => write && writer.query(STORE, [uid, write.key, cipher.seal('result', result)]);
 
-  const { result, events, afterwards } = await db.as(account).transaction(async (tx) => {
-    if (write) {
-      const request = cipher.hash('request', JSON.stringify(write.request)).toString('base64');
-      // A simultaneous copy waits here for the first to commit.
-      const [claimed] = await tx.service.query(CLAIM, [uid, write.key, request, now()]);
-      if (!claimed) return { result: storedResult(cipher, (await tx.query(STORED, [write.key]))[0], request) };
-    }
-    const done = await work(tx);
-    await store(tx.service, done.result);
-    return done;
-  });
+  const attempt = () =>
+    db.as(account).transaction(async (tx) => {
+      if (write) {
+        const request = cipher.hash('request', JSON.stringify(write.request)).toString('base64');
+        // A simultaneous copy waits here for the first to commit.
+        const [claimed] = await tx.service.query(CLAIM, [uid, write.key, request, now()]);
+        if (!claimed) return { result: storedResult(cipher, (await tx.query(STORED, [write.key]))[0], request) };
+      }
+      const done = await work(tx);
+      await store(tx.service, done.result);
+      return done;
+    });
+  const { result, events, afterwards } = await untilUnraced(attempt);
   live.publish(events ?? []);
   if (!afterwards) return result;
   const final = await afterwards();
-  await store(db.service, final);
-  return final;
+  if (final) await store(db.service, final);
+  return final ?? result;
 }
 
 /** Whether the write with this key went through. If it did not, it never will: the answer stays true. */

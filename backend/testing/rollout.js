@@ -21,7 +21,7 @@ export const newPhoto = (width = 32, height = 24) =>
 export async function installForm(meter, record, photos) {
   const form = new FormData();
   const { serial, version } = meter;
-  const { accountNo, lat, lng } = CUSTOMER;
+  const { accountNo, lat, lng } = { ...CUSTOMER, accountNo: meter.customer?.accountNo ?? CUSTOMER.accountNo };
   const usual = {
     reading: 12.5,
     sealNo: randomUUID(),
@@ -100,10 +100,12 @@ export async function startRollout(backend, { timeZone = 'Africa/Lagos' } = {}) 
     { supervisor = people.supervisor, installer = people.installer, customer, record } = {},
   ) {
     const [serial] = await register(1);
+    // A second job on one account would be flagged.
+    const accountNo = registered === 1 ? CUSTOMER.accountNo : `AC-${serial}`;
     const steps = {
       async allocated() {
         await staff.post('/allocations', { serials: [serial], mapOrgId: supervisor.orgId });
-        return supervisor.put(`/meters/${serial}/customer`, { ...CUSTOMER, ...customer });
+        return supervisor.put(`/meters/${serial}/customer`, { ...CUSTOMER, accountNo, ...customer });
       },
       assigned: (meter) => move(supervisor, meter, 'assigned', { installerId: installer.uid }),
       in_progress: (meter) => move(installer, meter, 'in_progress'),

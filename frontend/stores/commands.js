@@ -1,4 +1,4 @@
-import { LIMITS, listInWords, plural, RECORD_PERIODS } from '@rules';
+import { LIMITS, listInWords, plural, RECORD_PERIODS, STEP_WORDS } from '@rules';
 import { fetchPages, inGroupsOf } from './paging';
 import { asParams } from './resources';
 import { withdrawFailures } from './toasts';
@@ -63,6 +63,19 @@ export function createCommands({ http, writes, cache }) {
       ({ serial, version }, to, reason) =>
         writes.post(`/meters/${serial}/transitions`, { to, expectedVersion: version, reason }),
     ),
+    correct: changing(
+      ({ kind, meters }) => `${STEP_WORDS[kind].action}, ${serialsInWords(meters)}`,
+      ({ meters: all, ...correction }) =>
+        inGroups(all, (meters) => writes.post('/corrections', { ...correction, meters })),
+    ),
+    saveJob: changing(
+      (id, { name }) => `Saving the job for ${name}`,
+      (id, details) => writes.put(`/jobs/${id}`, details),
+    ),
+    cancelJob: changing(
+      () => 'Changing the job',
+      (id, cancelled) => writes.patch(`/jobs/${id}`, { cancelled }),
+    ),
     markChecked: changing(
       () => 'Marking as checked',
       (id) => writes.post(`/refused-records/${id}/checked`),
@@ -108,6 +121,7 @@ export function createCommands({ http, writes, cache }) {
         ? (await fetchPages(http, '/meters', asParams(filter), LIMITS.metersPerRequest)).items
         : [],
     checkSerials: (serials) => http.post('/batches/check', { serials }),
+    jobsOnAccount: async (accountNo, jobId) => (await http.post('/jobs/on-account', { accountNo, jobId })).items,
     geocode: (address) => http.post('/geocode', { address }),
     nextPendingSerial: async (uid, mapOrgId) =>
       (await http.get(`/installers/${uid}`, { days: RECORD_PERIODS[0], mapOrgId })).nextPendingSerial,

@@ -5,7 +5,7 @@ import { allPages, fetchPages, inGroupsOf, scrolledPages, SERIALS_PER_REQUEST } 
 // the phone), `unsaved` (never on it) or `incidental` (its age is not worth a banner). The cache does the rest,
 // so a screen that uses one is live.
 
-const isMeterEvent = ({ type }) => type === 'meter.updated' || type === 'meter.removed';
+const isMeterEvent = ({ type }) => type.startsWith('meter.');
 const isNotificationEvent = ({ type }) => type.startsWith('notification.');
 const isAboutPeople = ({ type }) => type === 'installer.updated' || type === 'organisation.updated';
 const concerns = (uid) => (event) => event.uid === uid || event.installerId === uid;
@@ -28,6 +28,7 @@ const touches =
     if (!isMeterEvent(event)) return false;
     if (!data || data.items.some(({ serial }) => serial === event.serial)) return true;
     return (
+      event.type === 'meter.updated' &&
       (!statuses || statuses.includes(event.status)) &&
       (!installerId || installerId === event.installerId) &&
       event.serial.includes(normaliseSerial(search)) &&
@@ -39,6 +40,7 @@ async function syncJobs({ http, previous }) {
   const items = previous?.items ?? [];
   const askedAt = Date.now();
   const { changed, gone, more } = await http.post('/jobs/sync', {
+    withUnreviewed: true,
     held: items.map(({ serial, revision }) => [serial, revision]),
   });
   const replaced = new Set([...gone, ...changed.map(({ serial }) => serial)]);
@@ -80,6 +82,18 @@ export const resources = {
   },
   somePins: { key: 'some-pins', load: one('/pins'), affectedBy: () => false },
   batches: { key: 'batches', load: one('/batches', { limit: 5 }), affectedBy: ({ status }) => status === 'registered' },
+
+  waitingJobs: (cancelled = false) => ({
+    key: `waiting-jobs ${cancelled}`,
+    load: scrolledPages('/jobs', 'id', { cancelled }),
+    affectedBy: ({ type }) => type === 'jobs.updated',
+  }),
+
+  job: (id) => ({
+    key: `job ${id}`,
+    load: one(`/jobs/${encodeURIComponent(id)}`),
+    affectedBy: ({ type, serial }, job) => type === 'jobs.updated' || Boolean(serial && serial === job?.serial),
+  }),
 
   meter: (serial) => ({
     key: `meter ${serial}`,

@@ -1,70 +1,94 @@
 import { randomUUID } from 'node:crypto';
-import { flagsFor, metresBetween, withoutSeparators } from '#rules';
-import { byteaText } from '#platform/database/index.js';
+import sql from 'sql-template-tag';
+import { AMENDABLE, changesBetween, flagsFor, metresBetween, Refusal, withoutSeparators } from '#rules';
+import { evidenceSeen } from '#routines';
 import { changeStatus } from '../meters/change-status.js';
-import { toInstallation } from './rows.js';
+import { INSTALLATION_COLUMNS, toInstallation } from './rows.js';
 
-const EARLIER_EVIDENCE = `
-  select seal_seen as "sealSeen", photo_seen as "photoSeen",
-    not exists (select from installations where serial = $1 and installer_id = actor_uid()) as "firstAttempt"
-  from evidence_seen($1, $2, $3)`;
+/** A record's part of a step's plan: sealed, and flagged against the `customer` that its installer saw. */
+async function planRecord({ db, cipher }, account, { meter, customer, record, photoHashes = [], photoSeen }) {
+  const sealHash = cipher.hash('seal', withoutSeparators(record.sealNo));
+  const lookup = evidenceSeen.call({ wanted: meter.serial, seal: sealHash, contents: photoHashes });
+  const [seen] = await db.as(account).query(sql`select * from ${lookup}`);
+  return {
+    sealed_record: cipher.seal('installation', record),
+    record_seal_hash: sealHash,
+    record_flags: flagsFor(record, customer, {
+      ...seen,
+      photoSeen: photoSeen ?? seen?.photoSeen,
+      current: meter.customer,
+    }),
+  };
+}
 
 /** Records an installation with its photos, which come from `readPhoto`. */
-export function install(platform, account, { record, photos }) {
-  const { db, cipher } = platform;
-  const {
-    meterSerial: serial,
-    expectedVersion,
-    reading,
-    sealNo,
-    accountNo,
-    lat,
-    lng,
-    accuracyM,
-    mocked,
-    capturedAt,
-  } = record;
+export function install(platform, account, { record: sent, photos }) {
+  const { cipher } = platform;
+  const { meterSerial: serial, expectedVersion, seenRevision, capturedAt, confirmedSerial, ...values } = sent;
   const command = {
-    to: 'installed',
+    step: 'install',
     meters: [{ serial, expectedVersion }],
-    location: { lat, lng, accuracyM },
+    location: values,
+    seenRevision,
     capturedAt,
     installCapturedAt: capturedAt,
   };
 
-  return changeStatus(platform, account, command, async (planned) => {
-    const [meter] = planned.changes;
-    const sealHash = cipher.hash('seal', withoutSeparators(sealNo));
+  return changeStatus(platform, account, command, async ({ meters: [meter], job: { customer }, plan }) => {
+    const record = { ...values, distanceM: Math.round(metresBetween(values, customer)) };
     const photoHashes = photos.map(({ received }) => cipher.hash('photo', received));
-    const [earlier] = await db.as(account).query(EARLIER_EVIDENCE, [serial, sealHash, photoHashes]);
-    const distanceM = Math.round(metresBetween(record, meter.customer));
+    const recordPlan = await planRecord(platform, account, { meter, customer, record, photoHashes });
     const row = {
       id: randomUUID(),
       serial,
-      version: meter.version,
       installer_id: account.uid,
-      map_org_id: meter.mapOrgId,
-      record: cipher.seal('installation', { reading, sealNo, accountNo, lat, lng, accuracyM, mocked, distanceM }),
-      flags: flagsFor(record, meter.customer, earlier),
+      job_id: meter.jobId,
+      record: recordPlan.sealed_record,
+      flags: recordPlan.record_flags,
       photo_count: photos.length,
-      first_attempt: earlier.firstAttempt,
-      captured_at: planned.capturedAt,
-      work_day: planned.workDay,
-      synced_at: meter.updatedAt,
+      captured_at: plan.captured,
+      synced_at: plan.moment,
       review_status: 'pending',
     };
     return {
-      result: { ...toInstallation(cipher, row), meter },
+      result: { ...toInstallation(cipher, row), customer, meter },
       plan: {
-        installation: { ...row, record: byteaText(row.record), seal_hash: byteaText(sealHash) },
-        photos: photos.map(({ contentType }, index) => ({
-          installation_id: row.id,
-          position: index + 1,
-          content_hash: byteaText(photoHashes[index]),
-          content_type: contentType,
-        })),
+        ...recordPlan,
+        record_id: row.id,
+        photo_hashes: photoHashes,
+        photo_types: photos.map(({ contentType }) => contentType),
+        ...Object.fromEntries(
+          photos.map(({ content }, index) => [`photo_${index + 1}`, cipher.sealBytes('photo', content)]),
+        ),
       },
-      photoContents: photos.map(({ content }) => cipher.sealBytes('photo', content)),
     };
+  });
+}
+
+const amendableOf = (values) => Object.fromEntries(Object.keys(AMENDABLE).map((field) => [field, values[field]]));
+
+/** Corrects a record that has not been reviewed. The new version keeps anyone from verifying the old values. */
+export function amend(platform, account, serial, { expectedVersion, capturedAt, seenRevision, ...input }) {
+  const { db, cipher } = platform;
+  const command = { step: 'amend', meters: [{ serial, expectedVersion }], capturedAt, seenRevision };
+
+  return changeStatus(platform, account, command, async ({ meters: [meter] }) => {
+    const [row] = await db
+      .as(account)
+      .query(
+        sql`select ${INSTALLATION_COLUMNS} from installations i where serial = ${serial} and review_status = 'pending'`,
+      );
+    if (!row) throw new Refusal('version_changed');
+    const before = cipher.open('installation', row.record);
+    const record = { original: amendableOf(before), ...before, ...amendableOf(input) };
+    const { customer, flags } = toInstallation(cipher, row);
+    const recordPlan = await planRecord(platform, account, {
+      meter,
+      customer,
+      record,
+      photoSeen: flags.includes('photo_reused'),
+    });
+    const remark = { changes: changesBetween(before, amendableOf(input)) };
+    return { result: meter, plan: { ...recordPlan, sealed_remark: cipher.seal('remark', remark) } };
   });
 }

@@ -1,8 +1,9 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { fields, LIMITS, Refusal } from '#rules';
+import { fields, inputs, LIMITS, Refusal } from '#rules';
 import { INSTALLERS } from '#platform/http/guard.js';
 import { Installation, Meter } from '#platform/http/records.js';
-import { install } from './install.js';
+import { amend, install } from './install.js';
 import { readUpload } from './upload.js';
 
 export default function installationRoutes(app, platform) {
@@ -18,6 +19,15 @@ export default function installationRoutes(app, platform) {
     async (request) => install(platform, request.account, await readUpload(request)),
   );
 
+  app.post(
+    '/meters/:serial/amendments',
+    {
+      config: INSTALLERS,
+      schema: { params: z.object({ serial: fields.serial }), body: inputs.amendment, response: { 200: Meter } },
+    },
+    ({ account, params, body }) => amend(platform, account, params.serial, body),
+  );
+
   const params = z.object({ id: fields.id, position: z.coerce.number().int().min(1).max(LIMITS.photos) });
   app.get(
     '/installations/:id/photos/:position',
@@ -25,7 +35,7 @@ export default function installationRoutes(app, platform) {
     async ({ account, params: { id, position } }, reply) => {
       const [photo] = await platform.db
         .as(account)
-        .query('select content_type, content from photos where installation_id = $1 and position = $2', [id, position]);
+        .query(sql`select content_type, content from photos where installation_id = ${id} and position = ${position}`);
       if (!photo) throw new Refusal('not_found', 'That photo was not found.');
       return reply.type(photo.content_type).send(platform.cipher.openBytes('photo', photo.content));
     },

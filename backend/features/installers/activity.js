@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { NEWEST, toPage } from '#platform/http/paging.js';
 import { StatusEvent } from '#platform/http/records.js';
@@ -8,32 +9,39 @@ const SERIALS_NAMED = 3;
 /** One request: its last event, with how many of the installer's meters it moved and the first few of those. */
 export const ActivityRow = StatusEvent.extend({ count: z.number(), serials: z.array(z.string()) });
 
-// Only an assignment moves several of an installer's meters at once. Its events share an actor and a moment.
-const SAME_REQUEST = `
-  from status_events other
-  where e.to_status = 'assigned' and other.to_status = 'assigned'
-    and other.installer_id = e.installer_id and other.at = e.at and other.by_uid = e.by_uid
-    and $1 in (other.installer_id, other.previous_installer_id)`;
-
-// A request is paged by its last event, so it comes once however its ids interleave with another's.
-// `offset 0` keeps this one index probe for each event, and not a join over the whole history.
-const lastEvents = (whose) => `
-  select * from status_events e
-  where ${whose} and map_org_id = $4 and id < $2 and not exists (select ${SAME_REQUEST} and other.id > e.id offset 0)
-  order by id desc limit $3`;
-
-const PAGE = `
-  select ${EVENT_COLUMNS}, request.* from (
-    (${lastEvents('installer_id = $1')})
+// The events of one request share an actor, a moment and a kind. A request that moves several of an installer's
+// meters either assigns them, or leaves them with nobody.
+const sameRequest = (uid) => sql`
+  from (
+    select * from status_events where e.to_status = 'assigned' and to_status = 'assigned'
+      and installer_id = e.installer_id and at = e.at and ${uid} in (installer_id, previous_installer_id)
     union all
-    (${lastEvents('previous_installer_id = $1 and previous_installer_id <> installer_id')})
-    order by id desc limit $3
-  ) e, lateral (
-    select count(*)::int as meter_count, (array_agg(serial order by serial))[:${SERIALS_NAMED}] as serials,
-      bool_or(from_status = 'allocated') as took_stock
-    ${SAME_REQUEST}
-  ) request
-  order by id desc`;
+    select * from status_events where e.installer_id is null and installer_id is null and previous_installer_id = ${uid} and at = e.at
+  ) other
+  where other.by_uid = e.by_uid and other.correction is not distinct from e.correction`;
+
+function page({ uid, orgId }, cursor, limit) {
+  // A request is paged by its last event, so it comes once however its ids interleave with another's.
+  // `offset 0` keeps this one index probe for each event, and not a join over the whole history.
+  const lastEvents = (whose) => sql`
+    select * from status_events e
+    where ${whose} and map_org_id = ${orgId} and id < ${cursor} and not exists (select ${sameRequest(uid)} and other.id > e.id offset 0)
+    order by id desc limit ${limit}`;
+  return sql`
+    select ${EVENT_COLUMNS}, request.* from (
+      (${lastEvents(sql`installer_id = ${uid}`)})
+      union all
+      (${lastEvents(sql`previous_installer_id = ${uid} and previous_installer_id <> installer_id`)})
+      union all
+      (${lastEvents(sql`previous_installer_id = ${uid} and installer_id is null`)})
+      order by id desc limit ${limit}
+    ) e, lateral (
+      select count(*)::int as meter_count, (array_agg(serial order by serial))[:${SERIALS_NAMED}] as serials,
+        bool_or(from_status = 'allocated') as took_stock
+      ${sameRequest(uid)}
+    ) request
+    order by id desc`;
+}
 
 const toActivityRow = (cipher, row) => ({
   ...toStatusEvent(cipher, row),
@@ -44,8 +52,8 @@ const toActivityRow = (cipher, row) => ({
 });
 
 /** What happened to an installer's meters, newest arrival first, including the moves that took one away. */
-export async function activityOf({ db, cipher }, account, { uid, orgId }, { cursor = NEWEST, limit }) {
-  const rows = await db.as(account).query(PAGE, [uid, cursor, limit + 1, orgId]);
+export async function activityOf({ db, cipher }, account, installer, { cursor = NEWEST, limit }) {
+  const rows = await db.as(account).query(page(installer, cursor, limit + 1));
   return toPage(
     rows,
     limit,

@@ -1,18 +1,17 @@
+import sql from 'sql-template-tag';
 import { dayIn, FAILURE_REASONS, FLAG_LABELS, timeIn } from '#rules';
-import { toInstallation } from '../installations/rows.js';
-import { toStatusEvent } from '../meters/rows.js';
-import { periodEndingToday, requireInstaller } from './profile.js';
+import { INSTALLATION_COLUMNS, toInstallation } from '../installations/rows.js';
+import { EVENT_COLUMNS, toStatusEvent } from '../meters/rows.js';
+import { periodEndingToday, requireInstaller, workOf } from './profile.js';
 
-const CUSTOMER = '(select customer from meters m where m.serial = work.serial) as customer';
+const installsOf = (installer, firstDay) => sql`
+  select ${INSTALLATION_COLUMNS},
+    (select minutes_on_site from status_events e where e.serial = i.serial and e.version = i.version) as minutes
+  from installations i where ${workOf(installer)} and work_day >= ${firstDay} order by captured_at`;
 
-const INSTALLS = `
-  select work.*, ${CUSTOMER},
-    (select minutes_on_site from status_events e where e.serial = work.serial and e.version = work.version) as minutes
-  from installations work where installer_id = $1 and map_org_id = $3 and work_day >= $2 order by captured_at`;
-
-const FAILURES = `
-  select work.*, ${CUSTOMER} from status_events work
-  where installer_id = $1 and map_org_id = $3 and to_status = 'failed' and work_day >= $2 order by captured_at`;
+const failuresOf = (installer, firstDay) => sql`
+  select ${EVENT_COLUMNS} from status_events e
+  where ${workOf(installer)} and to_status = 'failed' and work_day >= ${firstDay} order by captured_at`;
 
 // A text cell keeps a leading zero, and is never taken for a formula.
 const toCell = (value) =>
@@ -34,13 +33,12 @@ export async function exportWork(platform, account, uid, { days: length, mapOrgI
   const { db, cipher } = platform;
   const installer = await requireInstaller(platform, account, uid, mapOrgId);
   const days = periodEndingToday(platform, account, length);
-  const read = async (text, toItem) =>
-    (await db.as(account).query(text, [uid, days[0], installer.orgId])).map((row) => ({
+  const read = async (select, toItem) =>
+    (await db.as(account).query(select(installer, days[0]))).map((row) => ({
       ...toItem(cipher, row),
-      customer: cipher.open('customer', row.customer),
       minutes: row.minutes,
     }));
-  const [installs, failures] = await Promise.all([read(INSTALLS, toInstallation), read(FAILURES, toStatusEvent)]);
+  const [installs, failures] = await Promise.all([read(installsOf, toInstallation), read(failuresOf, toStatusEvent)]);
 
   const local = (moment) => `${dayIn(moment, account.timeZone)} ${timeIn(moment, account.timeZone)}`;
   const reviewedAs = (status) => installs.filter(({ reviewStatus }) => reviewStatus === status).length;

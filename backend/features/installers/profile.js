@@ -1,6 +1,7 @@
-import { dayIn, daysEnding, Refusal, trackRecord } from '#rules';
+import sql from 'sql-template-tag';
+import { dayIn, daysEnding, Refusal, trackRecord, VERDICTS, VISIT_OUTCOMES } from '#rules';
 import { FIRST_ID as WHOLE_COMPANY } from '#platform/http/paging.js';
-import { toMeter } from '../meters/rows.js';
+import { METER_COLUMNS, toMeter } from '../meters/rows.js';
 import { activityOf } from './activity.js';
 import { findInstaller } from './roster.js';
 
@@ -9,24 +10,24 @@ const PREVIEW = 5;
 const ACTIVITY_PAGE = 20;
 const MOST_FLAGGED = 50;
 
-const TALLIES = `
-  select installer_id, measure, case when measure = 'installed' then day::text else detail end as detail, sum(count) as count
-  from work_tallies where map_org_id = $1 and installer_id = any ($2) and measure = any ($3) and day between $4 and $5
-  group by 1, 2, 3`;
-const MEASURES = ['installed', 'failed', 'verified', 'rejected', 'first_review', 'minutes', 'worked'];
+const MEASURES = [...VISIT_OUTCOMES, ...VERDICTS, 'first_review', 'minutes', 'worked'];
 
-const STARTED = `select * from meters where installer_id = $1 and map_org_id = $2 and status = 'in_progress' order by started_at limit ${PREVIEW}`;
+/** SQL for the rows of one installer's work at one company. */
+export const workOf = ({ uid, orgId }) => sql`installer_id = ${uid} and map_org_id = ${orgId}`;
 
-const REFUSED = `
-  select id, serial, captured_at as "capturedAt", arrived_at as "arrivedAt"
-  from refused_records where installer_id = $1 and map_org_id = $2 and checked_at is null order by arrived_at`;
-
-const FLAGGED = `
-  select id, serial, flags, captured_at as "capturedAt", review_status as "reviewStatus", count(*) over () as total
-  from installations where installer_id = $1 and map_org_id = $2 and work_day >= $3 and flags <> '{}'
-  order by review_status <> 'pending', captured_at desc limit ${MOST_FLAGGED}`;
-
-const NEXT_PENDING = `select serial from installations where installer_id = $1 and map_org_id = $2 and review_status = 'pending' order by synced_at limit 1`;
+const partsOf = (installer, days) => [
+  sql`select installer_id, measure, case when measure = 'installed' then day::text else detail end as detail, sum(count) as count
+    from work_tallies where map_org_id = ${installer.orgId} and installer_id = any (${[installer.uid, WHOLE_COMPANY]})
+      and measure = any (${MEASURES}) and day between ${days[0]} and ${days.at(-1)}
+    group by 1, 2, 3`,
+  sql`select ${METER_COLUMNS} from meters m where ${workOf(installer)} and status = 'in_progress' order by started_at limit ${PREVIEW}`,
+  sql`select id, serial, captured_at as "capturedAt", arrived_at as "arrivedAt"
+    from refused_records where ${workOf(installer)} and checked_at is null order by arrived_at`,
+  sql`select id, serial, flags, captured_at as "capturedAt", review_status as "reviewStatus", count(*) over () as total
+    from installations where ${workOf(installer)} and work_day >= ${days[0]} and flags <> '{}'
+    order by review_status <> 'pending', captured_at desc limit ${MOST_FLAGGED}`,
+  sql`select serial from installations where ${workOf(installer)} and review_status = 'pending' order by synced_at limit 1`,
+];
 
 export const periodEndingToday = ({ now }, account, length) => daysEnding(dayIn(now(), account.timeZone), length);
 
@@ -39,14 +40,9 @@ export async function requireInstaller(platform, account, uid, mapOrgId) {
 export async function installerProfile(platform, account, uid, { days: length, mapOrgId }) {
   const { query } = platform.db.as(account);
   const installer = await requireInstaller(platform, account, uid, mapOrgId);
-  const whose = [uid, installer.orgId];
   const days = periodEndingToday(platform, account, length);
   const [tallies, started, refused, flagged, [nextPending], activity] = await Promise.all([
-    query(TALLIES, [installer.orgId, [uid, WHOLE_COMPANY], MEASURES, days[0], days.at(-1)]),
-    query(STARTED, whose),
-    query(REFUSED, whose),
-    query(FLAGGED, [...whose, days[0]]),
-    query(NEXT_PENDING, whose),
+    ...partsOf(installer, days).map((part) => query(part)),
     activityOf(platform, account, installer, { limit: ACTIVITY_PAGE }),
   ]);
   const recordOf = (id) =>

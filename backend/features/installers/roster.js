@@ -1,25 +1,26 @@
+import sql, { empty } from 'sql-template-tag';
 import { dayIn, everyStatus } from '#rules';
 import { PROFILE_COLUMNS, profileTables, toProfile } from '../users/profiles.js';
 
-const OWN = 'map_org_id = u.org_id and installer_id = u.uid';
+const OWN = sql`map_org_id = u.org_id and installer_id = u.uid`;
 
-const CURRENT = `(select *, false as former from users where role = 'installer')`;
+const CURRENT = sql`(select *, false as former from users where role = 'installer')`;
 
 // Where the reader can still see the person, the name and status are today's.
-const FORMER = `(
+const FORMER = sql`(
   select uid, f.org_id, coalesce(now.role, 'installer') as role, coalesce(now.status, 'active') as status,
     coalesce(now.person, f.person) as person, false as notify_enabled, left_at as invited_at, null as invite_mail, true as former
   from former_members f left join users now using (uid) where was_installer)`;
 
-const selectWhere = (people, condition) => `
+const selectWhere = (people, condition, today) => sql`
   select ${PROFILE_COLUMNS}, u.former, p.last_contact_at, p.unsent, p.unsent_reported_at, jobs.*,
     exists (select from connected_phones c where c.uid = u.uid) as online,
     (select json_object_agg(status, count) from meter_counts where ${OWN}) as counts,
-    (select count from work_tallies where ${OWN} and measure = 'installed' and day = $1) as done_today,
+    (select count from work_tallies where ${OWN} and measure = 'installed' and day = ${today}) as done_today,
     (select min(started_at) from meters where ${OWN} and status = 'in_progress') as longest_started_at,
     (select count(*) from refused_records where ${OWN} and checked_at is null) as refused
   from ${profileTables(people)}, lateral (
-    select sum(count) filter (where planned_date < $1) as overdue, sum(count) filter (where planned_date = $1) as due_today,
+    select sum(count) filter (where planned_date < ${today}) as overdue, sum(count) filter (where planned_date = ${today}) as due_today,
       sum(count) filter (where not delivered) as undelivered
     from open_job_counts where ${OWN}
   ) jobs
@@ -45,19 +46,19 @@ const toInstaller = (cipher, row) => ({
   },
 });
 
-async function select({ db, cipher, now }, account, people, condition, values) {
-  const rows = await db.as(account).query(selectWhere(people, condition), [dayIn(now(), account.timeZone), ...values]);
+async function select({ db, cipher, now }, account, people, condition) {
+  const rows = await db.as(account).query(selectWhere(people, condition, dayIn(now(), account.timeZone)));
   return rows.map((row) => toInstaller(cipher, row));
 }
 
 export function listInstallers(platform, account, { mapOrgId, cursor, limit }) {
-  const [scope, values] = mapOrgId ? ['u.org_id = $4 and', [mapOrgId]] : ['', []];
-  return select(platform, account, CURRENT, `${scope} u.uid > $2 order by u.uid limit $3`, [cursor, limit, ...values]);
+  const scope = mapOrgId ? sql`u.org_id = ${mapOrgId} and` : empty;
+  return select(platform, account, CURRENT, sql`${scope} u.uid > ${cursor} order by u.uid limit ${limit}`);
 }
 
 /** An installer at one company: `mapOrgId`, or else where they work now, or else where they last did. */
 export async function findInstaller(platform, account, uid, mapOrgId) {
-  const condition = 'u.uid = $2 and u.org_id = coalesce($3, u.org_id) order by u.invited_at desc';
-  const among = async (people) => (await select(platform, account, people, condition, [uid, mapOrgId]))[0];
+  const condition = sql`u.uid = ${uid} and u.org_id = coalesce(${mapOrgId}, u.org_id) order by u.invited_at desc`;
+  const among = async (people) => (await select(platform, account, people, condition))[0];
   return (await among(CURRENT)) ?? among(FORMER);
 }

@@ -1,10 +1,12 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
+import { checkRefusedRecord } from '#routines';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done } from '#platform/http/records.js';
-import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
+import { refusedRecordEvents } from '../meters/events.js';
 import { activityOf, ActivityRow } from './activity.js';
 import { exportWork } from './export.js';
 import { installerProfile, requireInstaller } from './profile.js';
@@ -65,12 +67,11 @@ export default function installerRoutes(app, platform) {
     { config: OVERSEERS, schema: { params: z.object({ id: fields.id }), response: { 200: Done } } },
     ({ account, params: { id } }) =>
       writeOnce(platform, account, async (tx) => {
-        const [record] = await tx.query(
-          'update refused_records set checked_at = $2 where id = $1 returning installer_id, map_org_id',
-          [id, platform.now()],
+        const concerned = await tx.query(
+          sql`select * from ${checkRefusedRecord.call({ wanted: id, moment: platform.now() })}`,
         );
-        if (!record) throw new Refusal('not_found', 'That record was not found.');
-        return { result: DONE, events: [installerUpdated(record.installer_id, record.map_org_id)] };
+        if (!concerned.length) throw new Refusal('not_found', 'That record was not found.');
+        return { result: DONE, events: refusedRecordEvents(concerned) };
       }),
   );
 }

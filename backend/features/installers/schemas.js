@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { Counts, DayCount, Flags, Meter, UserProfile } from '#platform/http/records.js';
+import { Counts, DayCount, Flags, Meter, RefusedRecord, UserProfile } from '#platform/http/records.js';
 import { ActivityRow } from './activity.js';
 
 const text = z.string();
@@ -41,7 +41,7 @@ const TrackRecord = z.object({
 
 export const InstallerProfile = Installer.extend({
   started: z.array(Meter),
-  refusedRecords: z.array(z.object({ id: text, serial: text, capturedAt: text, arrivedAt: text })),
+  refusedRecords: z.array(RefusedRecord),
   nextPendingSerial: text.nullable(),
   days: number,
   record: TrackRecord,

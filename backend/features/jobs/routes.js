@@ -1,100 +1,100 @@
+import sql, { empty } from 'sql-template-tag';
 import * as z from 'zod';
-import { captureTime, fields, LIMITS, UNFINISHED_STATUSES } from '#rules';
-import { INSTALLERS } from '#platform/http/guard.js';
-import { DONE, Done, MeterDetail } from '#platform/http/records.js';
-import { installerUpdated } from '#platform/live/presence.js';
-import { meterDetails } from '../meters/details.js';
+import { fields, inputs, Refusal } from '#rules';
+import { jobsOnAccount } from '#routines';
+import { OVERSEERS, SUPERVISORS } from '#platform/http/guard.js';
+import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
+import { Job, JobDetail } from '#platform/http/records.js';
+import { toInstallation } from '../installations/rows.js';
+import { asEdits, eventsOn, installationsOn } from '../meters/details.js';
+import { toStatusEvent } from '../meters/rows.js';
+import { nameIn, personOf } from '../users/profiles.js';
+import { saveWaitingJob, setCancelled } from './edits.js';
+import { revisionsOf } from './revisions.js';
+import { accountHash, JOBS, toJob } from './rows.js';
 
-// Small enough for a weak signal; the phone asks again while there is more.
-export const JOBS_PER_REPLY = 100;
+const params = z.object({ id: fields.id });
+const OtherJobs = z.object({ items: z.array(z.object({ isOurs: z.boolean(), serial: z.string().nullable() })) });
 
-const held = z.array(z.tuple([fields.serial, fields.version])).max(LIMITS.jobsOnPhone);
-
-// A job counts as delivered only in the revision that the phone holds, so an old copy proves nothing.
-const DELIVERED = `
-  update meters set delivered_at = $1 where serial in (
-    select serial from meters
-    where (serial, revision) in (select * from unnest($2::text[], $3::int[])) and delivered_at is null
-    order by serial for no key update
-  )`;
-
-const CONTACT = `
-  insert into phones (uid, org_id, last_contact_at, unsent, unsent_reported_at) values ($1, $2, $3, $4, $3)
-  on conflict (uid) do update set last_contact_at = $3, unsent = $4, unsent_reported_at = $3`;
-
-const PLACE = `
-  update phones set location = $2, located_at = $3 where uid = $1 and $3 >= coalesce(located_at, '-infinity')`;
-
-/** Saves a fix that came just after its action. The newest capture wins. */
-async function savePlace(
-  { db, cipher, now },
-  account,
-  { serial, location: { lat, lng, accuracyM = null, at: claimed } },
-) {
-  const { query } = db.as(account);
-  const [{ since }] = await query('select held_since($1) as since', [serial]);
-  if (!since) return;
-  const { at } = captureTime(claimed, since, now());
-  await query(PLACE, [account.uid, cipher.seal('location', { lat, lng, accuracyM, at }), at]);
+async function jobDetail({ db, cipher }, account, id) {
+  const reader = db.as(account);
+  const [row] = await reader.query(
+    sql`select job.*, ${personOf('job.cancelled_by')} as canceller from (${JOBS} where j.id = ${id}) job`,
+  );
+  if (!row) throw new Refusal('not_found', 'That job was not found.');
+  const serials = [row.serial, ...row.past_serials];
+  const [events, installations, revisions] = await Promise.all([
+    eventsOn(reader, serials),
+    installationsOn(reader, serials),
+    revisionsOf(cipher, reader, [id]),
+  ]);
+  const its = (rows, time) => rows.filter((one) => one.job_id === id).sort((a, b) => a[time].localeCompare(b[time]));
+  return {
+    ...toJob(cipher, row),
+    cancelledByName: nameIn(cipher, row.canceller),
+    history: its(events, 'at').map((event) => toStatusEvent(cipher, event)),
+    installations: its(installations, 'synced_at').map((record) => toInstallation(cipher, record)),
+    edits: asEdits(revisions),
+  };
 }
 
-/** What an installer's phone and the server tell each other. */
+/** Jobs apart from their meters. One that has a meter is edited through it. */
 export default function jobRoutes(app, platform) {
-  const { db, live, now } = platform;
+  const { db, cipher } = platform;
 
-  app.post(
-    '/jobs/sync',
+  const querystring = pageQuery(fields.id, { cancelled: z.stringbool().default(false) });
+  app.get(
+    '/jobs',
     {
-      config: INSTALLERS,
+      config: SUPERVISORS,
       schema: {
-        description:
-          'Given the `[serial, revision]` pairs on the phone, gives the unfinished jobs that differ and those that are gone.',
-        body: z.object({ held }),
-        response: { 200: z.object({ changed: z.array(MeterDetail), gone: z.array(z.string()), more: z.boolean() }) },
+        description: 'The jobs that wait for a meter, oldest first.',
+        querystring,
+        response: { 200: pageOf(Job) },
       },
     },
-    async ({ account, body }) => {
-      const onPhone = new Map(body.held);
-      const current = await db.as(account).query(
-        `select serial, revision from meters where status = any ($1)
-         order by status <> 'in_progress', planned_date, serial limit $2`,
-        [UNFINISHED_STATUSES, LIMITS.jobsOnPhone],
+    async ({ account, query: { limit, cursor, cancelled } }) => {
+      const after = cursor
+        ? sql`and (j.created_at, j.id) > ((select created_at from jobs where id = ${cursor}), ${cursor}::uuid)`
+        : empty;
+      const rows = await db.as(account).query(sql`
+        ${JOBS} where j.serial is null and (cancelled_at is not null) = ${cancelled} ${after} order by j.created_at, j.id limit ${limit + 1}`);
+      return toPage(
+        rows,
+        limit,
+        ({ id }) => id,
+        (row) => toJob(cipher, row),
       );
-      const differing = current
-        .filter(({ serial, revision }) => onPhone.get(serial) !== revision)
-        .map(({ serial }) => serial);
-      for (const { serial } of current) onPhone.delete(serial);
-      return {
-        changed: await meterDetails(platform, account, differing.slice(0, JOBS_PER_REPLY)),
-        gone: [...onPhone.keys()],
-        more: differing.length > JOBS_PER_REPLY,
-      };
     },
   );
 
+  app.get('/jobs/:id', { config: OVERSEERS, schema: { params, response: { 200: JobDetail } } }, (request) =>
+    jobDetail(platform, request.account, request.params.id),
+  );
+
+  const change = (body) => ({ config: SUPERVISORS, schema: { params, body, response: { 200: Job } } });
+
+  app.put('/jobs/:id', change(inputs.customer), ({ account, params: { id }, body }) =>
+    saveWaitingJob(platform, account, id, body),
+  );
+
+  app.patch('/jobs/:id', change(z.object({ cancelled: z.boolean() })), ({ account, params: { id }, body }) =>
+    setCancelled(platform, account, id, body.cancelled),
+  );
+
   app.post(
-    '/jobs/report',
+    '/jobs/on-account',
     {
-      config: INSTALLERS,
+      config: SUPERVISORS,
       schema: {
-        description:
-          'The number of unsent actions on the phone, the `[serial, revision]` pairs it has newly stored, and a GPS fix that came just after an action on a meter.',
-        body: z.object({
-          unsent: z.int().min(0).max(100_000),
-          stored: held,
-          place: z.object({ serial: fields.serial, location: fields.location }).nullish(),
-        }),
-        response: { 200: Done },
+        description: 'The other open or fitted jobs on an account.',
+        body: inputs.accountCheck,
+        response: { 200: OtherJobs },
       },
     },
-    async ({ account, body: { unsent, stored, place } }) => {
-      const { query } = db.as(account);
-      const columns = [0, 1].map((column) => stored.map((pair) => pair[column]));
-      if (stored.length) await query(DELIVERED, [now(), ...columns]);
-      await query(CONTACT, [account.uid, account.orgId, now(), unsent]);
-      if (place?.location) await savePlace(platform, account, place);
-      live.publish([installerUpdated(account.uid, account.orgId)]);
-      return DONE;
+    async ({ account, body }) => {
+      const others = jobsOnAccount.call({ account: accountHash(cipher, body.accountNo), own_job: body.jobId });
+      return { items: await db.as(account).query(sql`select is_ours as "isOurs", serial from ${others}`) };
     },
   );
 }

@@ -1,18 +1,36 @@
-import { Refusal } from '#rules';
+import { Refusal, stepTo } from '#rules';
 import { changeStatus } from './change-status.js';
 
-export function transition(platform, account, serial, { expectedVersion, queuedInstallAt, ...input }) {
-  if (input.to === 'installed')
-    throw Refusal.ofField('to', 'A meter becomes installed by sending its installation record.');
-  const command = { ...input, meters: [{ serial, expectedVersion }], installCapturedAt: queuedInstallAt };
-  return changeStatus(platform, account, command, ({ changes }) => ({ result: changes[0] }));
+export function transition(platform, account, serial, { to, expectedVersion, queuedInstallAt, ...input }) {
+  if (to === 'installed') throw Refusal.ofField('to', 'A meter becomes installed by sending its installation record.');
+  const command = {
+    ...input,
+    step: stepTo(to),
+    meters: [{ serial, expectedVersion }],
+    installCapturedAt: queuedInstallAt,
+  };
+  return changeStatus(platform, account, command, ({ meters }) => ({ result: meters[0] }));
 }
 
 const changeAll = (platform, account, command) =>
-  changeStatus(platform, account, command, ({ changes }) => ({ result: { items: changes } }));
+  changeStatus(platform, account, command, ({ meters }) => ({ result: { items: meters, nextCursor: null } }));
 
 export const allocate = (platform, account, { serials, mapOrgId }) =>
-  changeAll(platform, account, { to: 'allocated', mapOrgId, meters: serials.map((serial) => ({ serial })) });
+  changeAll(platform, account, { step: 'allocate', mapOrgId, meters: serials.map((serial) => ({ serial })) });
 
 export const assign = (platform, account, { installerId, meters }) =>
-  changeAll(platform, account, { to: 'assigned', installerId, meters });
+  changeAll(platform, account, { step: 'assign', installerId, meters });
+
+export function correct(
+  platform,
+  account,
+  { kind, meters, replacement, replacementVersion, queuedInstallAt, ...input },
+) {
+  const others = kind === 'change_meter' ? [{ serial: replacement, expectedVersion: replacementVersion }] : [];
+  return changeAll(platform, account, {
+    ...input,
+    step: kind,
+    meters: [...meters, ...others],
+    installCapturedAt: queuedInstallAt,
+  });
+}

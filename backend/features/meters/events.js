@@ -1,4 +1,4 @@
-import { audience, watchersOf } from '#rules';
+import { overseersOf, watchersOf } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 
 export function meterUpdated(meter) {
@@ -6,18 +6,28 @@ export function meterUpdated(meter) {
   return { to: watchersOf(meter), frame: { type: 'meter.updated', serial, status, version, installerId } };
 }
 
-/** The live events for committed changes, each a meter with its `previousInstallerId`. */
+/** A company's jobs that have no meter have changed. */
+export const jobsUpdated = (mapOrgId) => ({ to: overseersOf(mapOrgId), frame: { type: 'jobs.updated' } });
+
+/** The live events for meters that were committed from `before` to `after`. */
 export function eventsFor(changes) {
-  const handedOver = changes.filter(
-    ({ installerId, previousInstallerId }) => previousInstallerId && previousInstallerId !== installerId,
-  );
-  const formerHolders = new Map(handedOver.map((change) => [change.previousInstallerId, change.mapOrgId]));
-  return [
-    ...changes.map(meterUpdated),
-    ...handedOver.map(({ serial, previousInstallerId }) => ({
-      to: [audience.user(previousInstallerId)],
-      frame: { type: 'meter.removed', serial },
-    })),
-    ...[...formerHolders].map(([uid, orgId]) => installerUpdated(uid, orgId)),
-  ];
+  const events = [];
+  const once = new Map();
+  for (const { before, after } of changes) {
+    const updated = meterUpdated(after);
+    const former = watchersOf(before).filter((name) => !updated.to.includes(name));
+    events.push(updated);
+    if (former.length) events.push({ to: former, frame: { type: 'meter.removed', serial: after.serial } });
+    if (before.installerId && before.installerId !== after.installerId)
+      once.set(before.installerId, installerUpdated(before.installerId, before.mapOrgId));
+    if (before.jobId !== after.jobId) once.set(before.mapOrgId, jobsUpdated(before.mapOrgId));
+  }
+  return [...events, ...once.values()];
 }
+
+/** The live events for a refused record that was noted or cleared, from its routine's rows. */
+export const refusedRecordEvents = (rows) =>
+  rows.flatMap(({ serial, map_org_id: mapOrgId, holder, author }) => [
+    { to: watchersOf({ mapOrgId, installerId: holder }), frame: { type: 'meter.noted', serial } },
+    installerUpdated(author, mapOrgId),
+  ]);

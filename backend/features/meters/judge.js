@@ -1,7 +1,19 @@
-import { captureTime, changeInWords, listInWords, objectionTo, Refusal, timeIn } from '#rules';
-import { installerUpdated } from '#platform/live/presence.js';
-import { NOT_YOURS } from './customer.js';
+import sql from 'sql-template-tag';
+import {
+  captureTime,
+  changeInWords,
+  listInWords,
+  objectionTo,
+  objectionToReplacement,
+  Refusal,
+  REWORK_STATUSES,
+  timeIn,
+} from '#rules';
+import { heldSince, noteRefusedRecord } from '#routines';
+import { refusedRecordEvents } from './events.js';
 import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
+
+export const NOT_YOURS = 'That is not one of your meters.';
 
 /** One refusal for a whole request: the first fault, with every serial that shares it. */
 function refusalFor(faults, requested) {
@@ -11,25 +23,23 @@ function refusalFor(faults, requested) {
   return new Refusal(code, message + atFault, { ...details, serials });
 }
 
-/** An installer who has lost the meter learns only that it changed, and their supervisors learn of the install. */
+export const lastHeld = async (reader, serial) =>
+  (await reader.query(sql`select ${heldSince.call({ wanted: serial })} as since`))[0].since;
+
+/** An installer who has lost the job learns only that it changed, and their supervisors learn of the install. */
 async function refuseInstaller(
   { db, live },
   account,
   { meters: [{ serial, expectedVersion }], installCapturedAt },
   at,
 ) {
-  const { query } = db.as(account);
-  const [{ since }] = await query('select held_since($1) as since', [serial]);
+  const reader = db.as(account);
+  const since = await lastHeld(reader, serial);
   if (!since) return new Refusal('not_allowed', NOT_YOURS);
   if (installCapturedAt) {
     const captured = captureTime(installCapturedAt, since, at).at;
-    const [{ noted }] = await query('select note_refused_record($1, $2, $3, $4) as noted', [
-      serial,
-      expectedVersion,
-      captured,
-      at,
-    ]);
-    if (noted) live.publish([installerUpdated(account.uid, account.orgId)]);
+    const note = noteRefusedRecord.call({ wanted: serial, seen_version: expectedVersion, captured, arrived: at });
+    live.publish(refusedRecordEvents(await reader.query(sql`select * from ${note}`)));
   }
   return new Refusal('version_changed');
 }
@@ -38,20 +48,23 @@ async function refuseInstaller(
 async function refuseOvertaken({ db, cipher }, account, serial, requested) {
   const [row] = await db
     .as(account)
-    .query(`select ${EVENT_COLUMNS} from status_events e where serial = $1 order by version desc limit 1`, [serial]);
+    .query(sql`select ${EVENT_COLUMNS} from status_events e where serial = ${serial} order by version desc limit 1`);
   const news = row && changeInWords(toStatusEvent(cipher, row), serial, timeIn(row.at, account.timeZone));
   return new Refusal('version_changed', news && (requested > 1 ? news : `${news} Your change was not made.`));
 }
 
-function targetFault({ to }, { assignable, allocatable }) {
-  if (to === 'assigned' && !assignable)
+function targetFault({ step }, [meter, replacement], { assignable, allocatable }) {
+  if (step === 'assign' && !assignable)
     return Refusal.ofField('installerId', 'Choose an active installer of your company.');
-  if (to === 'allocated' && !allocatable) return Refusal.ofField('mapOrgId', 'Choose an active provider company.');
-  return null;
+  if (step === 'allocate' && !allocatable) return Refusal.ofField('mapOrgId', 'Choose an active provider company.');
+  if (step !== 'change_meter') return null;
+  if (REWORK_STATUSES.includes(meter.status) && !assignable)
+    return new Refusal('not_allowed', 'Its installer can no longer take this job. Assign it to another first.');
+  return objectionToReplacement(meter, replacement);
 }
 
 /** Throws unless the whole command may go ahead. Visibility comes first, then versions, then the rules. */
-export async function judge(platform, account, command, { meters, target, at }) {
+export async function judge(platform, account, command, { meters, rows, at }) {
   const missing = () =>
     account.role === 'staff'
       ? new Refusal('not_found', 'That serial is not registered.')
@@ -62,6 +75,7 @@ export async function judge(platform, account, command, { meters, target, at }) 
     (meter, { expectedVersion }) => isStale(meter, expectedVersion) && new Refusal('version_changed'),
     (meter) => objectionTo(account, meter, command),
   ];
+
   for (const check of checks) {
     const faults = command.meters
       .map((wanted) => ({ serial: wanted.serial, refusal: check(meters.get(wanted.serial), wanted) }))
@@ -73,6 +87,7 @@ export async function judge(platform, account, command, { meters, target, at }) 
       faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial, command.meters.length);
     throw refusalFor(faults, command.meters.length);
   }
-  const fault = targetFault(command, target);
+  const named = command.meters.slice(0, 2).map(({ serial }) => meters.get(serial));
+  const fault = targetFault(command, named, rows.get(named[0].serial));
   if (fault) throw fault;
 }

@@ -1,75 +1,65 @@
-import { captureTime, dayIn, minutesOnSite, noticesFor } from '#rules';
-import { byteaText } from '#platform/database/index.js';
+import { captureTime, dayIn, meterAfter, minutesOnSite, NO_DETAILS, noticesFor, STEPS } from '#rules';
+import { asNotices } from '#routines';
+import { shownDetails } from '../jobs/rows.js';
 
-function remarkOf({ to, reason, note }) {
-  if (to === 'rejected') return reason ? { reason, note: note || null } : { reason: note };
+function remarkOf({ step, reason, note, meters }) {
+  if (step === 'reject') return reason ? { reason, note: note || null } : { reason: note };
+  if (step === 'change_meter') return { reason, serials: meters.map(({ serial }) => serial) };
+  if (STEPS[step].corrects) return reason ? { reason } : null;
   return note ? { note } : null;
 }
 
-function noticeRow({ to, type, meterSerial, count, text }, position) {
-  const [kind, target, orgId] = to.split(':');
-  return { position, kind, target, org_id: orgId, type, meter_serial: meterSerial, meter_count: count, text };
+/** A meter shows the details of whichever job it now has. */
+function withItsJob(meter, holders) {
+  const { customer, note, plannedDate } = (meter.jobId && holders.get(meter.jobId)) || shownDetails(NO_DETAILS);
+  return { ...meter, customer, note, plannedDate };
 }
 
-/** What a judged command does: the meters afterwards, who is told, and the rows for `apply_changes`. */
-export function planChange(cipher, account, command, { rows, meters, at }) {
-  const { to, location } = command;
-  const seal = (purpose, value) => byteaText(cipher.seal(purpose, value));
-  const inField = account.role === 'installer';
-  const captured = captureTime(inField ? (command.capturedAt ?? location?.at) : null, rows[0].assigned_at, at);
-  const workDay = dayIn(captured.at, account.timeZone);
+/**
+ * What a judged command does: its `changes`, each a meter `before` and `after`; who is told; and the `plan` for
+ * `applyStep`. `job` is the one that an installer saw, or that a meter is to take.
+ */
+export function planChange(cipher, account, command, { meters, row, at, captured, job }) {
+  const { step, location } = command;
+  const judged = [...new Set(command.meters.map(({ serial }) => meters.get(serial)))];
+  const holders = new Map([[command.jobId, job], ...judged.map((meter) => [meter.jobId, meter])]);
+  const given = {
+    mapOrgId: command.mapOrgId,
+    installerId: command.installerId,
+    jobId: command.jobId,
+    startedAt: captured.at,
+    deliveredAt: judged[0].deliveredAt ?? (job?.revision === row.job_revision ? at : null),
+  };
+  const changes = judged.map((before, index) => ({
+    before,
+    after: withItsJob({ ...meterAfter(step, before, given, judged[1 - index]), updatedAt: at }, holders),
+  }));
+  const notices = noticesFor(step, changes);
   const remark = remarkOf(command);
 
-  const changes = [...meters.values()].map((meter) => ({
-    ...meter,
-    status: to,
-    mapOrgId: to === 'allocated' ? command.mapOrgId : meter.mapOrgId,
-    installerId: to === 'assigned' ? command.installerId : meter.installerId,
-    previousInstallerId: meter.installerId,
-    startedAt: to === 'in_progress' ? captured.at : null,
-    deliveredAt: to === 'assigned' ? null : (meter.deliveredAt ?? (inField ? at : null)),
-    updatedAt: at,
-    version: meter.version + 1,
-    revision: meter.revision + 1,
-  }));
-
-  const changeRow = (change, index) => {
-    const before = rows[index];
-    const start = { at: before.started_at, trusted: before.start_trusted };
-    return {
-      serial: change.serial,
-      revision: before.revision,
-      version: change.version,
-      from_status: before.status,
-      map_org_id: change.mapOrgId,
-      installer_id: change.installerId,
-      previous_installer_id: change.previousInstallerId,
-      started_at: change.startedAt,
-      start_trusted: captured.trusted,
-      failure_reason: to === 'failed' ? command.reason : null,
-      remark: seal('remark', remark),
-      captured_at: captured.at,
-      work_day: before.reviewed_day ?? workDay,
-      first_attempt: before.reviewed_first_attempt,
-      minutes_on_site: to === 'installed' ? minutesOnSite(start, captured) : null,
-    };
-  };
-
-  const notices = noticesFor(changes);
   const plan = {
-    at,
-    to,
-    installer_id: command.installerId,
-    map_org_id: command.mapOrgId,
-    serials: changes.map(({ serial }) => serial),
-    changes: changes.map(changeRow),
-    notices: notices.map(noticeRow),
-    review_note: to === 'rejected' ? seal('review', remark.reason) : null,
+    step,
+    moment: at,
+    serials: judged.map(({ serial }) => serial),
+    revisions: judged.map(({ revision }) => revision),
+    given_company: command.mapOrgId,
+    given_installer: command.installerId,
+    given_job: command.jobId,
+    cancels_job: command.cancelJob,
+    seen: job?.revision,
+    captured: captured.at,
+    is_trusted: captured.trusted,
+    captured_day: dayIn(captured.at, account.timeZone),
+    minutes: step === 'install' ? minutesOnSite({ at: row.started_at, trusted: row.start_trusted }, captured) : null,
+    failure: step === 'fail' ? command.reason : null,
+    sealed_remark: cipher.seal('remark', remark),
+    sealed_review_note: step === 'reject' ? cipher.seal('review', remark.reason) : null,
+    notices: asNotices(notices),
   };
-  if (inField && location) {
+  if (account.role === 'installer' && location) {
     const { lat, lng, accuracyM = null } = location;
-    plan.located_at = captureTime(location.at ?? command.capturedAt, rows[0].assigned_at, at).at;
-    plan.location = seal('location', { lat, lng, accuracyM, at: plan.located_at });
+    plan.located = captureTime(location.at ?? command.capturedAt, row.assigned_at, at).at;
+    plan.sealed_location = cipher.seal('location', { lat, lng, accuracyM, at: plan.located });
   }
-  return { changes, notices, plan, capturedAt: captured.at, workDay };
+  return { changes, meters: changes.map(({ after }) => after), notices, plan, job };
 }

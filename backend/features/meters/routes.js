@@ -1,13 +1,16 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { fields, inputs, LIMITS, normaliseSerial, Refusal, STATUSES } from '#rules';
 import { STAFF, SUPERVISORS } from '#platform/http/guard.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Meter, MeterDetail, NamedMeter } from '#platform/http/records.js';
-import { allocate, assign, transition } from './commands.js';
-import { saveCustomer } from './customer.js';
+import { saveCustomer } from '../jobs/edits.js';
+import { customerIn } from '../jobs/rows.js';
+import { allocate, assign, correct, transition } from './commands.js';
 import { meterDetails } from './details.js';
+import { lastHeld } from './judge.js';
 import { selectMeters } from './list.js';
-import { toNamedMeter } from './rows.js';
+import { METER_COLUMNS, toNamedMeter } from './rows.js';
 
 const commaList = (item) =>
   z
@@ -23,11 +26,25 @@ const filters = {
   installerId: fields.id.optional(),
   mapOrgId: fields.id.optional(),
   plannedBefore: fields.day.optional(),
+  withdrawn: z.stringbool().optional(),
+  spare: z.stringbool().optional(),
   undelivered: z.stringbool().optional(),
 };
 const params = z.object({ serial: fields.serial });
-const Changed = z.object({ items: z.array(Meter) });
-const Pin = Meter.pick({ serial: true, status: true }).extend({ lat: z.number(), lng: z.number() });
+const Changed = z.object({ items: z.array(Meter), nextCursor: z.null() });
+const Pin = Meter.pick({ serial: true, status: true }).extend({
+  lat: z.number(),
+  lng: z.number(),
+  approximate: z.boolean(),
+});
+
+/** What a reader who can no longer see a meter still has of it. */
+async function traceOf(reader, { role }, serial) {
+  if (role === 'installer') return (await lastHeld(reader, serial)) ? { onceHeld: true } : {};
+  const [event] = await reader.query(sql`
+    select job_id as "jobId" from status_events where serial = ${serial} and job_id is not null order by version desc limit 1`);
+  return event;
+}
 
 export default function meterRoutes(app, platform) {
   const { db, cipher } = platform;
@@ -43,18 +60,21 @@ export default function meterRoutes(app, platform) {
 
   list('/meters', NamedMeter, (row) => toNamedMeter(cipher, row));
 
-  const toPin = ({ serial, status, customer }) => {
-    const { lat = null, lng } = cipher.open('customer', customer) ?? {};
-    return lat === null ? null : { serial, status, lat, lng };
+  const toPin = (row) => {
+    const { lat = null, lng, approximate } = customerIn(cipher, row) ?? {};
+    return lat === null ? null : { serial: row.serial, status: row.status, lat, lng, approximate };
   };
-  list('/pins', Pin, toPin, 'serial, status, customer');
+  list('/pins', Pin, toPin, METER_COLUMNS);
 
   app.get('/meters/:serial', { schema: { params, response: { 200: MeterDetail } } }, async (request) => {
     const { account, params } = request;
     const [meter] = await meterDetails(platform, account, [params.serial]);
     if (meter) return meter;
-    const [{ since }] = await db.as(account).query('select held_since($1) as since', [params.serial]);
-    throw new Refusal('not_found', 'That meter was not found among yours.', since ? { onceHeld: true } : {});
+    throw new Refusal(
+      'not_found',
+      'That meter was not found among yours.',
+      await traceOf(db.as(account), account, params.serial),
+    );
   });
 
   app.put(
@@ -67,6 +87,10 @@ export default function meterRoutes(app, platform) {
     '/meters/:serial/transitions',
     { schema: { params, body: inputs.transition, response: { 200: Meter } } },
     ({ account, params: { serial }, body }) => transition(platform, account, serial, body),
+  );
+
+  app.post('/corrections', { schema: { body: inputs.correction, response: { 200: Changed } } }, ({ account, body }) =>
+    correct(platform, account, body),
   );
 
   app.post(

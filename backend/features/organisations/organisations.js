@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { audience, everyStatus, foldText, Refusal } from '#rules';
 import { toPage } from '#platform/http/paging.js';
 import { writeOnce } from '#platform/writes.js';
@@ -13,7 +14,7 @@ const toOrganisation = (cipher, row) => ({
 });
 
 /** SQL for the number of meters in each status, over the visible companies that meet `condition`. */
-export const companyCounts = (condition = 'true') => `(
+export const companyCounts = (condition = sql`true`) => sql`(
   select json_object_agg(status, count) from (
     select status, sum(count) as count from meter_counts where installer_id = nobody() and ${condition} group by 1
   ) totals)`;
@@ -22,11 +23,10 @@ const organisationUpdated = (id) => ({ to: [audience.staff], frame: { type: 'org
 
 export async function listOrganisations({ db, cipher }, account, { cursor, limit }) {
   const rows = await db.as(account).query(
-    `select o.*,
-       ${companyCounts('map_org_id = o.id')} as counts,
+    sql`select o.*,
+       ${companyCounts(sql`map_org_id = o.id`)} as counts,
        (select count(*) from users where role = 'installer' and org_id = o.id and status = 'active') as installers
-     from organisations o where id > $1 order by id limit $2`,
-    [cursor, limit + 1],
+     from organisations o where id > ${cursor} order by id limit ${limit + 1}`,
   );
   const withProgress = (row) => ({
     ...toOrganisation(cipher, row),

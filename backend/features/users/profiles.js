@@ -1,14 +1,15 @@
+import sql, { raw } from 'sql-template-tag';
 import { inviteExpiry, Refusal } from '#rules';
 
-export const PROFILE_COLUMNS = `u.uid, u.org_id, u.role, u.status, u.person, u.notify_enabled, u.invited_at,
+export const PROFILE_COLUMNS = sql`u.uid, u.org_id, u.role, u.status, u.person, u.notify_enabled, u.invited_at,
   u.invite_mail, o.name as org_name, p.location`;
 
-export const profileTables = (users = 'users') =>
-  `${users} u join organisations o on o.id = u.org_id left join phones p on (p.uid, p.org_id) = (u.uid, u.org_id)`;
+export const profileTables = (users = sql`users`) =>
+  sql`${users} u join organisations o on o.id = u.org_id left join phones p on (p.uid, p.org_id) = (u.uid, u.org_id)`;
 
-/** SQL for the sealed person with this uid. One who has left the reader's company is as it last knew them. */
-export const personOf = (uid) =>
-  `coalesce((select person from users where uid = ${uid}), (select person from former_members where uid = ${uid} limit 1))`;
+/** SQL for the sealed person whose uid is in this column. One who has left the reader's company is as it last knew them. */
+export const personOf = (column) =>
+  sql`coalesce((select person from users where uid = ${raw(column)}), (select person from former_members where uid = ${raw(column)} limit 1))`;
 
 /** A display name from `personOf`, which is null where the reader may not see that user. */
 export const nameIn = (cipher, person) => cipher.open('person', person)?.displayName ?? null;
@@ -28,7 +29,7 @@ export const toProfile = (cipher, row) => ({
 });
 
 export async function findProfile({ cipher }, reader, uid) {
-  const [row] = await reader.query(`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid = $1`, [uid]);
+  const [row] = await reader.query(sql`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid = ${uid}`);
   if (!row) throw new Refusal('not_found', 'That user was not found.');
   return toProfile(cipher, row);
 }

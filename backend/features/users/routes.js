@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { fields, inputs } from '#rules';
 import { OVERSEERS } from '#platform/http/guard.js';
@@ -29,10 +30,9 @@ export default function userRoutes(app, platform) {
     async ({ account, query: { limit, cursor = FIRST_ID } }) => {
       const rows = await db
         .as(account)
-        .query(`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid > $1 order by u.uid limit $2`, [
-          cursor,
-          limit + 1,
-        ]);
+        .query(
+          sql`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid > ${cursor} order by u.uid limit ${limit + 1}`,
+        );
       return toPage(
         rows,
         limit,

@@ -60,7 +60,9 @@ export async function openDatabase(config, log, givenEngine) {
       return work(client);
     });
 
-  function run(client, { uid = null, role }, text, values, { planAnew } = {}) {
+  function run(client, { uid = null, role }, statement, given) {
+    const { text = statement, values = given } = statement;
+    const { planAnew } = given ?? {};
     if (!statementNumbers.has(text)) statementNumbers.set(text, statementNumbers.size);
     // A plan depends on the role's policies, so each role keeps its own.
     const name = planAnew ? undefined : `${role}_${statementNumbers.get(text)}`;
@@ -107,7 +109,7 @@ export async function openDatabase(config, log, givenEngine) {
   }
 
   try {
-    await withOwner(migrate);
+    await withOwner((owner) => migrate(owner, console.error));
   } catch (error) {
     await close();
     throw error;

@@ -1,11 +1,13 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { PG_MIGRATE_LOCK_ID, runner } from 'node-pg-migrate';
+import { ROUTINES_SQL } from '#routines';
 import { StartError } from '../config.js';
 
 const dir = fileURLToPath(new URL('../../migrations', import.meta.url));
-const quiet = { info() {}, warn() {}, error() {} };
+const STARTING = /^### MIGRATION \d+_(\w+) \(UP\)/;
 const AS_SAVEPOINT = { BEGIN: 'savepoint migrating', COMMIT: 'release migrating', ROLLBACK: 'rollback to migrating' };
 
 /** The names of the migrations that have run. They are the database's version. */
@@ -22,7 +24,7 @@ export function refuseLaterRelease(what, migrations) {
     throw new StartError(`The ${what} is newer than this release (it has ${unknown}). Upgrade Meter Tracker.`);
 }
 
-const run = (dbClient, count) =>
+const run = (dbClient, count, onMigration) =>
   runner({
     dbClient,
     dir,
@@ -31,13 +33,32 @@ const run = (dbClient, count) =>
     migrationsTable: 'migrations',
     singleTransaction: true,
     advisoryLockMode: 'wait',
-    logger: quiet,
+    logger: { info: (line) => STARTING.test(line) && onMigration?.(STARTING.exec(line)[1]), warn() {}, error() {} },
   });
 
-/** Processes that start together wait for one another, so each migration runs once. */
-export async function migrate(client) {
-  refuseLaterRelease('database', await appliedMigrations(client));
-  await run(client);
+// The comment is no row, so a backup does not carry it to a database that lacks the routines.
+async function installRoutines(client) {
+  const edition = createHash('sha256').update(ROUTINES_SQL).digest('hex');
+  const { rows } = await client.query(`select obj_description('migrations'::regclass) as edition`);
+  if (rows[0].edition === edition) return;
+  await client.query(
+    `select pg_advisory_xact_lock(${PG_MIGRATE_LOCK_ID}); ${ROUTINES_SQL} comment on table migrations is '${edition}'`,
+  );
+}
+
+/**
+ * Processes that start together wait for one another, so each migration runs once. They are one transaction, so a
+ * killed upgrade leaves the database as it was. `onProgress` hears of each step of an upgrade.
+ */
+export async function migrate(client, onProgress) {
+  const applied = await appliedMigrations(client);
+  refuseLaterRelease('database', applied);
+  const total = fs.readdirSync(dir).length - applied.length;
+  let done = 0;
+  const report = (name) =>
+    onProgress(`Upgrading the database, step ${(done += 1)} of ${total}: ${name.replaceAll('_', ' ')}`);
+  await run(client, undefined, applied.length ? report : undefined);
+  await installRoutines(client);
 }
 
 /** Keeps every other process from starting until the caller's transaction ends. */

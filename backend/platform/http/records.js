@@ -36,16 +36,28 @@ export const UserProfile = z.object({
   lastLocation: z.object({ lat: number, lng: number, accuracyM: number.nullable(), at: text }).nullable(),
 });
 
+export const Customer = z.object({
+  name: text,
+  accountNo: text,
+  address: text,
+  lat: number.nullable(),
+  lng: number.nullable(),
+  // What is optional is missing only from a result that an earlier release stored under an Idempotency-Key.
+  approximate: z.boolean().optional(),
+  phone: maybeText.optional(),
+  area: maybeText.optional(),
+});
+
 export const Meter = z.object({
   serial: text,
   batchId: text,
   model: text,
   status,
+  withdrawn: z.boolean().optional(),
   mapOrgId: maybeText,
   installerId: maybeText,
-  customer: z
-    .object({ name: text, accountNo: text, address: text, lat: number.nullable(), lng: number.nullable() })
-    .nullable(),
+  jobId: maybeText.optional(),
+  customer: Customer.nullable(),
   note: maybeText,
   plannedDate: maybeText,
   startedAt: maybeText,
@@ -54,8 +66,22 @@ export const Meter = z.object({
   version: number,
   revision: number,
 });
+export const NamedMeter = Meter.extend({
+  installerName: maybeText,
+  companyName: maybeText,
+  companyActive: z.boolean().nullable(),
+});
 
-export const NamedMeter = Meter.extend({ installerName: maybeText, companyName: maybeText });
+const Changes = z.record(text, z.object({ from: z.unknown(), to: z.unknown() }));
+
+export const Edit = z.object({
+  jobId: text,
+  revision: number,
+  at: text,
+  byUid: text,
+  byName: maybeText,
+  changes: Changes,
+});
 
 export const StatusEvent = z.object({
   id: text,
@@ -63,6 +89,11 @@ export const StatusEvent = z.object({
   version: number,
   from: status,
   to: status,
+  correction: maybeText.describe('The kind, where this is no transition.'),
+  jobId: maybeText,
+  customer: Customer.pick({ name: true, address: true }).nullable().describe('Of a failed visit, as it was then.'),
+  otherSerial: maybeText.describe('The other meter of a change of meter.'),
+  changes: Changes.nullable().describe('Of an amended record.'),
   byUid: text,
   byName: maybeText,
   installerId: maybeText,
@@ -80,6 +111,9 @@ export const Installation = z.object({
   id: text,
   meterSerial: text,
   installerId: text,
+  jobId: text.optional(),
+  customer: Customer.optional().describe('As the installer saw it.'),
+  original: z.object({ reading: number, sealNo: text, accountNo: text }).optional().describe('Before any amendment.'),
   reading: number,
   sealNo: text,
   accountNo: text,
@@ -98,7 +132,31 @@ export const Installation = z.object({
   reviewedAt: maybeText,
 });
 
-export const MeterDetail = NamedMeter.extend({ history: z.array(StatusEvent), installations: z.array(Installation) });
+export const RefusedRecord = z.object({ id: text, serial: text, capturedAt: text, arrivedAt: text });
+
+const story = { history: z.array(StatusEvent), installations: z.array(Installation), edits: z.array(Edit) };
+
+export const MeterDetail = NamedMeter.extend({
+  ...story,
+  manufacturer: text,
+  batchReference: text,
+  jobs: z.array(z.object({ id: text, name: text, address: text })).describe('Each job that the meter has had.'),
+  jobHistory: z.array(StatusEvent).describe('What happened to its present job on other meters.'),
+  refusedRecords: z.array(RefusedRecord).describe('Installs that arrived too late: the meter may be on a wall.'),
+});
+
+export const Job = z.object({
+  id: text,
+  mapOrgId: text,
+  serial: maybeText,
+  customer: Customer,
+  note: maybeText,
+  plannedDate: maybeText,
+  revision: number,
+  createdAt: text,
+  cancelledAt: maybeText,
+});
+export const JobDetail = Job.extend({ ...story, cancelledByName: maybeText });
 
 export const Notification = z.object({
   id: text,

@@ -120,7 +120,7 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
         seenVersion: job.version,
         seenPendingId: job.pending?.at(-1).id,
       };
-      const stamped = { ...payload, capturedAt: new Date().toISOString() };
+      const stamped = { ...payload, seenRevision: job.revision, capturedAt: new Date().toISOString() };
       await change((ledger) => {
         const photos = kind === 'install' ? (ledger.drafts[job.serial]?.photos ?? []) : [];
         if (kind === 'install' && !photos.length) throw Refusal.ofField('photos', 'Take at least one photo.');

@@ -8,10 +8,13 @@ import { ACTION_STATUS, THRESHOLDS } from '@rules';
 //   place:    a GPS fix that came just after its action, until it is reported: { serial, location }
 export const EMPTY_LEDGER = { actions: [], finished: [], drafts: {} };
 
-const finish = ({ id, kind, serial, photos }, outcome, more) => ({
+const CARRY_VALUES = ['install', 'amend'];
+
+const finish = ({ id, kind, serial, payload, photos }, outcome, more) => ({
   id,
   kind,
   serial,
+  payload,
   photos,
   outcome,
   at: Date.now(),
@@ -28,7 +31,7 @@ export function withAction(ledger, { seenVersion, seenPendingId, ...action }) {
   // A double tap, or the same tap in a second tab, whether the first still waits or has just been sent.
   const isTwin = (done) =>
     done.serial === serial && done.kind === kind && done.awaitsSync && done.version === seenVersion + 1;
-  if (kind !== 'install' && (predecessor?.kind === kind || ledger.finished.some(isTwin))) return ledger;
+  if (!CARRY_VALUES.includes(kind) && (predecessor?.kind === kind || ledger.finished.some(isTwin))) return ledger;
   const answered = ledger.finished.find(({ id }) => id === seenPendingId);
   const expectedVersion = predecessor ? null : (answered?.version ?? seenVersion);
   const { [serial]: submitted, ...otherDrafts } = ledger.drafts;
@@ -61,9 +64,16 @@ export function withoutChain(ledger, action, outcome) {
   const position = ledger.actions.findIndex(({ id }) => id === action.id);
   if (position < 0) return ledger;
   const chain = ledger.actions.slice(position).filter(({ serial }) => serial === action.serial);
-  const record = finish({ ...chain.at(-1), photos: chain.flatMap(({ photos }) => photos) }, outcome, {
-    dismissed: outcome !== 'dropped',
-  });
+  const record = finish(
+    {
+      ...(chain.find(({ kind }) => kind === 'install') ?? chain.at(-1)),
+      photos: chain.flatMap(({ photos }) => photos),
+    },
+    outcome,
+    {
+      dismissed: outcome !== 'dropped',
+    },
+  );
   return {
     ...ledger,
     actions: ledger.actions.filter((other) => !chain.includes(other)),
@@ -120,4 +130,11 @@ export function withOwnWork(job, ledger) {
   const pending = ledger.actions.filter(({ serial }) => serial === job.serial);
   const confirmed = sent?.version > job.version ? { ...job, status: sent.status, version: sent.version } : job;
   return pending.length ? { ...confirmed, status: ACTION_STATUS[pending.at(-1).kind], pending } : confirmed;
+}
+
+/** The values of a job's unreviewed record as its installer last gave them, sent or not. */
+export function ownRecord(job, ledger) {
+  const unsynced = [...ledger.finished.filter(({ awaitsSync }) => awaitsSync), ...ledger.actions];
+  const latest = unsynced.findLast(({ serial, kind }) => serial === job.serial && CARRY_VALUES.includes(kind));
+  return latest?.payload ?? job.installations.at(-1);
 }

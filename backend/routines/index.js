@@ -1,0 +1,36 @@
+import { applyStep } from './apply-step.js';
+import { jobsOnAccount, saveJobs } from './jobs.js';
+import { batchOrigin, evidenceSeen, heldSince } from './lookups.js';
+import { recordNotices } from './notices.js';
+import { checkRefusedRecord, noteRefusedRecord } from './refused-records.js';
+import { countMeters, tallyWork } from './tallies.js';
+
+export { asEdits } from './jobs.js';
+export { asNotices } from './notices.js';
+export {
+  applyStep,
+  batchOrigin,
+  checkRefusedRecord,
+  evidenceSeen,
+  heldSince,
+  jobsOnAccount,
+  noteRefusedRecord,
+  saveJobs,
+};
+
+/** The database's functions, written from the rules. Unlike a migration, they are replaced whenever they change. */
+export const ROUTINES_SQL = [
+  countMeters,
+  tallyWork,
+  recordNotices,
+  applyStep,
+  saveJobs,
+  jobsOnAccount,
+  heldSince,
+  batchOrigin,
+  evidenceSeen,
+  noteRefusedRecord,
+  checkRefusedRecord,
+]
+  .map(({ definition }) => definition)
+  .join('\n');

@@ -1,0 +1,50 @@
+import { OPEN_STATUSES, ROLES } from '#rules';
+import { CALLER_SEES, defineRoutine, literal } from './define.js';
+
+/** When the meter was last put on the caller's list, who may no longer be able to see it. Null if it never was. */
+export const heldSince = defineRoutine({
+  name: 'held_since',
+  takes: { wanted: 'text' },
+  returns: 'timestamptz',
+  roles: ROLES,
+  settings: 'stable',
+  body: `
+    begin
+      return (
+        select at from status_events
+        where serial = wanted and installer_id = actor_uid() and by_uid <> installer_id
+          and to_status = any (${literal(OPEN_STATUSES)})
+        order by version desc limit 1
+      );
+    end`,
+});
+
+/** The sealed manufacturer and reference of a meter that the caller can see. */
+export const batchOrigin = defineRoutine({
+  name: 'batch_origin',
+  takes: { wanted: 'text' },
+  returns: 'bytea',
+  roles: ROLES,
+  settings: 'stable',
+  body: `
+    begin
+      return (select b.origin from meters m join batches b on b.id = m.batch_id where m.serial = wanted and ${CALLER_SEES});
+    end`,
+});
+
+/** Evidence for a meter that the caller holds is compared across all companies, but only yes or no comes back. */
+export const evidenceSeen = defineRoutine({
+  name: 'evidence_seen',
+  takes: { wanted: 'text', seal: 'bytea', contents: 'bytea[]' },
+  returns: 'table ("sealSeen" boolean, "photoSeen" boolean, "accountSeen" boolean)',
+  roles: ['installer'],
+  settings: 'stable',
+  body: `
+    begin
+      return query select
+        exists (select from installations i where i.seal_hash = seal and i.serial <> wanted),
+        exists (select from photos p where p.content_hash = any (contents)),
+        exists (select from jobs o where o.account_hash = j.account_hash and o.id <> j.id and o.cancelled_at is null)
+      from meters m join jobs j on j.id = m.job_id where m.serial = wanted and ${CALLER_SEES};
+    end`,
+});
