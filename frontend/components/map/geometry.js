@@ -21,12 +21,14 @@ export function boxAround(points) {
   return { south, north, west, east };
 }
 
-export const pinOf = ({ serial, status, lat, lng }) => ({
+export const pinOf = ({ serial, status, lat, lng, approximate, address }) => ({
   id: serial,
   lat,
   lng,
+  approximate,
+  address,
   tone: statusLooks[status].tone,
-  label: `${serial}, ${STATUS_LABELS[status]}`,
+  label: `${serial}, ${STATUS_LABELS[status]}${approximate ? ', approximate pin' : ''}`,
 });
 
 function keepSharedTone(crowd, { tone }) {

@@ -1,4 +1,6 @@
-import { FAILURE_REASONS, REWORK_STATUSES, STATUS_LABELS, wasSentLate } from '@rules';
+import { AMENDABLE, FAILURE_REASONS, REWORK_STATUSES, STEP_WORDS, stepTo, wasSentLate } from '@rules';
+import { statusLooks } from '@/styles/tokens';
+import { changeLine } from './detailWords';
 
 function assignedInWords({ from, installerName }) {
   const how = from === 'allocated' ? 'Assigned' : REWORK_STATUSES.includes(from) ? 'Assigned again' : 'Reassigned';
@@ -6,12 +8,19 @@ function assignedInWords({ from, installerName }) {
 }
 
 export function eventTitle(event) {
-  if (event.to === 'assigned') return assignedInWords(event);
-  return event.to === 'in_progress' ? 'Started' : STATUS_LABELS[event.to];
+  const step = event.correction ?? stepTo(event.to);
+  return step === 'assign' ? assignedInWords(event) : STEP_WORDS[step].title;
 }
 
-export const eventReason = ({ to, reason, note }) =>
-  [to === 'failed' ? FAILURE_REASONS[reason].label : reason, note].filter(Boolean).join(': ');
+export const eventTone = ({ to, correction }) => (correction ? 'neutral' : statusLooks[to].tone);
+
+export function eventReason({ to, correction, reason, note, changes }) {
+  if (correction === 'amend')
+    return Object.entries(changes)
+      .map(([field, change]) => changeLine(AMENDABLE[field], change))
+      .join('\n');
+  return [to === 'failed' ? FAILURE_REASONS[reason].label : reason, note].filter(Boolean).join(': ');
+}
 
 /** Work done without signal has two times. */
 export const lateArrival = ({ capturedAt, at }, clock) =>

@@ -65,7 +65,7 @@ function Detail({ live, meter }) {
             )}
             {editable || form.isEdited ? <CustomerForm form={form} pin={pin} /> : <CustomerCard meter={shown} />}
             <Records meter={shown} />
-            <History events={shown.history} />
+            <History meter={shown} />
           </>
         )}
       </LivePage>

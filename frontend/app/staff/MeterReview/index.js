@@ -99,7 +99,7 @@ export default function MeterReview({ navigation, route: { params } }) {
             <MeterCard meter={shown} />
             <Records meter={shown} />
             <CustomerCard meter={shown} />
-            <History events={shown.history} />
+            <History meter={shown} />
           </>
         )}
       </LivePage>

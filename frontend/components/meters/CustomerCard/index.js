@@ -1,4 +1,4 @@
-import { AppText, Card, Column, Fact, Notice, Section } from '@/components/ui';
+import { AppText, Card, Column, Fact, Notice, Pill, Row, Section } from '@/components/ui';
 
 export default function CustomerCard({ meter: { customer, note }, children }) {
   if (!customer) return null;
@@ -11,7 +11,14 @@ export default function CustomerCard({ meter: { customer, note }, children }) {
           </AppText>
           <AppText selectable>{customer.address}</AppText>
         </Column>
+        {customer.approximate && (
+          <Row>
+            <Pill tone="warning" icon="location-outline" label="Approximate pin" />
+          </Row>
+        )}
+        <Fact label="Area">{customer.area}</Fact>
         <Fact label="Account number">{customer.accountNo}</Fact>
+        <Fact label="Phone">{customer.phone}</Fact>
         {!!note && <Notice icon="chatbox-ellipses-outline" title="Note for the installer" text={note} />}
         {children}
       </Card>

@@ -4,7 +4,9 @@ import { hasCustomerDetails, isOverdue } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useMe } from '@/components/hooks/useWorkspace';
-import { AppText, Card, Column, Icon, Row, StatusPill, Tappable } from '@/components/ui';
+import { AppText, Card, Column, Icon, Row, Tappable } from '@/components/ui';
+import { customerInWords } from '../detailWords';
+import MeterPill from '../MeterPill';
 import styles from './styles';
 
 function Checkbox({ serial, checked, onToggle }) {
@@ -50,7 +52,7 @@ function Planned({ meter }) {
 
 const customerLine = (meter) => {
   if (meter.status === 'allocated' && !hasCustomerDetails(meter)) return 'Needs customer details';
-  return meter.customer ? `${meter.customer.name} · ${meter.customer.address}` : meter.model;
+  return meter.customer ? customerInWords(meter.customer) : meter.model;
 };
 
 function Cells({ meter }) {
@@ -65,7 +67,7 @@ function Cells({ meter }) {
         {meter.serial}
       </AppText>
       <Row style={styles.cell}>
-        <StatusPill status={meter.status} />
+        <MeterPill meter={meter} />
       </Row>
       {cell(customerLine(meter), styles.wideCell)}
       {cell(meter.companyName)}
@@ -83,7 +85,7 @@ function Lines({ meter }) {
     <Column gap="xs">
       <Row spread wrap>
         <AppText kind="strong">{meter.serial}</AppText>
-        <StatusPill status={meter.status} />
+        <MeterPill meter={meter} />
       </Row>
       <AppText kind="small" tone="quiet" numberOfLines={1}>
         {customerLine(meter)}

@@ -1,7 +1,8 @@
-import { wasSentLate } from '@rules';
+import { metresBetween, wasSentLate } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import PinMap from '@/components/map/PinMap';
 import { AppText, Card, Fact, Pill, Row, Section } from '@/components/ui';
+import { customerInWords } from '../detailWords';
 import { distanceInWords } from '../distance';
 import Flags from '../Flags';
 import { ServerPhoto } from '../Photo';
@@ -12,11 +13,38 @@ const REVIEWS = {
   rejected: { label: 'Rejected', tone: 'rework' },
 };
 
-function Record({ record, customer, withMap }) {
+function valueInWords({ original, ...record }, field) {
+  const wasCorrected = original && original[field] !== record[field];
+  return wasCorrected ? `${record[field]}, corrected from ${original[field]}` : String(record[field]);
+}
+
+/** The details that a record was judged against, where the job's are different now. */
+function DetailsThen({ record, then, now }) {
+  const moved = now?.lat != null && record.flags.includes('details_changed') && metresBetween(then, now) >= 1;
+  const accountChanged = now && now.accountNo !== then.accountNo;
+  return (
+    <>
+      {(accountChanged || record.flags.includes('account_mismatch')) && (
+        <Fact label="Account number on file">
+          {accountChanged ? `${then.accountNo} at the visit, now ${now.accountNo}` : then.accountNo}
+        </Fact>
+      )}
+      {(!now || customerInWords(now) !== customerInWords(then)) && (
+        <Fact label="Customer at the visit">{customerInWords(then)}</Fact>
+      )}
+      {moved && <Fact label="From the pin as it is now">{distanceInWords(metresBetween(record, now))}</Fact>}
+    </>
+  );
+}
+
+function Record({ record, story, withMap }) {
   const clock = useClock();
-  const { lat, lng } = record;
+  // A page that was saved for offline use by an earlier release has only the meter's customer.
+  const { lat, lng, customer = story.customer } = record;
+  const { approximate } = customer;
+  const place = { lat: customer.lat, lng: customer.lng, approximate };
   const pins = [
-    { id: 'address', lat: customer.lat, lng: customer.lng, tone: 'info', label: 'Customer’s address' },
+    { ...place, id: 'address', tone: 'info', label: approximate ? 'Approximate pin' : 'Customer’s address' },
     { id: 'fix', lat, lng, tone: 'good', label: 'Where it was recorded', person: true },
   ];
   return (
@@ -31,12 +59,14 @@ function Record({ record, customer, withMap }) {
           <ServerPhoto key={url} url={url} label={`Photo ${index + 1}`} />
         ))}
       </Row>
-      <Fact label="Initial reading">{String(record.reading)}</Fact>
-      <Fact label="Seal number">{record.sealNo}</Fact>
-      <Fact label="Account number given">{record.accountNo}</Fact>
-      {record.flags.includes('account_mismatch') && <Fact label="Account number on file">{customer.accountNo}</Fact>}
+      <Fact label="Initial reading">{valueInWords(record, 'reading')}</Fact>
+      <Fact label="Seal number">{valueInWords(record, 'sealNo')}</Fact>
+      <Fact label="Account number given">{valueInWords(record, 'accountNo')}</Fact>
+      <DetailsThen record={record} then={customer} now={record.jobId === story.jobId ? story.customer : null} />
       <Fact label="GPS accuracy">±{distanceInWords(record.accuracyM)}</Fact>
-      <Fact label="From the address">{distanceInWords(record.distanceM)}</Fact>
+      <Fact label={approximate ? 'From the approximate pin' : 'From the address'}>
+        {distanceInWords(record.distanceM)}
+      </Fact>
       <Fact label="Captured">{clock.when(record.capturedAt)}</Fact>
       <Fact label="Arrived">{wasSentLate(record.capturedAt, record.syncedAt) && clock.when(record.syncedAt)}</Fact>
       {withMap && (
@@ -54,10 +84,11 @@ function Record({ record, customer, withMap }) {
 }
 
 /** A meter's installation records, the latest first. */
-export default function Records({ meter: { installations, customer } }) {
+export default function Records({ meter }) {
+  const { installations } = meter;
   return [...installations].reverse().map((record, index) => (
     <Section key={record.id} title={index ? `Earlier attempt ${installations.length - index}` : 'Installation record'}>
-      <Record record={record} customer={customer} withMap={!index} />
+      <Record record={record} story={meter} withMap={!index} />
     </Section>
   ));
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useClock } from '@/components/hooks/useClock';
-import { eventReason, eventTitle, lateArrival } from '@/components/meters/eventWords';
+import { eventReason, eventTitle, eventTone, lateArrival } from '@/components/meters/eventWords';
 import { AppText, Button, Card, Column, LinkRow, Section, TimelineEntry } from '@/components/ui';
-import { statusLooks } from '@/styles/tokens';
 import styles from './styles';
 
 const RECENT = 8;
@@ -33,7 +32,7 @@ export function ActivityRow({ row }) {
         </AppText>
       )}
       <TimelineEntry
-        tone={statusLooks[row.to].tone}
+        tone={eventTone(row)}
         title={eventTitle(row)}
         time={clock.timeOf(row.at)}
         lines={[serialsInWords(row), eventReason(row), lateArrival(row, clock)]}

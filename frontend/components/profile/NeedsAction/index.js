@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { countOf, isStuck, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
-import { useTask } from '@/components/hooks/useTask';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { lateRecordInWords, MarkChecked } from '@/components/meters/OnAWall';
 import { callPerson, mailPerson } from '@/components/people/contact';
-import { Button, Card, Column, Divider, LinkRow, Problem, Row, Section } from '@/components/ui';
+import { Button, Card, Column, Divider, LinkRow, Row, Section } from '@/components/ui';
 import { statusLooks } from '@/styles/tokens';
 import { SPECIAL_LISTS } from '../specialLists';
 import styles from './styles';
@@ -22,30 +21,6 @@ function Item({ children, ...row }) {
 }
 
 const Remedy = (props) => <Button small harmless kind="plain" {...props} />;
-
-function RefusedRecord({ record: { id, serial, capturedAt, arrivedAt }, contact, onOpen }) {
-  const { commands } = useWorkspace();
-  const clock = useClock();
-  const task = useTask();
-  return (
-    <Item
-      icon="warning-outline"
-      tone="danger"
-      title={`${serial} may already be on a wall`}
-      text={`Its record was captured ${clock.when(capturedAt)} and arrived ${clock.when(arrivedAt)}, after the meter was reassigned. It was refused.`}
-      onPress={onOpen}
-    >
-      {contact}
-      <Remedy
-        harmless={false}
-        label="Mark as checked"
-        busy={task.busy}
-        onPress={() => task.run(() => commands.markChecked(id))}
-      />
-      <Problem error={task.error} />
-    </Item>
-  );
-}
 
 /** Groups of meters that need something. `list` opens them, and `filter` finds them for the picker. */
 function groupsOf({ counts, workload, presence }, today) {
@@ -119,7 +94,16 @@ export default function NeedsAction({ installer, assignAll, showMeters }) {
       </Item>
     ),
     ...installer.refusedRecords.map((record) => (
-      <RefusedRecord key={record.id} record={record} contact={contact} onOpen={openMeter(record.serial)} />
+      <Item
+        key={record.id}
+        icon="warning-outline"
+        tone="danger"
+        {...lateRecordInWords(record, clock)}
+        onPress={openMeter(record.serial)}
+      >
+        {contact}
+        <MarkChecked id={record.id} />
+      </Item>
     )),
     ...installer.started
       .filter(({ startedAt }) => isStuck(startedAt, clock.now))
