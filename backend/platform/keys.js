@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import sql from 'sql-template-tag';
 import { createCipher, KEY_VERSION } from './cipher.js';
 import { StartError } from './config.js';
 import { renameDurably } from './disk.js';
@@ -58,10 +59,9 @@ export const unlock = (config, db) =>
     if (usesKeyFile(config) && !fs.existsSync(keyFileOf(config)) && !(await knownFingerprint(owner)))
       generateKey(keyFileOf(config));
     const cipher = existingCipher(config);
-    await owner.query('insert into encryption_keys values ($1, $2) on conflict do nothing', [
-      KEY_VERSION,
-      fingerprintOf(cipher),
-    ]);
+    await owner.query(sql`
+      insert into encryption_keys (version, fingerprint_hash) values (${KEY_VERSION}, ${fingerprintOf(cipher)})
+      on conflict do nothing`);
     await refuseOtherKey(config, owner, cipher);
     return cipher;
   });

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { DAY, HOUR, SECOND } from '#rules';
 
 // Far longer than a phone stays offline, so that a late retry still finds its first result.
@@ -11,12 +12,11 @@ const WORN_TABLES = `
 
 export async function removeExpired({ db, now }) {
   const moment = now();
-  await db.service.query('delete from sign_in_codes where expires_at < $1', [moment]);
-  await db.service.query(`delete from sign_in_tries where at < $1::timestamptz - interval '1 hour'`, [moment]);
-  await db.service.query('delete from sessions where expires_at < $1', [moment]);
-  await db.service.query('delete from idempotency_keys where created_at < $1', [
-    new Date(Date.parse(moment) - IDEMPOTENCY_KEY_MS),
-  ]);
+  const ago = (milliseconds) => new Date(Date.parse(moment) - milliseconds);
+  await db.service.query(sql`delete from sign_in_codes where expires_at < ${moment}`);
+  await db.service.query(sql`delete from sign_in_tries where at < ${ago(HOUR)}`);
+  await db.service.query(sql`delete from sessions where expires_at < ${moment}`);
+  await db.service.query(sql`delete from idempotency_keys where created_at < ${ago(IDEMPOTENCY_KEY_MS)}`);
   // A zero count is as good as none, and past days would otherwise pile up.
   await db.withOwner((owner) =>
     owner.query(

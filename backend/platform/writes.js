@@ -1,13 +1,13 @@
+import sql from 'sql-template-tag';
 import { Refusal } from '#rules';
 
 // Stands in place of a request whose sender has been told that it did not go through.
 const ABANDONED = 'abandoned';
 
-const CLAIM = `
-  insert into idempotency_keys (uid, key, request, result, created_at) values ($1, $2, $3, '', $4)
+const claim = (uid, key, request, at) => sql`
+  insert into idempotency_keys (uid, key, request, result, created_at) values (${uid}, ${key}, ${request}, '', ${at})
   on conflict do nothing returning key`;
-const STORE = 'update idempotency_keys set result = $3 where uid = $1 and key = $2';
-const STORED = 'select request, result from idempotency_keys where key = $1';
+const storedUnder = (key) => sql`select request, result from idempotency_keys where key = ${key}`;
 
 const LOST_A_RACE = ['40001', '40P01'];
 const MOST_ROUNDS = 10;
@@ -37,15 +37,18 @@ export function storedResult(cipher, stored, request) {
  */
 export async function writeOnce({ db, cipher, live, now }, account, work) {
   const { uid, write } = account;
-  const store = (writer, result) => write && writer.query(STORE, [uid, write.key, cipher.seal('result', result)]);
+  const store = (writer, result) =>
+    write &&
+    writer.query(sql`
+      update idempotency_keys set result = ${cipher.seal('result', result)} where uid = ${uid} and key = ${write.key}`);
 
   const attempt = () =>
     db.as(account).transaction(async (tx) => {
       if (write) {
         const request = cipher.hash('request', JSON.stringify(write.request)).toString('base64');
         // A simultaneous copy waits here for the first to commit.
-        const [claimed] = await tx.service.query(CLAIM, [uid, write.key, request, now()]);
-        if (!claimed) return { result: storedResult(cipher, (await tx.query(STORED, [write.key]))[0], request) };
+        const [claimed] = await tx.service.query(claim(uid, write.key, request, now()));
+        if (!claimed) return { result: storedResult(cipher, (await tx.query(storedUnder(write.key)))[0], request) };
       }
       const done = await work(tx);
       await store(tx.service, done.result);
@@ -61,7 +64,7 @@ export async function writeOnce({ db, cipher, live, now }, account, work) {
 
 /** Whether the write with this key went through. If it did not, it never will: the answer stays true. */
 export async function settleWrite({ db, cipher, now }, account, key) {
-  await db.service.query(CLAIM, [account.uid, key, ABANDONED, now()]);
-  const [stored] = await db.as(account).query(STORED, [key]);
+  await db.service.query(claim(account.uid, key, ABANDONED, now()));
+  const [stored] = await db.as(account).query(storedUnder(key));
   return stored.request === ABANDONED ? { done: false } : { done: true, result: cipher.open('result', stored.result) };
 }

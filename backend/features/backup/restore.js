@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import sql, { raw } from 'sql-template-tag';
 import { StartError } from '#platform/config.js';
 import {
   appliedMigrations,
@@ -23,8 +24,7 @@ async function refuseDatabaseInUse(client) {
       throw new StartError(`The database already holds data, and was left as it is. ${USE_A_NEW_ONE}`);
   }
   const servers = await client.query(
-    'select from pg_stat_activity where datname = current_database() and application_name = $1',
-    [LISTENER_NAME],
+    sql`select from pg_stat_activity where datname = current_database() and application_name = ${LISTENER_NAME}`,
   );
   if (servers.rows.length) throw new StartError('A server is running on this database. Stop it first.');
 }
@@ -45,11 +45,10 @@ async function load(client, frames) {
   for await (const { table, rows } of frames) {
     const columns = tables.get(table);
     if (!columns) throw new StartError(`The backup holds a table that is not Meter Tracker's: ${table}.`);
-    await client.query(
-      `insert into ${table} (${columns}) overriding system value
-       select ${columns} from json_populate_recordset(null::${table}, $1)`,
-      [`[${rows}]`],
-    );
+    const [target, named] = [table, columns.join()].map(raw);
+    await client.query(sql`
+      insert into ${target} (${named}) overriding system value
+      select ${named} from json_populate_recordset(null::${target}, ${`[${rows}]`})`);
   }
 
   for (const table of tables.keys()) await client.query(`alter table ${table} enable trigger user; analyze ${table}`);
@@ -74,7 +73,7 @@ export async function restore(config, path) {
       await refuseDatabaseInUse(client);
       await migrateTo(client, migrations).catch((error) => Promise.reject(explainOpenError(config, error)));
       await load(client, frames);
-      for (const { name, value } of sequences) await client.query('select setval($1, $2)', [name, value]);
+      for (const { name, value } of sequences) await client.query(sql`select setval(${name}, ${value})`);
       await migrateInTransaction(client);
     });
     return createdAt;

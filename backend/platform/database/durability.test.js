@@ -50,7 +50,7 @@ async function write({ staff, supervisor, installer, register }, acknowledged) {
 
 const STORED = `
   select serial || ' registered' as step from meters
-  union all select serial || ' customer' from meters where customer is not null
+  union all select serial || ' customer' from meters where job_id is not null
   union all select serial || ' ' || to_status from status_events`;
 
 test(

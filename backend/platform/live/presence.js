@@ -1,24 +1,25 @@
+import sql from 'sql-template-tag';
 import { overseersOf, SECOND } from '#rules';
 
 const BEAT_MS = 5 * SECOND;
 const DEAD_AFTER = '15 seconds';
 const GATHER_MS = 30;
 
-const RECORD = `
+const recordChanges = (processId, changes) => sql`
   with changes as (
-    select * from jsonb_to_recordset($2) as c (uid uuid, online boolean, "heardAt" timestamptz)
+    select * from jsonb_to_recordset(${JSON.stringify(changes)}) as c (uid uuid, online boolean, "heardAt" timestamptz)
   ), joined as (
-    insert into connected_phones select uid, $1 from changes where online on conflict do nothing
+    insert into connected_phones (uid, process_id) select uid, ${processId} from changes where online on conflict do nothing
   ), gone as (
-    delete from connected_phones where process_id = $1 and uid = any (array(select uid from changes where not online))
+    delete from connected_phones where process_id = ${processId} and uid = any (array(select uid from changes where not online))
   )
-  insert into phones as p (uid, org_id, last_contact_at) 
+  insert into phones as p (uid, org_id, last_contact_at)
   select uid, org_id, "heardAt" from changes join users using (uid) order by uid
   on conflict (uid) do update set last_contact_at = greatest(p.last_contact_at, excluded.last_contact_at)`;
 
-const BURY = `
+const buryProcesses = (id, silence) => sql`
   with dead as (
-    delete from server_processes where id = $1 or seen_at < now() - $2::interval returning id, seen_at
+    delete from server_processes where id = ${id} or seen_at < now() - ${silence}::interval returning id, seen_at
   ), last_heard as (
     update phones p set last_contact_at = greatest(p.last_contact_at, dead.seen_at)
     from connected_phones c join dead on dead.id = c.process_id where p.uid = c.uid
@@ -43,7 +44,7 @@ export async function startPresence({ db, hub, processId, publish, log }) {
     if (!changes.length) return;
     changed.clear();
     try {
-      await db.service.query(RECORD, [processId, JSON.stringify(changes)]);
+      await db.service.query(recordChanges(processId, changes));
     } catch (error) {
       for (const change of changes) if (!changed.has(change.uid)) changed.set(change.uid, change);
       throw error;
@@ -62,15 +63,15 @@ export async function startPresence({ db, hub, processId, publish, log }) {
   }
 
   async function bury(id, silence) {
-    if ((await db.service.query(BURY, [id, silence])).length) publish([{ gap: true }]);
+    if ((await db.service.query(buryProcesses(id, silence))).length) publish([{ gap: true }]);
   }
 
   async function beat() {
-    const alive = await db.service.query('update server_processes set seen_at = now() where id = $1 returning id', [
-      processId,
-    ]);
+    const alive = await db.service.query(
+      sql`update server_processes set seen_at = now() where id = ${processId} returning id`,
+    );
     if (!alive.length) {
-      await db.service.query('insert into server_processes values ($1, now())', [processId]);
+      await db.service.query(sql`insert into server_processes (id, seen_at) values (${processId}, now())`);
       hub.members.forEach(note);
     }
     await bury(null, DEAD_AFTER);

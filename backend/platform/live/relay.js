@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
+import sql from 'sql-template-tag';
 import { SECOND } from '#rules';
 
 export const LISTENER_NAME = 'meter-tracker listener';
@@ -39,7 +40,7 @@ export function createSender({ db, processId }) {
       await sleep(GATHER_MS);
       try {
         const payloads = pack(processId, outbox.splice(0));
-        await db.service.query('select pg_notify($1, payload) from unnest($2::text[]) payload', [CHANNEL, payloads]);
+        await db.service.query(sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`);
       } catch {
         if (stopped) break;
         await sleep(RETRY_MS);
