@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { pkcePair } from '#testing/caller.js';
-import { CUSTOMER, install, installForm, move } from '#testing/rollout.js';
+import { correct, CUSTOMER, install, installForm, move } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
 
 const world = sharedRollout();
@@ -12,7 +12,7 @@ const EVERYONE = [...OVERSEERS, ...INSTALLERS];
 let routes, secrets;
 
 /** Every route: who may call it, and a well-formed request for something of `installer`'s. */
-function describeRoutes({ meter, record, refusedId, spare }) {
+function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
   const { installer, company } = world;
   const { serial, version: expectedVersion } = meter;
   const { uid, email } = installer;
@@ -73,7 +73,16 @@ function describeRoutes({ meter, record, refusedId, spare }) {
     'GET /meters/:serial': [EVERYONE, { params: { serial } }],
     'PUT /meters/:serial/customer': [
       SUPERVISORS,
-      { params: { serial }, body: { ...CUSTOMER, plannedDate: '2031-01-01', note: 'x' } },
+      {
+        params: { serial },
+        body: {
+          ...CUSTOMER,
+          plannedDate: '2031-01-01',
+          note: 'x',
+          phone: '0800 555',
+          expectedRevision: meter.revision,
+        },
+      },
     ],
     'POST /meters/:serial/transitions': [
       EVERYONE,
@@ -82,11 +91,41 @@ function describeRoutes({ meter, record, refusedId, spare }) {
         body: { to: 'failed', expectedVersion, reason: 'other', note: 'x', location, queuedInstallAt: location.at },
       },
     ],
+    'POST /corrections': [
+      EVERYONE,
+      {
+        body: {
+          kind: 'withdraw',
+          reason: 'x',
+          meters: [{ serial, expectedVersion }],
+          replacement: 'NEW0001',
+          jobId: waitingId,
+          cancelJob: false,
+          seenRevision: 1,
+          capturedAt: location.at,
+        },
+      },
+    ],
+    'POST /meters/:serial/amendments': [
+      INSTALLERS,
+      {
+        params: { serial: record.meterSerial },
+        body: { expectedVersion: record.meter.version, reading: 1, sealNo: 'x', accountNo: 'x', seenRevision: 1 },
+      },
+    ],
     'POST /installations': [
       INSTALLERS,
       { record: { reading: 1, sealNo: 'x', lat: 6, capturedAt: location.at, mocked: false }, meter },
     ],
     'GET /installations/:id/photos/:position': [EVERYONE, { params: { id: record.id, position: 1 } }],
+    'GET /jobs': [SUPERVISORS, { query: { ...page, cancelled: false } }],
+    'GET /jobs/:id': [OVERSEERS, { params: { id: waitingId } }],
+    'PUT /jobs/:id': [
+      SUPERVISORS,
+      { params: { id: waitingId }, body: { ...CUSTOMER, area: 'x', expectedRevision: 1 } },
+    ],
+    'PATCH /jobs/:id': [SUPERVISORS, { params: { id: waitingId }, body: { cancelled: true } }],
+    'POST /jobs/on-account': [SUPERVISORS, { body: { accountNo: CUSTOMER.accountNo, jobId: waitingId } }],
     'POST /jobs/sync': [INSTALLERS, { body: { held: [['NEW0001', 1]] } }],
     'POST /jobs/report': [
       INSTALLERS,
@@ -126,7 +165,9 @@ beforeAll(async () => {
   await refusalOf(install(installer, taken));
   const [refused] = (await supervisor.get(`/installers/${installer.uid}`)).refusedRecords;
   const meter = await meterIn('in_progress', { customer: { plannedDate: '2031-01-01' } });
-  routes = describeRoutes({ meter, record, refusedId: refused.id, spare });
+  const released = await meterIn('allocated');
+  await correct(supervisor, 'release', released);
+  routes = describeRoutes({ meter, record, refusedId: refused.id, spare, waitingId: released.jobId });
   const { uid, displayName, email } = installer;
   secrets = [uid, displayName, email, meter.serial, record.meterSerial, ...Object.values(CUSTOMER).map(String)];
 });
@@ -151,8 +192,9 @@ test('every route but the public ones refuses a caller with no token, or with an
 test.each(['rivalSupervisor', 'rivalInstaller', 'colleague'])(
   'no route gives %s the installer’s data, or changes it',
   async (who) => {
-    const { staff, installer } = world;
-    const state = () => Promise.all(['/meters', `/installers/${installer.uid}`].map((path) => staff.get(path)));
+    const { staff, supervisor, installer } = world;
+    const state = () =>
+      Promise.all([staff.get('/meters'), staff.get(`/installers/${installer.uid}`), supervisor.get('/jobs')]);
     const before = await state();
     for (const name of guardedRoutes()) {
       const request = routes[name][1] ?? {};

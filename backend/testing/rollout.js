@@ -46,6 +46,24 @@ export const move = (user, meter, to, more) =>
 export const install = async (installer, meter, record, photos) =>
   installer.post('/installations', await installForm(meter, record, photos));
 
+export const asSeen = (meters) => [meters].flat().map(({ serial, version }) => ({ serial, expectedVersion: version }));
+
+/** Corrects one meter or several, and gives all that changed. */
+export const correct = async (user, kind, meters, more) =>
+  (await user.post('/corrections', { kind, reason: 'A slip', meters: asSeen(meters), ...more })).items;
+
+/** Saves the form of a meter's job, or of a waiting job, as it was loaded but for `changes`. */
+export const edit = (supervisor, { serial, id, customer, note, plannedDate, revision }, changes) =>
+  supervisor.put(serial ? `/meters/${serial}/customer` : `/jobs/${id}`, {
+    ...customer,
+    note,
+    plannedDate,
+    expectedRevision: revision,
+    ...changes,
+  });
+
+export const reread = (user, { serial }) => user.get(`/meters/${serial}`);
+
 const ROUTES = {
   registered: [],
   allocated: ['allocated'],
@@ -94,6 +112,11 @@ export async function startRollout(backend, { timeZone = 'Africa/Lagos' } = {}) 
     return serials;
   }
 
+  /** A new meter in a company's stock, with no job. */
+  async function spareMeter(mapOrgId = company.id) {
+    return (await staff.post('/allocations', { serials: await register(1), mapOrgId })).items[0];
+  }
+
   /** A new meter, taken to `status` by the people entitled to. It has a customer once allocated. */
   async function meterIn(
     status,
@@ -125,5 +148,5 @@ export async function startRollout(backend, { timeZone = 'Africa/Lagos' } = {}) 
     return meterIn('assigned', options).finally(() => backend.setClock(Date.now()));
   }
 
-  return { staff, company, rival, ...people, join, register, meterIn, olderJob };
+  return { staff, company, rival, ...people, join, register, spareMeter, meterIn, olderJob };
 }

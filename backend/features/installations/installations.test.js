@@ -98,12 +98,14 @@ describe('evidence flags', () => {
     [metresNorth(299.9), []],
     [metresNorth(300.1), ['far_from_address']],
     [{ mocked: true }, ['mocked_location']],
-    [{ accountNo: 'ac 7731/0042' }, []],
-    [{ accountNo: 'AC-7731-42' }, ['account_mismatch']],
-  ])('%j raises %j, and overwrites nothing', async (record, flags) => {
-    const { meterSerial } = await installNew(record);
-    expect(await world.staff.get(`/meters/${meterSerial}`)).toMatchObject({
-      customer: CUSTOMER,
+    [{ accountNo: 'ac 7731/0051' }, [], { accountNo: 'AC-7731-0051' }],
+    [{ accountNo: 'AC-7731-52' }, ['account_mismatch'], { accountNo: 'AC-7731-0052' }],
+    [metresNorth(5000), [], { approximate: true }],
+  ])('%j raises %j, and overwrites nothing', async (record, flags, customer) => {
+    const meter = await world.meterIn('in_progress', { customer });
+    await install(world.installer, meter, record);
+    expect(await world.staff.get(`/meters/${meter.serial}`)).toMatchObject({
+      customer: meter.customer,
       installations: [{ flags }],
     });
   });

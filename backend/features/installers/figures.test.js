@@ -42,8 +42,8 @@ async function play(history, name) {
   const meters = [];
   for (let index = 0; index < METERS; index += 1) {
     const plannedDate = [null, lagosDay(end - DAY), lagosDay(end), lagosDay(end + DAY)][index % 4];
-    const { serial, version } = await meterIn('allocated', { supervisor, customer: { plannedDate } });
-    meters.push({ serial, version, plannedDate, status: 'allocated' });
+    const { serial, version, customer } = await meterIn('allocated', { supervisor, customer: { plannedDate } });
+    meters.push({ serial, version, customer, plannedDate, status: 'allocated' });
   }
   const [log, refused] = [[], []];
 

@@ -50,7 +50,13 @@ test('search reads a serial as it is printed, and has no wildcards', async () =>
 test('pins leave out meters with no place, and every other customer detail', async () => {
   const { lat, lng } = CUSTOMER;
   expect(await everyPage(world.supervisor, '/pins?limit=1')).toEqual(
-    [meters.early, meters.started, meters.colleagues].map(({ serial, status }) => ({ serial, status, lat, lng })),
+    [meters.early, meters.started, meters.colleagues].map(({ serial, status }) => ({
+      serial,
+      status,
+      lat,
+      lng,
+      approximate: false,
+    })),
   );
 });
 

@@ -14,6 +14,8 @@ const tableNames = async () =>
 // For each table, the rows that staff, a supervisor and an installer may read.
 const COMPANY = 'map_org_id = :org';
 const HELD = 'serial in (select serial from meters where installer_id = :uid)';
+const HELD_JOBS = '(select job_id from meters where installer_id = :uid)';
+const OF_HELD_JOB = `job_id in ${HELD_JOBS}`;
 const photosOf = (condition) => `installation_id in (select id from installations where ${condition})`;
 const NOBODY = ['false', 'false', 'false'];
 const VISIBLE = {
@@ -24,10 +26,12 @@ const VISIBLE = {
   former_members: ['true', 'org_id = :org', 'false'],
   batches: ['true', 'false', 'false'],
   meters: ['true', COMPANY, HELD],
-  status_events: ['true', COMPANY, HELD],
-  installations: ['true', COMPANY, HELD],
-  photos: ['true', photosOf(COMPANY), photosOf(HELD)],
-  refused_records: ['true', COMPANY, 'false'],
+  jobs: ['true', COMPANY, `id in ${HELD_JOBS}`],
+  job_revisions: ['true', COMPANY, OF_HELD_JOB],
+  status_events: ['true', COMPANY, `${OF_HELD_JOB} or job_id is null and ${HELD} and ${COMPANY}`],
+  installations: ['true', COMPANY, OF_HELD_JOB],
+  photos: ['true', photosOf(COMPANY), photosOf(OF_HELD_JOB)],
+  refused_records: ['true', COMPANY, `${OF_HELD_JOB} or ${HELD} and ${COMPANY}`],
   meter_counts: ['true', COMPANY, 'installer_id = :uid'],
   open_job_counts: ['true', COMPANY, 'false'],
   work_tallies: ['true', COMPANY, 'false'],
@@ -43,7 +47,7 @@ beforeAll(async () => {
     { installer: colleague },
     { supervisor: rivalSupervisor, installer: rivalInstaller },
   ]) {
-    await meterIn('verified', crew);
+    await meterIn('verified', { ...crew, customer: CUSTOMER });
     const { serial, version } = await meterIn('assigned', crew);
     const start = { to: 'in_progress', expectedVersion: version };
     await crew.installer.post(`/meters/${serial}/transitions`, start, { 'idempotency-key': serial });
@@ -64,7 +68,7 @@ test.each(PEOPLE)('an unfiltered SELECT on each table gives %s exactly their row
   for (const table of await tableNames()) {
     const condition = (VISIBLE[table] ?? NOBODY)[['staff', 'map_user', 'installer'].indexOf(role)];
     const owned = (where) => world.backend.sql(`select * from ${table} where ${where}`);
-    const expected = await owned(condition.replace(':uid', `'${uid}'`).replace(':org', `'${orgId}'`));
+    const expected = await owned(condition.replaceAll(':uid', `'${uid}'`).replaceAll(':org', `'${orgId}'`));
     const seen = await rowsUnlessDenied(as(world[name]).query(`select * from ${table}`));
     expect(asText(seen), table).toEqual(asText(expected));
     if (VISIBLE[table]) expect(await owned('true'), `${table} has rows to hide`).not.toEqual([]);
@@ -77,7 +81,16 @@ test('the idle role can read no table, and the service role nothing about meters
     const asIdle = db.withOwner((owner) => owner.query(`set local role meter_idle; select from ${table}`));
     await expect(asIdle, table).rejects.toMatchObject({ code: DENIED });
   }
-  for (const table of ['meters', 'status_events', 'installations', 'photos', 'notifications', 'idempotency_keys'])
+  for (const table of [
+    'meters',
+    'jobs',
+    'job_revisions',
+    'status_events',
+    'installations',
+    'photos',
+    'notifications',
+    'idempotency_keys',
+  ])
     await expect(db.service.query(`select * from ${table}`), table).rejects.toMatchObject({ code: DENIED });
 });
 
@@ -87,6 +100,14 @@ test.each([
   'update meters set version = 1',
   `insert into meters (serial, status) values ('FORGED1', 'verified')`,
   `update installations set review_status = 'verified'`,
+  'update meters set job_id = null',
+  'update meters set withdrawn = true',
+  'update jobs set map_org_id = actor_org()',
+  'update jobs set serial = null',
+  `update job_revisions set details = ''`,
+  'update refused_records set checked_at = now()',
+  'delete from job_revisions',
+  'delete from jobs',
   'delete from status_events',
   'delete from meters',
   'update work_tallies set count = 0',
