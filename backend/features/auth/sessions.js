@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { DAY, inviteExpiry, inviteHasExpired, Refusal } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 
@@ -9,36 +10,31 @@ const expiryFrom = (moment) => new Date(Date.parse(moment) + SESSION_MS);
 
 /** The one place where sessions end, with their access tokens, sockets and push tokens. Gives the events to publish. */
 export async function endSessions(service, { uids = [], sessionId, except }) {
-  const ended = await service.query(
-    `update sessions set ended = true, push_token = null, push_token_hash = null
-     where (uid = any ($1) or id = $2) and id is distinct from $3 and not ended returning uid`,
-    [uids, sessionId, except],
-  );
+  const ended = await service.query(sql`
+    update sessions set ended = true, push_token = null, push_token_hash = null
+    where (uid = any (${uids}) or id = ${sessionId}) and id is distinct from ${except} and not ended returning uid`);
   return [...new Set(ended.map(({ uid }) => uid))].map((uid) => ({ account: uid }));
 }
 
 // The locks make a sign-in finish before a disabling, which then ends it, or fail after it.
-const CANDIDATE = `
+const candidate = (emailHash) => sql`
   select uid, org_id, status, invited_at from users u join organisations o on o.id = u.org_id
-  where email_hash = $1 and o.active and status <> 'disabled' for no key update of u for share of o`;
+  where email_hash = ${emailHash} and o.active and status <> 'disabled' for no key update of u for share of o`;
 
 /** Signs in the owner of a proven address. The first time, within the invite's term, activates the account. */
 export async function signIn({ db, cipher, live, accessTokens, now }, email) {
   const refreshToken = randomBytes(32).toString('base64url');
   const session = await db.service.transaction(async (tx) => {
-    const [user] = await tx.query(CANDIDATE, [cipher.hash('email', email)]);
+    const [user] = await tx.query(candidate(cipher.hash('email', email)));
     if (!user) throw new Refusal('account_not_activated');
     const { uid, org_id: orgId, status } = user;
     if (inviteHasExpired({ status, inviteExpiresAt: inviteExpiry(user.invited_at) }, Date.parse(now())))
       throw new Refusal('account_not_activated', INVITE_EXPIRED);
-    await tx.query(`update users set status = 'active', activated_at = coalesce(activated_at, $2) where uid = $1`, [
-      uid,
-      now(),
-    ]);
-    const [{ id }] = await tx.query(
-      'insert into sessions (token_hash, uid, expires_at) values ($1, $2, $3) returning id',
-      [cipher.hash('session', refreshToken), uid, expiryFrom(now())],
-    );
+    await tx.query(sql`
+      update users set status = 'active', activated_at = coalesce(activated_at, ${now()}) where uid = ${uid}`);
+    const [{ id }] = await tx.query(sql`
+      insert into sessions (token_hash, uid, expires_at)
+      values (${cipher.hash('session', refreshToken)}, ${uid}, ${expiryFrom(now())}) returning id`);
     return { uid, orgId, sessionId: id };
   });
   live.publish([installerUpdated(session.uid, session.orgId)]);
@@ -51,11 +47,11 @@ const markOf = (cipher, sessionId) => `${sessionId}.${cipher.hash('session mark'
 /** The session that issued a refresh token, and whether the token `isSpent`. */
 async function sessionOf({ db, cipher, now }, refreshToken) {
   const [marked] = refreshToken.split('.');
-  const [session] = await db.service.query(
-    `select id as "sessionId", uid, $1 not in (token_hash, coalesce(previous_token_hash, '')) as "isSpent" from sessions
-     where (token_hash = $1 or previous_token_hash = $1 or id = $2) and expires_at > $3`,
-    [cipher.hash('session', refreshToken), refreshToken.startsWith(markOf(cipher, marked)) ? marked : null, now()],
-  );
+  const markedId = refreshToken.startsWith(markOf(cipher, marked)) ? marked : null;
+  const hash = cipher.hash('session', refreshToken);
+  const [session] = await db.service.query(sql`
+    select id as "sessionId", uid, ${hash} not in (token_hash, coalesce(previous_token_hash, '')) as "isSpent" from sessions
+    where (token_hash = ${hash} or previous_token_hash = ${hash} or id = ${markedId}) and expires_at > ${now()}`);
   return session;
 }
 
@@ -73,11 +69,10 @@ export async function refreshSession(platform, refreshToken) {
   if (!session) throw new Refusal('session_ended');
   await accounts.find(session);
   const successor = markOf(cipher, session.sessionId) + cipher.hash('next session', refreshToken).toString('base64url');
-  const [rotated] = await db.service.query(
-    `update sessions set token_hash = $2, previous_token_hash = $1, expires_at = $3
-     where (token_hash = $1 or previous_token_hash = $1) and not ended returning id`,
-    [cipher.hash('session', refreshToken), cipher.hash('session', successor), expiryFrom(now())],
-  );
+  const [hash, nextHash] = [refreshToken, successor].map((token) => cipher.hash('session', token));
+  const [rotated] = await db.service.query(sql`
+    update sessions set token_hash = ${nextHash}, previous_token_hash = ${hash}, expires_at = ${expiryFrom(now())}
+    where (token_hash = ${hash} or previous_token_hash = ${hash}) and not ended returning id`);
   if (!rotated) throw new Refusal('session_ended');
   return { accessToken: accessTokens.issue(session), refreshToken: successor };
 }

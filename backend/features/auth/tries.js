@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { HOUR, SECOND } from '#rules';
 import { PEOPLE_PER_ADDRESS, tooFast } from '#platform/http/rates.js';
 
@@ -7,20 +8,24 @@ export const WRONG_GUESSES_PER_CODE = 5;
 // So many networks must use up their share of an address's guesses before its owner needs the long code.
 const NETWORKS_SHARING_GUESSES = 4;
 
-const IN_THE_HOUR = `
-  select count(*) filter (where email_hash = $2 and network_hash = $3) as own,
-    count(*) filter (where email_hash = $2) as address, count(*) filter (where network_hash = $3) as network,
-    min(at) filter (where email_hash = $2 and network_hash = $3) as own_since,
-    min(at) filter (where network_hash = $3) as network_since
-  from sign_in_tries where kind = $1 and (email_hash = $2 or network_hash = $3) and at > $4::timestamptz - interval '1 hour'`;
+const inTheHour = (kind, emailHash, networkHash, at) => sql`
+  select count(*) filter (where same_address and same_network) as own,
+    count(*) filter (where same_address) as address, count(*) filter (where same_network) as network,
+    min(at) filter (where same_address and same_network) as own_since,
+    min(at) filter (where same_network) as network_since
+  from (select kind, at, email_hash = ${emailHash} as same_address, network_hash = ${networkHash} as same_network
+        from sign_in_tries) tries
+  where kind = ${kind} and (same_address or same_network) and at > ${at}::timestamptz - interval '1 hour'`;
 
 /** The past hour's tries of one `kind`. Requests for one address take turns, so that none slips past a limit. */
 async function triesOf({ cipher, now }, tx, kind, { email, network }) {
-  const values = [kind, cipher.hash('email', email), cipher.hash('network', network), now()];
-  await tx.query('select pg_advisory_xact_lock($1)', [values[1].readInt32BE()]);
-  const [counts] = await tx.query(IN_THE_HOUR, values);
-  const add = 'insert into sign_in_tries (kind, email_hash, network_hash, at) values ($1, $2, $3, $4) returning id';
-  return { ...counts, add: async () => (await tx.query(add, values))[0].id };
+  const [emailHash, networkHash, at] = [cipher.hash('email', email), cipher.hash('network', network), now()];
+  await tx.query(sql`select pg_advisory_xact_lock(${emailHash.readInt32BE()})`);
+  const [counts] = await tx.query(inTheHour(kind, emailHash, networkHash, at));
+  const add = sql`
+    insert into sign_in_tries (kind, email_hash, network_hash, at)
+    values (${kind}, ${emailHash}, ${networkHash}, ${at}) returning id`;
+  return { ...counts, add: async () => (await tx.query(add))[0].id };
 }
 
 /** Runs `send` within the limits on mailed codes. A send that fails is not counted. */
@@ -37,7 +42,7 @@ export async function countingCode(platform, asker, send) {
   try {
     await send();
   } catch (error) {
-    await db.service.query('delete from sign_in_tries where id = $1', [id]);
+    await db.service.query(sql`delete from sign_in_tries where id = ${id}`);
     throw error;
   }
 }

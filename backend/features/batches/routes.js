@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { inputs } from '#rules';
 import { STAFF } from '#platform/http/guard.js';
@@ -33,12 +34,10 @@ export default function batchRoutes(app, platform) {
     '/batches',
     { config: STAFF, schema: { querystring: pageQuery(), response: { 200: pageOf(Batch) } } },
     async ({ account, query: { limit, cursor } }) => {
-      const rows = await platform.db.as(account).query(
-        `select * from batches
-         where $1::uuid is null or (created_at, id) < ((select created_at from batches where id = $1), $1)
-         order by created_at desc, id desc limit $2`,
-        [cursor, limit + 1],
-      );
+      const rows = await platform.db.as(account).query(sql`
+        select * from batches
+        where ${cursor}::uuid is null or (created_at, id) < ((select created_at from batches where id = ${cursor}), ${cursor})
+        order by created_at desc, id desc limit ${limit + 1}`);
       return toPage(
         rows,
         limit,

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { metresBetween, Refusal } from '#rules';
 import { aliasesOfRegion, countryNames, countryOf } from './regions.js';
 import { findTowns } from './towns.js';
@@ -18,10 +19,9 @@ const closeTogether = (points) =>
 
 /** A stretch is a street within one town and postcode, together with the reading of the address that named it. */
 async function findStretches(db, readings) {
-  const rows = await db.query(
-    'select street, json_agg(place) as places from streets where street = any($1) group by 1',
-    [readings.map(({ street }) => street)],
-  );
+  const rows = await db.query(sql`
+    select street, json_agg(place) as places from streets
+    where street = any (${readings.map(({ street }) => street)}) group by 1`);
   const places = new Map(rows.map(({ street, places }) => [street, places]));
   return readings.flatMap(({ street, number, completed, runsOn, rest }) =>
     (places.get(street) ?? []).map((place) => {
@@ -53,11 +53,10 @@ async function findHouse(db, stretches, unit) {
   const [{ street, number }] = stretches;
   // “27, flat A” may be the house that the data calls 27A.
   const numbers = /^[A-Z]$/.test(unit) ? [number, number + unit] : [number];
-  const [box] = await db.query(
-    `select min(south) as south, max(north) as north, min(west) as west, max(east) as east
-     from houses where street = $1 and place = any($2) and number = any($3) having bool_or(number = $4)`,
-    [street, stretches.map(({ place }) => place), numbers, number],
-  );
+  const [box] = await db.query(sql`
+    select min(south) as south, max(north) as north, min(west) as west, max(east) as east from houses
+    where street = ${street} and place = any (${stretches.map(({ place }) => place)}) and number = any (${numbers})
+    having bool_or(number = ${number})`);
   const isOneHouse =
     box && metresBetween({ lat: box.south, lng: box.west }, { lat: box.north, lng: box.east }) <= ONE_HOUSE_M;
   return isOneHouse ? { ...centreOf(box), precision: 'house' } : null;
@@ -66,14 +65,14 @@ async function findHouse(db, stretches, unit) {
 /** On each stretch, the house whose number is nearest to the typed one. The nearest of all comes first. */
 async function pointsAlong(db, stretches) {
   if (!stretches.length || stretches.length > MOST_STRETCHES) return [];
-  const rows = await db.query(
-    `select s.at, h.* from unnest($1::text[], $2::text[], $3::text[]) with ordinality s (street, place, number, at),
-       lateral (select south as lat, west as lng,
-                  abs(substring(number from '[0-9]{1,9}')::int - substring(s.number from '[0-9]{1,9}')::int) as gap
-                from houses where street = s.street and place = s.place order by gap limit 1) h
-     order by gap, at`,
-    columnsOf(stretches),
-  );
+  const [streets, places, numbers] = columnsOf(stretches);
+  const rows = await db.query(sql`
+    select s.at, h.*
+    from unnest(${streets}::text[], ${places}::text[], ${numbers}::text[]) with ordinality s (street, place, number, at),
+      lateral (select south as lat, west as lng,
+                 abs(substring(number from '[0-9]{1,9}')::int - substring(s.number from '[0-9]{1,9}')::int) as gap
+               from houses where street = s.street and place = s.place order by gap limit 1) h
+    order by gap, at`);
   return rows.map(({ at, lat, lng }) => ({ town: stretches[at - 1].town, lat, lng }));
 }
 

@@ -1,3 +1,4 @@
+import sql, { raw } from 'sql-template-tag';
 import { StartError } from '#platform/config.js';
 import { readAddressFile } from './address-file.js';
 
@@ -5,15 +6,15 @@ const BATCH_ROWS = 2000;
 
 // now() is the start of this import's transaction: its own rows widen a house's box, and replace an older one.
 const merged = (side, pick) =>
-  `${side} = ${pick}(excluded.${side}, case when houses.imported_at = now() then houses.${side} end)`;
+  raw(`${side} = ${pick}(excluded.${side}, case when houses.imported_at = now() then houses.${side} end)`);
 
-const SAVE = `
+const saveHouses = (houses) => sql`
   with batch as (
-    select * from json_to_recordset($1) as r (street text, place text, number text, lat float8, lng float8)
+    select * from json_to_recordset(${JSON.stringify(houses)}) as r (street text, place text, number text, lat float8, lng float8)
   ), new_streets as (
-    insert into streets select distinct street, place from batch on conflict do nothing
+    insert into streets (street, place) select distinct street, place from batch on conflict do nothing
   )
-  insert into houses
+  insert into houses (street, place, number, area, south, north, west, east, imported_at)
   select street, place, number, floor((lat + 90) * 100) * 36001 + floor((lng + 180) * 100),
     min(lat), max(lat), min(lng), max(lng), now()
   from batch group by 1, 2, 3, 4
@@ -24,7 +25,7 @@ async function saveAll(owner, stream, onProgress) {
   const counts = { imported: 0, skipped: 0 };
   let batch = [];
   async function save() {
-    await owner.query(SAVE, [JSON.stringify(batch)]);
+    await owner.query(saveHouses(batch));
     counts.imported += batch.length;
     batch = [];
     onProgress?.({ ...counts });

@@ -1,29 +1,33 @@
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { audience, LIMITS } from '#rules';
 import { NEWEST, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done, Notification } from '#platform/http/records.js';
 import { writeOnce } from '#platform/writes.js';
 
-const READ_UP_TO = '(select read_up_to from users where uid = actor_uid())';
+const READ_UP_TO = sql`(select read_up_to from users where uid = actor_uid())`;
 
-const LIST = `
+const olderThan = (id, most) => sql`
   select id::text, to_uid as "toUid", type, meter_serial as "meterSerial", meter_count as count, text, at,
     read or n.id <= ${READ_UP_TO} as read
-  from notifications n where n.id < $1 order by n.id desc limit $2`;
+  from notifications n where n.id < ${id} order by n.id desc limit ${most}`;
 
-const UNREAD = `
+const UNREAD = sql`
   select count(*) from (
     select from notifications where id > ${READ_UP_TO} and not read order by id desc limit ${LIMITS.unreadShown + 1}
   ) unread`;
 
-const READ_ALL = `
-  update users set read_up_to = greatest(read_up_to, (select max(id) from notifications where id <= $1)) where uid = actor_uid()`;
+const readOne = (id) => sql`update notifications set read = true where id = ${id}`;
+
+const readAll = (upTo) => sql`
+  update users set read_up_to = greatest(read_up_to, (select max(id) from notifications where id <= ${upTo}))
+  where uid = actor_uid()`;
 
 export default function notificationRoutes(app, platform) {
   const { db } = platform;
-  const markRead = (account, statement, id) =>
+  const markRead = (account, statement) =>
     writeOnce(platform, account, async (tx) => {
-      await tx.query(statement, [id]);
+      await tx.query(statement);
       return { result: DONE, events: [{ to: [audience.user(account.uid)], frame: { type: 'notification.read' } }] };
     });
 
@@ -32,7 +36,7 @@ export default function notificationRoutes(app, platform) {
     { schema: { querystring: pageQuery(serialNumber), response: { 200: pageOf(Notification) } } },
     async ({ account, query: { limit, cursor = NEWEST } }) =>
       toPage(
-        await db.as(account).query(LIST, [cursor, limit + 1]),
+        await db.as(account).query(olderThan(cursor, limit + 1)),
         limit,
         ({ id }) => id,
         (row) => row,
@@ -48,12 +52,12 @@ export default function notificationRoutes(app, platform) {
   app.post(
     '/notifications/read-all',
     { schema: { body: z.object({ upTo: serialNumber.nullish() }).nullish(), response: { 200: Done } } },
-    ({ account, body }) => markRead(account, READ_ALL, body?.upTo ?? NEWEST),
+    ({ account, body }) => markRead(account, readAll(body?.upTo ?? NEWEST)),
   );
 
   app.post(
     '/notifications/:id/read',
     { schema: { params: z.object({ id: serialNumber }), response: { 200: Done } } },
-    ({ account, params }) => markRead(account, 'update notifications set read = true where id = $1', params.id),
+    ({ account, params }) => markRead(account, readOne(params.id)),
   );
 }

@@ -39,7 +39,7 @@ export async function listOrganisations({ db, cipher }, account, { cursor, limit
 // Names are sealed, so no index can keep them apart. Those who give one take turns, and a utility has few companies.
 async function refuseTakenName(cipher, tx, name, ownId) {
   await tx.query(`select pg_advisory_xact_lock(hashtext('company names'))`);
-  const others = await tx.query('select name from organisations where id is distinct from $1', [ownId]);
+  const others = await tx.query(sql`select name from organisations where id is distinct from ${ownId}`);
   const taken = others
     .map((row) => cipher.open('organisation', row.name))
     .find((other) => foldText(other) === foldText(name));
@@ -50,10 +50,9 @@ export const addCompany = (platform, account, { name }) =>
   writeOnce(platform, account, async (tx) => {
     const { cipher, now } = platform;
     await refuseTakenName(cipher, tx, name);
-    const [row] = await tx.query(
-      `insert into organisations (id, type, name, created_at) values ($1, 'map', $2, $3) returning *`,
-      [randomUUID(), cipher.seal('organisation', name), now()],
-    );
+    const [row] = await tx.query(sql`
+      insert into organisations (id, type, name, created_at)
+      values (${randomUUID()}, 'map', ${cipher.seal('organisation', name)}, ${now()}) returning *`);
     return { result: toOrganisation(cipher, row), events: [organisationUpdated(row.id)] };
   });
 
@@ -62,12 +61,11 @@ export const changeCompany = (platform, account, id, { name, active }) =>
     const { cipher } = platform;
     if (name) await refuseTakenName(cipher, tx, name, id);
     // A sign-in locks its user before the company, and so must this.
-    const members = await tx.query('select uid from users where org_id = $1 order by uid for no key update', [id]);
+    const members = await tx.query(sql`select uid from users where org_id = ${id} order by uid for no key update`);
     const uids = members.map(({ uid }) => uid);
-    const [row] = await tx.query(
-      `update organisations set name = coalesce($2, name), active = coalesce($3, active) where id = $1 and type = 'map' returning *`,
-      [id, cipher.seal('organisation', name), active],
-    );
+    const [row] = await tx.query(sql`
+      update organisations set name = coalesce(${cipher.seal('organisation', name)}, name), active = coalesce(${active}, active)
+      where id = ${id} and type = 'map' returning *`);
     if (!row) throw new Refusal('not_found', 'That company was not found.');
     if (!row.active) await endSessions(tx.service, { uids });
     return {

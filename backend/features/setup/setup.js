@@ -1,4 +1,5 @@
 import { randomUUID, timingSafeEqual } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { Refusal } from '#rules';
 import { insertUser } from '../users/invites.js';
 
@@ -21,11 +22,11 @@ export async function setUp(platform, { token, utilityName, timeZone, ...person 
   if (!isSetupToken(cipher, token))
     throw new Refusal('not_allowed', 'This set-up link is not valid. Use the one that the server printed.');
   return db.service.transaction(async (tx) => {
-    const [utility] = await tx.query(
-      `insert into organisations (id, type, name, time_zone, created_at) values ($1, 'utility', $2, $3, $4)
-       on conflict (type) where type = 'utility' do update set name = $2, time_zone = $3 returning id`,
-      [randomUUID(), cipher.seal('organisation', utilityName), timeZone, now()],
-    );
+    const [utility] = await tx.query(sql`
+      insert into organisations (id, type, name, time_zone, created_at)
+      values (${randomUUID()}, 'utility', ${cipher.seal('organisation', utilityName)}, ${timeZone}, ${now()})
+      on conflict (type) where type = 'utility' do update set name = excluded.name, time_zone = excluded.time_zone
+      returning id`);
     if ((await tx.query(SIGNED_IN)).length) throw new Refusal('not_allowed', ALREADY_DONE);
     await tx.query('delete from users where activated_at is null');
     return insertUser(platform, tx, { ...person, role: 'staff', orgId: utility.id, status: 'active' });

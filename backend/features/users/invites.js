@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { mayManage, Refusal, ROLE_LABELS, ROLES_BY_ORGANISATION_TYPE } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
@@ -9,17 +10,16 @@ export const ADDRESS_TAKEN =
 
 /** Gives the new uid, or nothing when the e-mail address is taken. */
 export async function insertUser({ cipher, now }, writer, { role, orgId, status, ...person }) {
-  const [user] = await writer.query(
-    `insert into users (uid, org_id, role, status, email_hash, person, invited_at)
-     values ($1, $2, $3, $4, $5, $6, $7)
-     on conflict (email_hash) do nothing returning uid`,
-    [randomUUID(), orgId, role, status, cipher.hash('email', person.email), sealPerson(cipher, person), now()],
-  );
+  const [user] = await writer.query(sql`
+    insert into users (uid, org_id, role, status, email_hash, person, invited_at)
+    values (${randomUUID()}, ${orgId}, ${role}, ${status}, ${cipher.hash('email', person.email)},
+      ${sealPerson(cipher, person)}, ${now()})
+    on conflict (email_hash) do nothing returning uid`);
   return user?.uid;
 }
 
 export async function checkRoleFits(reader, role, orgId) {
-  const [organisation] = await reader.query('select type, active from organisations where id = $1', [orgId]);
+  const [organisation] = await reader.query(sql`select type, active from organisations where id = ${orgId}`);
   if (!organisation) throw Refusal.ofField('orgId', 'That organisation was not found.');
   if (!ROLES_BY_ORGANISATION_TYPE[organisation.type].includes(role)) {
     const place = organisation.type === 'utility' ? 'the utility' : 'a provider company';
@@ -33,17 +33,18 @@ export function requireActive({ active }) {
 }
 
 export const renewInvite = ({ now }, tx, uid) =>
-  tx.service.query('update users set invited_at = $2, invite_mail = null where uid = $1', [uid, now()]);
+  tx.service.query(sql`update users set invited_at = ${now()}, invite_mail = null where uid = ${uid}`);
 
 async function inviteAgain(platform, tx, invited) {
   const { cipher } = platform;
-  const [user] = await tx.query(
-    `select uid, person from users where email_hash = $1 and org_id = $2 and role = $3 and status = 'invited' for no key update`,
-    [cipher.hash('email', invited.email), invited.orgId, invited.role],
-  );
+  const [user] = await tx.query(sql`
+    select uid, person from users
+    where email_hash = ${cipher.hash('email', invited.email)} and org_id = ${invited.orgId} and role = ${invited.role}
+      and status = 'invited' for no key update`);
   if (!user) throw Refusal.ofField('email', ADDRESS_TAKEN);
   const { phone = cipher.open('person', user.person).phone } = invited;
-  await tx.query('update users set person = $2 where uid = $1', [user.uid, sealPerson(cipher, { ...invited, phone })]);
+  const person = sealPerson(cipher, { ...invited, phone });
+  await tx.query(sql`update users set person = ${person} where uid = ${user.uid}`);
   await renewInvite(platform, tx, user.uid);
   return user.uid;
 }
@@ -60,7 +61,7 @@ export async function mailInvite({ db, mail, live }, profile, appUrl) {
     () => 'sent',
     ({ code }) => (code === 'mailbox_refused' ? 'refused' : 'failed'),
   );
-  await db.service.query('update users set invite_mail = $2 where uid = $1', [uid, inviteMail]);
+  await db.service.query(sql`update users set invite_mail = ${inviteMail} where uid = ${uid}`);
   live.publish([installerUpdated(uid, orgId)]);
   return { ...profile, inviteMail };
 }

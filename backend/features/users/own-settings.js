@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { audience } from '#rules';
 import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
@@ -7,7 +8,7 @@ import { findProfile, sealPerson } from './profiles.js';
 const meUpdated = (uid) => ({ to: [audience.user(uid)], frame: { type: 'me.updated' } });
 
 export async function ownProfile(platform, tx, { uid, sessionId, timeZone }) {
-  const [session] = await tx.service.query('select push_token from sessions where id = $1', [sessionId]);
+  const [session] = await tx.service.query(sql`select push_token from sessions where id = ${sessionId}`);
   const pushToken = platform.cipher.open('push token', session?.push_token);
   return { ...(await findProfile(platform, tx, uid)), pushToken, timeZone };
 }
@@ -16,19 +17,14 @@ export async function ownProfile(platform, tx, { uid, sessionId, timeZone }) {
 async function takePushToken(cipher, service, sessionId, pushToken) {
   const hash = pushToken && cipher.hash('push token', pushToken);
   // Claims to one token take turns, and rows are locked in order, so that an exchange cannot deadlock.
-  if (hash) await service.query('select pg_advisory_xact_lock($1)', [hash.readInt32BE()]);
-  await service.query('select from sessions where id = $1 or push_token_hash = $2 order by id for update', [
-    sessionId,
-    hash,
-  ]);
-  await service.query('update sessions set push_token = null, push_token_hash = null where push_token_hash = $1', [
-    hash,
-  ]);
-  await service.query('update sessions set push_token = $2, push_token_hash = $3 where id = $1 and not ended', [
-    sessionId,
-    cipher.seal('push token', pushToken),
-    hash,
-  ]);
+  if (hash) await service.query(sql`select pg_advisory_xact_lock(${hash.readInt32BE()})`);
+  await service.query(sql`
+    select from sessions where id = ${sessionId} or push_token_hash = ${hash} order by id for update`);
+  await service.query(sql`
+    update sessions set push_token = null, push_token_hash = null where push_token_hash = ${hash}`);
+  await service.query(sql`
+    update sessions set push_token = ${cipher.seal('push token', pushToken)}, push_token_hash = ${hash}
+    where id = ${sessionId} and not ended`);
 }
 
 export const changeOwnSettings = (platform, account, { notifyEnabled, pushToken, phone }) =>
@@ -37,13 +33,11 @@ export const changeOwnSettings = (platform, account, { notifyEnabled, pushToken,
     const { uid, orgId, sessionId } = account;
     const changesProfile = notifyEnabled !== undefined || phone !== undefined;
     if (changesProfile) {
-      await tx.query('select from users where uid = $1 for no key update', [uid]);
+      await tx.query(sql`select from users where uid = ${uid} for no key update`);
       const me = await findProfile(platform, tx, uid);
-      await tx.query('update users set notify_enabled = $2, person = $3 where uid = $1', [
-        uid,
-        notifyEnabled ?? me.notifyEnabled,
-        sealPerson(cipher, phone === undefined ? me : { ...me, phone }),
-      ]);
+      const person = sealPerson(cipher, phone === undefined ? me : { ...me, phone });
+      await tx.query(sql`
+        update users set notify_enabled = ${notifyEnabled ?? me.notifyEnabled}, person = ${person} where uid = ${uid}`);
     }
     if (pushToken !== undefined) await takePushToken(cipher, tx.service, sessionId, pushToken);
     return {
