@@ -65,6 +65,10 @@ export const FAILURE_REASONS = {
 /** The failures that another meter would mend. */
 export const METER_FAULTS = ['meter_faulty', 'wrong_meter_type'];
 
+/** For such a failure, its `label` and whether the meter itself `isBroken`. Otherwise null. */
+export const meterFaultOf = (reason) =>
+  METER_FAULTS.includes(reason) ? { label: FAILURE_REASONS[reason].label, isBroken: reason === 'meter_faulty' } : null;
+
 export const countOf = (counts, statuses) => statuses.reduce((sum, status) => sum + (counts[status] ?? 0), 0);
 
 export const everyStatus = (counts) => Object.fromEntries(STATUSES.map((status) => [status, counts?.[status] ?? 0]));

@@ -12,6 +12,7 @@ import AssignDetail from '@/app/provider/AssignDetail';
 import CompanyMap from '@/app/provider/CompanyMap';
 import Installers from '@/app/provider/Installers';
 import Stock from '@/app/provider/Stock';
+import WaitingJob from '@/app/provider/WaitingJob';
 import Companies from '@/app/staff/Companies';
 import Company from '@/app/staff/Company';
 import Dashboard from '@/app/staff/Dashboard';
@@ -52,7 +53,11 @@ export const SCREENS = {
       Map: tab(() => CompanyMap, 'map', 'map'),
       ...EVERYONE,
     },
-    details: { Meter: detail(() => AssignDetail, 'meters/:serial'), ...OVERSEERS },
+    details: {
+      Meter: detail(() => AssignDetail, 'meters/:serial'),
+      Job: detail(() => WaitingJob, 'jobs/:id'),
+      ...OVERSEERS,
+    },
   },
   staff: {
     tabs: {

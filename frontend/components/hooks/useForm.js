@@ -32,6 +32,17 @@ export function useForm(initial, onEdit) {
     onEdit?.(current.current.values);
   }
 
+  /** Drops the user's changes to some fields, or to all. */
+  function forget(names = Object.keys(edits)) {
+    const without = (all) => Object.fromEntries(Object.entries(all).filter(([name]) => !names.includes(name)));
+    current.current = {
+      ...current.current,
+      values: { ...current.current.initial, ...without(current.current.values) },
+    };
+    setEdits(without);
+    task.reset();
+  }
+
   return {
     values,
     /** The values as they are now, for work that has had to wait. */
@@ -39,6 +50,7 @@ export function useForm(initial, onEdit) {
     /** The same, noted as the ones that are being saved. */
     take: () => (sent.current = current.current.values),
     set,
+    forget,
     errorOf,
     busy: task.busy,
     error,

@@ -14,3 +14,9 @@ export const statusOptions = (statuses) => [
 /** The statuses that a meter can have once it is with an installer, in the order of the work. */
 export const HELD_STATUSES = ['assigned', 'in_progress', 'installed', 'verified', 'failed', 'rejected'];
 export const STATUSES_IN_ORDER = ['registered', 'allocated', ...HELD_STATUSES];
+
+export const WITHDRAWN_VIEW = {
+  value: 'withdrawn',
+  label: 'Withdrawn',
+  filter: { statuses: ['registered'], withdrawn: true },
+};

@@ -48,13 +48,19 @@ function FirstAssignment({ meter }) {
 }
 
 /** Assigns one meter, or moves it to another installer. */
-export default function Handover({ meter }) {
+export default function Handover({ meter, isSecondChoice }) {
   // The picker closes if a colleague moves the meter first, and the screen says who did.
   const [movingFrom, setMovingFrom] = useState(null);
   if (meter.status === 'allocated') return <FirstAssignment meter={meter} />;
   return (
     <>
-      <Button icon="swap-horizontal" label={assignLabel(meter)} onPress={() => setMovingFrom(meter.installerId)} />
+      <Button
+        small={isSecondChoice}
+        kind={isSecondChoice ? 'plain' : 'main'}
+        icon="swap-horizontal"
+        label={assignLabel(meter)}
+        onPress={() => setMovingFrom(meter.installerId)}
+      />
       {movingFrom === meter.installerId && <AssignSheet meters={[meter]} onClose={() => setMovingFrom(null)} />}
     </>
   );

@@ -1,6 +1,9 @@
-import { hasCustomerDetails, inputs, mayEditCustomer, mayMove, parseInput, Refusal, REWORK_STATUSES } from '@rules';
-import { useForm } from '@/components/hooks/useForm';
-import { useLeaveGuard } from '@/components/hooks/useLeaveGuard';
+import { useState } from 'react';
+import { hasCustomerDetails, mayEditCustomer, mayMove, Refusal, REWORK_STATUSES, STEP_WORDS } from '@rules';
+import { useCorrections } from '@/components/corrections/useCorrections';
+import CustomerForm from '@/components/customers/CustomerForm';
+import SaveDetails from '@/components/customers/SaveDetails';
+import { useDetails } from '@/components/customers/useDetails';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { LivePage } from '@/components/live/LivePage';
@@ -10,52 +13,63 @@ import CustomerCard from '@/components/meters/CustomerCard';
 import { eventReason, eventTitle } from '@/components/meters/eventWords';
 import History from '@/components/meters/History';
 import MeterCard from '@/components/meters/MeterCard';
+import OnAWall from '@/components/meters/OnAWall';
 import Records from '@/components/meters/Records';
-import { AppText, Awaiting, Button, ConfirmSheet, Notice, Problem } from '@/components/ui';
+import { Awaiting, Blank, Button, ConfirmSheet, Notice } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import CustomerForm, { customerFields } from './CustomerForm';
 import Handover from './Handover';
-import { usePin } from './usePin';
+
+/** Why what was typed can no longer be saved here, or null. It belongs to the job that the meter had at the time. */
+function useObstacle(meter, { isEdited }, editable) {
+  const [typedFor, setTypedFor] = useState(meter.jobId);
+  if (typedFor !== meter.jobId && !(isEdited && typedFor)) setTypedFor(meter.jobId);
+  if (!isEdited) return null;
+  if (!editable) return `The meter has just been ${meter.withdrawn ? 'withdrawn' : 'installed'}`;
+  return typedFor === meter.jobId ? null : 'The job has just left this meter';
+}
 
 function Detail({ live, meter }) {
   const { commands } = useWorkspace();
   const me = useMe();
-  const form = useForm(customerFields(meter));
-  const pin = usePin(form, customerFields(meter));
-  const leaving = useLeaveGuard(form.isEdited);
+  const details = useDetails(meter, meter.jobId, (values) => commands.saveCustomer(meter.serial, values));
+  const corrections = useCorrections(meter);
+  const { form } = details;
   const editable = mayEditCustomer(me, meter);
+  const obstacle = useObstacle(meter, form, editable);
 
-  async function save() {
-    await commands.saveCustomer(meter.serial, parseInput(inputs.customer, await pin.valuesToSave()));
+  function footer() {
+    if (obstacle) {
+      return (
+        <Notice tone="warning" text={`${obstacle}, so your changes can no longer be saved.`}>
+          <Button small kind="plain" label="Discard my changes" onPress={() => form.forget()} />
+        </Notice>
+      );
+    }
+    if (editable && (form.isEdited || !hasCustomerDetails(meter))) {
+      const hint = !hasCustomerDetails(meter) && new Refusal('customer_required').message;
+      return <SaveDetails details={details} hint={hint} />;
+    }
+    if (!mayMove(me, meter, 'assigned')) return null;
+    return (
+      <>
+        {corrections.fault && (
+          <Button
+            icon="repeat"
+            label={STEP_WORDS.change_meter.action}
+            onPress={() => corrections.begin('change_meter')}
+          />
+        )}
+        <Handover meter={meter} isSecondChoice={Boolean(corrections.fault)} />
+      </>
+    );
   }
 
-  const saving = (
-    <>
-      <Problem error={form.error} />
-      {!hasCustomerDetails(meter) && !form.error && (
-        <AppText kind="small" tone="warning">
-          {new Refusal('customer_required').message}
-        </AppText>
-      )}
-      <Button label="Save details" busy={form.busy} onPress={() => form.submit(save)} />
-    </>
-  );
-  const needsSaving = editable && (form.isEdited || !hasCustomerDetails(meter));
-  const locked = !editable && form.isEdited && (
-    <Notice tone="warning" text="The meter has just been installed, so your changes can no longer be saved." />
-  );
-
   return (
-    <Screen
-      title={meter.serial}
-      subtitle="Meter"
-      toolbar={locked || <ColleagueNotice meter={meter} />}
-      footer={needsSaving ? saving : mayMove(me, meter, 'assigned') && <Handover meter={meter} />}
-    >
+    <Screen title={meter.serial} subtitle="Meter" toolbar={<ColleagueNotice meter={meter} />} footer={footer()}>
       <LivePage live={live}>
         {(shown) => (
           <>
-            <MeterCard meter={shown} />
+            <OnAWall meter={shown} />
             {REWORK_STATUSES.includes(shown.status) && (
               <Notice
                 tone="warning"
@@ -63,23 +77,32 @@ function Detail({ live, meter }) {
                 text={eventReason(shown.history.at(-1))}
               />
             )}
-            {editable || form.isEdited ? <CustomerForm form={form} pin={pin} /> : <CustomerCard meter={shown} />}
+            <MeterCard meter={shown}>{corrections.button}</MeterCard>
+            {editable || form.isEdited ? <CustomerForm {...details} /> : <CustomerCard meter={shown} />}
             <Records meter={shown} />
             <History meter={shown} />
           </>
         )}
       </LivePage>
-      {leaving && <ConfirmSheet {...leaving} />}
+      {corrections.sheet}
+      {details.leaving && <ConfirmSheet {...details.leaving} />}
     </Screen>
   );
 }
 
-export default function AssignDetail({ route: { params } }) {
+export default function AssignDetail({ navigation, route: { params } }) {
   const live = useLive(resources.meter(params.serial));
   if (live.data) return <Detail live={live} meter={live.data} />;
+  const id = live.error?.details?.jobId;
   return (
     <Screen title={params.serial} subtitle="Meter">
-      <Awaiting live={live} />
+      {id ? (
+        <Blank icon="arrow-undo-outline" title="This meter has left your company" text="Its last job stays with you.">
+          <Button harmless kind="plain" label="Open the job" onPress={() => navigation.replace('Job', { id })} />
+        </Blank>
+      ) : (
+        <Awaiting live={live} />
+      )}
     </Screen>
   );
 }

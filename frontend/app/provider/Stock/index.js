@@ -1,6 +1,13 @@
 import { useMe } from '@/components/hooks/useWorkspace';
 import MeterBrowser from '@/components/meters/MeterBrowser';
-import { HELD_STATUSES } from '@/components/meters/options';
+import { HELD_STATUSES, WITHDRAWN_VIEW } from '@/components/meters/options';
+import JobsWithoutMeters from './JobsWithoutMeters';
+
+const VIEWS = [
+  { value: 'waiting', label: 'Waiting for a meter', list: <JobsWithoutMeters />, comesFirst: true },
+  WITHDRAWN_VIEW,
+  { value: 'cancelled', label: 'Cancelled jobs', list: <JobsWithoutMeters cancelled /> },
+];
 
 export default function Stock() {
   return (
@@ -8,6 +15,7 @@ export default function Stock() {
       title="Stock"
       subtitle={useMe().orgName}
       statuses={['allocated', ...HELD_STATUSES]}
+      views={VIEWS}
       emptyText="Meters appear here when the utility allocates them to your company."
     />
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { inputs, mayMove, parseInput } from '@rules';
+import { useCorrections } from '@/components/corrections/useCorrections';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
 import { useTask } from '@/components/hooks/useTask';
@@ -11,6 +12,7 @@ import CustomerCard from '@/components/meters/CustomerCard';
 import Flags from '@/components/meters/Flags';
 import History from '@/components/meters/History';
 import MeterCard from '@/components/meters/MeterCard';
+import OnAWall from '@/components/meters/OnAWall';
 import Records from '@/components/meters/Records';
 import { Button, ConfirmSheet, Field, FormSheet, Problem, Row } from '@/components/ui';
 import { resources } from '@/stores/resources';
@@ -42,6 +44,7 @@ export default function MeterReview({ navigation, route: { params } }) {
   const live = useLive(resources.meter(params.serial));
   const meter = live.data;
   const task = useTask();
+  const corrections = useCorrections(meter);
   // A question belongs to the record that it was asked about.
   const [asking, setAsking] = useState(null);
   const ask = (question) => setAsking({ question, version: meter.version });
@@ -96,13 +99,15 @@ export default function MeterReview({ navigation, route: { params } }) {
       <LivePage live={live}>
         {(shown) => (
           <>
-            <MeterCard meter={shown} />
+            <OnAWall meter={shown} />
+            <MeterCard meter={shown}>{corrections.button}</MeterCard>
             <Records meter={shown} />
             <CustomerCard meter={shown} />
             <History meter={shown} />
           </>
         )}
       </LivePage>
+      {corrections.sheet}
       {question === 'verify' && (
         <ConfirmSheet
           title={`Verify ${meter.serial}?`}

@@ -2,7 +2,7 @@ import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
 import MeterBrowser from '@/components/meters/MeterBrowser';
-import { companyOptions, STATUSES_IN_ORDER } from '@/components/meters/options';
+import { companyOptions, STATUSES_IN_ORDER, WITHDRAWN_VIEW } from '@/components/meters/options';
 import { Button, Column, SelectField } from '@/components/ui';
 import { resources } from '@/stores/resources';
 
@@ -39,6 +39,7 @@ export default function Meters({ navigation, route: { params } }) {
       title="Meters"
       subtitle={me.orgName}
       statuses={STATUSES_IN_ORDER}
+      views={[WITHDRAWN_VIEW]}
       scope={{ mapOrgId }}
       tools={tools}
       extra={!isDesk && byCompany}

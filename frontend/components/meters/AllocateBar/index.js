@@ -51,7 +51,7 @@ function AllocateSheet({ meters: liveMeters, onAllocated, onClose }) {
       )}
       {!!leftOut && <Notice tone="warning" text={leftOut} />}
       {company && meters.length > 0 && (
-        <Notice tone="warning" text={`${count} will go to ${company.label}. An allocation cannot be undone.`} />
+        <Notice text={`${count} will go to ${company.label}. A meter can be recalled until it is assigned.`} />
       )}
     </FormSheet>
   );

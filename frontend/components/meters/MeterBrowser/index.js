@@ -29,46 +29,54 @@ function NoMeters({ search, status, emptyText }) {
 /**
  * A whole screen of meters: search, a status filter, and the selection that the role can act on. The filter is
  * kept in the route, so that a link replaces all of it.
- * `scope` narrows the list further; `tools` stand beside the search and `extra` above the rows.
+ * `scope` narrows the list further; `tools` stand beside the search and `extra` above the rows. `views` are
+ * further chips, each with its own `filter`, or a `list` that stands in place of the meters.
  */
-export default function MeterBrowser({ title, subtitle, statuses, scope, tools, extra, emptyText }) {
+export default function MeterBrowser({ title, subtitle, statuses, views = [], scope, tools, extra, emptyText }) {
   const me = useMe();
   const navigation = useNavigation();
   const { status, search: typed = '' } = useRoute().params ?? {};
   const isDesk = useIsDesk();
   const settled = useSettled(typed.trim());
   const search = typed && settled;
-  const filter = { ...scope, search, statuses: status ? [status] : scope?.statuses };
-  const meters = useLive(resources.meters(filter), { hold: true });
+  const view = views.find(({ value }) => value === status);
+  const filter = {
+    ...scope,
+    search,
+    statuses: statuses.includes(status) ? [status] : scope?.statuses,
+    ...view?.filter,
+  };
+  const meters = useLive(view?.list ? null : resources.meters(filter), { hold: true });
 
   const isStaff = me.role === 'staff';
   const selection = useSelection(isStaff ? 'allocated' : 'assigned');
   const SelectionActions = isStaff ? AllocateBar : AssignBar;
-  const selectable = {
-    ...filter,
-    statuses: (filter.statuses ?? statuses).filter((one) => selection.accepts({ status: one, mapOrgId: me.orgId })),
-  };
+  const selectable = { ...filter, statuses: (filter.statuses ?? statuses).filter(selection.isAlike) };
+  const [all, ...byStatus] = statusOptions(statuses);
+  const placed = (first) => views.filter(({ comesFirst = false }) => comesFirst === first);
 
   const toolbar = (
     <>
-      <Row>
-        <Column grow>
-          <SearchField
-            label="Search by serial"
-            value={typed}
-            onChange={(text) => navigation.setParams({ search: text || undefined })}
-          />
-        </Column>
-        {tools}
-      </Row>
+      {!view?.list && (
+        <Row>
+          <Column grow>
+            <SearchField
+              label="Search by serial"
+              value={typed}
+              onChange={(text) => navigation.setParams({ search: text || undefined })}
+            />
+          </Column>
+          {tools}
+        </Row>
+      )}
       <Chips
         label="Status"
-        options={statusOptions(statuses)}
+        options={[all, ...placed(true), ...byStatus, ...placed(false)]}
         value={status}
         onChange={(chosen) => navigation.setParams({ status: chosen })}
       />
       {isDesk && extra}
-      {isDesk && <TableHeading />}
+      {isDesk && !view?.list && <TableHeading />}
     </>
   );
 
@@ -80,23 +88,25 @@ export default function MeterBrowser({ title, subtitle, statuses, scope, tools, 
       toolbar={toolbar}
       footer={selection.size > 0 && <SelectionActions selection={selection} filter={selectable} />}
     >
-      <LiveList
-        live={meters}
-        keyOf={({ serial }) => serial}
-        stampOf={({ revision }) => revision}
-        header={!isDesk && extra ? extra : undefined}
-        empty={<NoMeters search={search} status={status} emptyText={emptyText} />}
-        renderRow={(meter) => {
-          const checked = selection.has(meter.serial);
-          return (
-            <MeterRow
-              meter={meter}
-              checked={checked}
-              onToggle={checked || selection.accepts(meter) ? () => selection.toggle(meter) : undefined}
-            />
-          );
-        }}
-      />
+      {view?.list ?? (
+        <LiveList
+          live={meters}
+          keyOf={({ serial }) => serial}
+          stampOf={({ revision }) => revision}
+          header={!isDesk && extra ? extra : undefined}
+          empty={<NoMeters search={search} status={status} emptyText={emptyText} />}
+          renderRow={(meter) => {
+            const checked = selection.has(meter.serial);
+            return (
+              <MeterRow
+                meter={meter}
+                checked={checked}
+                onToggle={checked || selection.accepts(meter) ? () => selection.toggle(meter) : undefined}
+              />
+            );
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { LIMITS, plural } from '@rules';
+import CorrectionMenu from '@/components/corrections/CorrectionMenu';
 import { useTask } from '@/components/hooks/useTask';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { AppText, Button, IconButton, Notice, Problem, Row } from '@/components/ui';
@@ -9,7 +11,8 @@ const SHOWN = 3;
 export default function SelectionBar({ selection, filter, verb, action, children }) {
   const { commands } = useWorkspace();
   const task = useTask();
-  const { size, lost } = selection;
+  const [correcting, setCorrecting] = useState(false);
+  const { size, lost, kept } = selection;
   const reasons = lost.slice(0, SHOWN).map(({ meter, reason }) => `${meter.serial} ${reason}.`);
   const selectAll = () => task.run(async () => selection.add(await commands.firstMeters(filter)));
   return (
@@ -42,8 +45,15 @@ export default function SelectionBar({ selection, filter, verb, action, children
             onPress={selectAll}
           />
         )}
+        <IconButton
+          label="Correct a mistake"
+          icon="build-outline"
+          disabled={!kept.length}
+          onPress={() => setCorrecting(true)}
+        />
         <Button grow harmless {...action} disabled={action.disabled || !selection.ready.length} />
       </Row>
+      {correcting && <CorrectionMenu meters={kept} onDone={selection.clear} onClose={() => setCorrecting(false)} />}
     </>
   );
 }

@@ -9,6 +9,10 @@ const FINDINGS = {
   failed: 'The address could not be looked up.',
 };
 const FOUND = { tone: 'good', text: 'The address was found, and the pin is on it.' };
+const APPROXIMATE = {
+  tone: 'warning',
+  text: 'This pin is approximate, so the installer is sent to the address. Place it on the map to make it exact.',
+};
 const PLACE_IT = 'Place the pin on the map, or type its coordinates.';
 const OLD_PIN = 'The pin is still at the old address. Place it anew, or keep it if it is right.';
 const UNCONFIRMED = 'Not saved: the address has changed. Place the pin anew, or choose “Keep this pin” above the map.';
@@ -26,9 +30,10 @@ const pinFitsAddress = (values, saved) =>
   sameAddress(values.address, values.pinAddress) ||
   (sameAddress(values.address, saved.address) && samePin(values, saved));
 
-function adviceOn({ precision }, point, isUnconfirmed) {
+function adviceOn({ precision }, point, isUnconfirmed, isApproximate) {
   const finding = FINDINGS[precision];
   if (isUnconfirmed) return { tone: 'warning', text: finding ? `${finding} ${OLD_PIN}` : OLD_PIN };
+  if (point && isApproximate) return APPROXIMATE;
   if (point) return precision === 'house' ? FOUND : null;
   return finding ? { tone: 'warning', text: `${finding} ${PLACE_IT}` } : null;
 }
@@ -48,7 +53,7 @@ export function usePin(form, saved) {
     if (lookup.current !== attempt) return;
     attempt.precision = result.precision;
     setFound({ ...result, address });
-    if (result.precision === 'house') set({ ...asFields(result), pinAddress: address });
+    if (result.precision === 'house') set({ ...asFields(result), approximate: false, pinAddress: address });
   }
 
   /** Looks the address up, if this user has changed it and it has no pin of its own yet. */
@@ -62,7 +67,8 @@ export function usePin(form, saved) {
     if (isSame && previous.precision !== 'failed') return previous.done;
 
     // A match for what was typed before has no claim to stay.
-    if (previous?.precision === 'house') set({ lat: saved.lat, lng: saved.lng, pinAddress: saved.pinAddress });
+    const { lat, lng, approximate, pinAddress } = saved;
+    if (previous?.precision === 'house') set({ lat, lng, approximate, pinAddress });
     lookup.current = isSame || !sameAddress(address, saved.address) ? { address } : null;
     if (lookup.current) lookup.current.done = geocode(lookup.current);
     return lookup.current?.done;
@@ -72,7 +78,7 @@ export function usePin(form, saved) {
     const { lat, lng, address } = latest();
     lookup.current = null;
     setFound(({ precision, ...centre }) => centre);
-    set({ lat, lng, ...change, pinAddress: address });
+    set({ lat, lng, approximate: false, ...change, pinAddress: address });
   }
 
   async function valuesToSave() {
@@ -93,7 +99,7 @@ export function usePin(form, saved) {
   return {
     point,
     centre: found.lat === undefined ? null : found,
-    advice: adviceOn(finding, point, isUnconfirmed),
+    advice: adviceOn(finding, point, isUnconfirmed, form.values.approximate),
     isUnconfirmed,
     lookupFailed: finding.precision === 'failed',
     /** A field's text. While the other field holds the whole place, this one shows its part of it. */
@@ -103,7 +109,12 @@ export function usePin(form, saved) {
     },
     locate,
     setByHand,
-    keep: () => setByHand({}),
+    keep: () => setByHand({ approximate: latest().approximate }),
+    /** Takes a street's or town's place as the pin. It is there only while the address has no pin of its own. */
+    approximate:
+      finding.lat !== undefined &&
+      (!point || isUnconfirmed) &&
+      (() => setByHand({ ...asFields(finding), approximate: true })),
     /** Writes a place that one field holds into both. */
     tidy: () => point && !samePin(asFields(point), form.values) && set(asFields(point)),
     /** The form's values, once the pin is settled. Refuses a pin that is unreadable or unconfirmed. */

@@ -5,7 +5,7 @@ import LocationPrompt from '@/components/jobs/LocationPrompt';
 import { useFix } from '@/components/jobs/useFix';
 import { distanceInWords } from '@/components/meters/distance';
 import { AppText, Button, Problem } from '@/components/ui';
-import { asFields } from './usePin';
+import { asFields } from '../usePin';
 
 const pinOf = ({ lat, lng }) => `${lat} ${lng}`;
 

@@ -4,19 +4,8 @@ import { useLive } from '@/components/hooks/useLive';
 import PinMap from '@/components/map/PinMap';
 import { AppText, Button, Card, Column, DateField, Field, Notice, Row, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import UseMyPosition from './UseMyPosition';
-import { asFields } from './usePin';
-
-export const customerFields = ({ customer, note, plannedDate }) => ({
-  name: customer?.name ?? '',
-  accountNo: customer?.accountNo ?? '',
-  address: customer?.address ?? '',
-  ...(customer?.lat == null ? { lat: '', lng: '' } : asFields(customer)),
-  // The address that the pin was placed for.
-  pinAddress: customer?.address ?? '',
-  plannedDate,
-  note: note ?? '',
-});
+import UseMyPosition from '../UseMyPosition';
+import { asFields } from '../usePin';
 
 function PinAdvice({ pin }) {
   if (!pin.advice) {
@@ -30,6 +19,9 @@ function PinAdvice({ pin }) {
   }
   const answers = [
     pin.isUnconfirmed && <Button key="keep" small kind="plain" label="Keep this pin" onPress={pin.keep} />,
+    pin.approximate && (
+      <Button key="near" small kind="plain" label="Use an approximate pin" onPress={pin.approximate} />
+    ),
     pin.lookupFailed && <Button key="again" small kind="plain" label="Look up again" onPress={pin.locate} />,
   ].filter(Boolean);
   return <Notice {...pin.advice}>{answers.length > 0 && answers}</Notice>;
@@ -69,7 +61,9 @@ function PinPicker({ pin, form }) {
       <PinAdvice pin={pin} />
       <PinMap
         label="The customer’s pin"
-        pins={point ? [{ ...point, id: 'pin', tone: 'good', label: 'Customer' }] : []}
+        pins={
+          point ? [{ ...point, id: 'pin', tone: 'good', label: 'Customer', approximate: form.values.approximate }] : []
+        }
         focus={focus}
         onPlace={place}
       />
@@ -92,6 +86,7 @@ export default function CustomerForm({ form, pin }) {
       <Card>
         <Field label="Customer name" icon="person-outline" autoCapitalize="words" {...form.field('name')} />
         <Field label="Account number" icon="receipt-outline" autoCapitalize="characters" {...form.field('accountNo')} />
+        <Field label="Phone" icon="call-outline" inputMode="tel" {...form.field('phone')} />
         <Field
           label="Address"
           icon="home-outline"
@@ -100,6 +95,7 @@ export default function CustomerForm({ form, pin }) {
           {...form.field('address')}
         />
         <PinPicker pin={pin} form={form} />
+        <Field label="Area" icon="map-outline" autoCapitalize="words" {...form.field('area')} />
         <DateField label="Planned date" {...form.field('plannedDate')} />
         <Field label="Note for the installer" multiline autoCorrect {...form.field('note')} />
       </Card>
