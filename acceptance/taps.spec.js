@@ -1,4 +1,4 @@
-import { move } from '#testing/rollout.js';
+import { install, move } from '#testing/rollout.js';
 import { expect, statusOf, test } from './fixtures.js';
 
 async function centreOf(locator) {
@@ -51,6 +51,25 @@ test('a second tap on Start does not open the form', async ({ rollout, open }) =
   const spot = await centreOf(app.button('Start'));
   await Promise.all([tapOnSight(app.page, spot, ['Complete installation']), app.page.mouse.click(...spot)]);
   await expect(app.button('Complete installation')).toBeEnabled();
+});
+
+test('a second tap does not reach the twin that slides into a button’s place', async ({ rollout, open }) => {
+  const { supervisor, installer, colleague } = rollout;
+  for (const meter of [await rollout.meterIn('in_progress'), await rollout.meterIn('in_progress')]) {
+    await move(supervisor, meter, 'assigned', { installerId: colleague.uid });
+    await expect(install(installer, meter)).rejects.toThrow();
+  }
+  const app = await open(supervisor, `/installers/${installer.uid}`);
+  const buttons = app.button('Mark as checked');
+  await expect(buttons.nth(1)).toBeEnabled();
+  await buttons.evaluateAll(([first, second]) => {
+    const look = () => (first.isConnected ? requestAnimationFrame(look) : second.click());
+    look();
+  });
+  await buttons.first().click();
+  await expect(buttons).toHaveCount(1);
+  await expect(buttons).toBeEnabled();
+  expect((await supervisor.get(`/installers/${installer.uid}`)).refusedRecords).toHaveLength(1);
 });
 
 test('verifying a flagged record asks first', async ({ rollout, open }) => {
