@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures.js';
+import { expect, goOffline, goOnline, test } from './fixtures.js';
 
 const BATCH = { Manufacturer: 'Voltaic Works', 'Batch reference': 'VW-7', Model: 'VW100' };
 const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
@@ -64,4 +64,13 @@ test('doubtful lines are registered only once they are confirmed', async ({ roll
   expect(await serialsOf(rollout)).toEqual([]);
   await app.tap('Register anyway');
   await expect(app.text('Batch VW-7 is registered with 4 meters.')).toBeVisible();
+});
+
+test('a list typed with no signal is checked when the signal is back', async ({ rollout, open }) => {
+  const app = await open(rollout.staff, '/batches/new');
+  await goOffline(app);
+  await app.fill({ Serials: '04520000001' });
+  await expect(app.text(/could not be checked/)).toBeVisible();
+  await goOnline(app);
+  await expect(app.text('1 serial ready to register')).toBeVisible();
 });

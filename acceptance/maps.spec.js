@@ -1,6 +1,6 @@
 import { move } from '#testing/rollout.js';
 import { DESK } from './app-driver.js';
-import { expect, test } from './fixtures.js';
+import { expect, goOffline, goOnline, test } from './fixtures.js';
 
 const IBADAN = { lat: 7.3775, lng: 3.947 };
 const ABUJA = { lat: 9.0765, lng: 7.3986 };
@@ -54,5 +54,16 @@ test('the profile’s map takes in the installer’s new position', async ({ rol
   await expect(pin(app, meter)).toBeInViewport();
   await move(installer, meter, 'in_progress', { location: { ...IBADAN, accuracyM: 9, at: new Date().toISOString() } });
   await expect(app.button('Ife Fitter, last known position')).toBeInViewport();
+  await expect(pin(app, meter)).toBeInViewport();
+});
+
+test('a map that was first opened with no signal loads when the signal is back', async ({ rollout, open }) => {
+  const meter = await rollout.meterIn('assigned');
+  const app = await open(rollout.installer, '/jobs');
+  await expect(app.item(`job-${meter.serial}`)).toBeVisible();
+  await goOffline(app);
+  await app.tab('Map');
+  await expect(app.text('The map could not be loaded')).toBeVisible();
+  await goOnline(app);
   await expect(pin(app, meter)).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { batchObjection, duplicateLines, LIMITS, reviewSerialList } from '@rules';
+import { useReconnect } from '@/components/hooks/useReconnect';
 import { useSettled } from '@/components/hooks/useSettled';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 
@@ -11,6 +12,8 @@ function useRegistered(serials) {
   const { commands } = useWorkspace();
   const [round, setRound] = useState(0);
   const [answer, setAnswer] = useState({ registered: new Set() });
+  const checkAgain = () => setRound((last) => last + 1);
+  useReconnect(checkAgain, answer.check === 'failed');
 
   useEffect(() => {
     if (!serials.length || serials.length > LIMITS.metersPerRequest) return undefined;
@@ -28,7 +31,7 @@ function useRegistered(serials) {
   return {
     registered: answer.registered,
     check: answer.serials === serials && answer.round === round ? answer.check : 'pending',
-    checkAgain: () => setRound((last) => last + 1),
+    checkAgain,
   };
 }
 
