@@ -44,6 +44,21 @@ test('a selection says which meters can no longer be assigned, and assigns the r
     .toMatchObject([{ serial: free.serial }]);
 });
 
+test('the picker leaves out a meter whose job a colleague releases', async ({ rollout, open }) => {
+  // An install gives its installer a place, from which the picker measures to each job.
+  await rollout.meterIn('installed');
+  const [kept, { serial, version }] = [await rollout.meterIn('allocated'), await rollout.meterIn('allocated')];
+  const app = await open(rollout.supervisor, '/stock');
+  for (const one of [kept.serial, serial]) await app.select(one);
+  await app.tap('Assign');
+  await app.choice(/Ife Fitter/).click();
+  const meters = [{ serial, expectedVersion: version }];
+  await rollout.supervisor.post('/corrections', { kind: 'release', reason: 'Wrong meter', meters });
+  await expect(app.dialog()).toContainText(`1 meter changed meanwhile, and is left out: ${serial}.`);
+  await app.tap('Assign to Ife Fitter');
+  await expect(app.toast()).toContainText('1 meter assigned to Ife Fitter.');
+});
+
 test('a colleague’s edit fills the other fields, and leaves what is being typed', async ({ rollout, open }) => {
   const { serial } = await rollout.meterIn('assigned');
   const app = await open(rollout.supervisor, `/meters/${serial}`);

@@ -260,3 +260,66 @@ test('a failure that outlives its sheet names its meter, and goes when a retry s
   await expect(app.toast()).toContainText(['1 meter assigned']);
   await expect(app.text(/Nothing was changed/)).toBeHidden();
 });
+
+test('a late answer is told, and leaves open the sheet that was opened meanwhile', async ({
+  rollout,
+  backend,
+  open,
+}) => {
+  const app = await open(rollout.staff, '/companies');
+  const settling = await gate(app.page, '**/writes/settle');
+  backend.switchboard.loseReply(/POST \/organisations/, { times: Infinity });
+  await app.tap('Add company');
+  await app.fill({ 'Company name': 'First Light' });
+  await app.tap('Add');
+  await settling.arrived;
+  await app.tap('Close');
+  await app.tap('Add company');
+  await app.fill({ 'Company name': 'Second Wind' });
+  backend.switchboard.clear();
+  settling.release();
+  await expect(app.toast()).toContainText('your change went through');
+  await app.field('Company name').pressSequentially(' Metering', { delay: 100 });
+  await app.tap('Add');
+  await expect(app.item('company-Second Wind Metering')).toBeVisible();
+});
+
+test('a failure on a screen that has been covered is told on the one in front', async ({ rollout, backend, open }) => {
+  const app = await open(rollout.staff, '/profile');
+  const slow = await gate(app.page, '**/writes/settle');
+  backend.switchboard.fail(/PATCH \/me/, { times: Infinity });
+  await app.page.getByRole('switch').click();
+  await app.tab('Dashboard');
+  slow.release();
+  await expect(app.toast()).toContainText(/Saving your settings: .*Nothing was changed/);
+});
+
+test('the picker keeps its choice while it is being sent', async ({ rollout, backend, open }) => {
+  const { serial } = await rollout.meterIn('allocated');
+  const app = await open(rollout.supervisor, '/stock');
+  const slow = await gate(app.page, '**/assignments');
+  backend.switchboard.fail(/assignments/);
+  await app.select(serial);
+  await app.tap('Assign');
+  await app.choice(/Jide Joiner/).click();
+  await app.tap('Assign to Jide Joiner');
+  await expect(app.choice(/Ife Fitter/)).toBeDisabled();
+  slow.release();
+  await expect(app.dialog()).toContainText('Nothing was changed');
+  await app.choice(/Ife Fitter/).click();
+  await expect(app.dialog()).not.toContainText('Nothing was changed');
+});
+
+test('a slow batch takes no typing, and its outcome is told after its screen is left', async ({ rollout, open }) => {
+  const app = await open(rollout.staff, '/batches/new');
+  await app.fill({ Manufacturer: 'Voltaic Works', 'Batch reference': 'VW-7', Model: 'VW100', Serials: '04520000001' });
+  const slow = await gate(app.page, '**/batches');
+  await app.tap('Register');
+  await slow.arrived;
+  await expect(app.field('Serials')).not.toBeEditable();
+  await app.tap('Back');
+  await expect(app.dialog()).toContainText('Leaving does not stop it.');
+  await app.tap('Leave');
+  slow.release();
+  await expect(app.toast()).toContainText('Batch VW-7 is registered with 1 meter.');
+});

@@ -2,9 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import { Refusal } from '@rules';
 import { backoffMs } from '@/services/backoff';
 import { RequestFailure } from '@/services/http';
+import { announce } from './toasts';
 
 const OFFLINE = 'There is no connection, so nothing was changed. Try again when it is back.';
 const NOT_ARRIVED = 'That did not reach the server, so nothing was changed. Try again.';
+const ARRIVED = 'The server has answered: your change went through.';
 const NEVER_KNOWN = 'You were signed out before the server said whether that went through.';
 
 const isAnswer = ({ status }) => status > 0 && status < 500;
@@ -50,8 +52,10 @@ export function createWrites({ http, connection, newId, timing }) {
       if (isAnswer(failure)) throw failure;
       count(1);
       const { done, result } = await settle(key).finally(() => count(-1));
-      if (done) return result;
-      throw new Refusal('unavailable', failure.status ? `${failure.message} Nothing was changed.` : NOT_ARRIVED);
+      if (!done)
+        throw new Refusal('unavailable', failure.status ? `${failure.message} Nothing was changed.` : NOT_ARRIVED);
+      announce(ARRIVED);
+      return result;
     }
   };
 

@@ -4,10 +4,11 @@ import { CUSTOMER, install, move } from '#testing/rollout.js';
 import { refusalOf } from '#testing/shared-rollout.js';
 import { sharedField } from '@/testing/field';
 import { phoneOf } from '@/testing/phone';
+import { clearToasts, toasts } from './toasts';
 
 const world = sharedField();
-const WRITE = /^(POST|PUT|PATCH|DELETE) \/(?!writes|jobs|auth)/;
-const READS = ['firstMeters', 'checkSerials', 'geocode', 'nextPendingSerial', 'exportWork'];
+const WRITE = /^(POST|PUT|PATCH|DELETE) \/(?!writes|jobs\/(sync|report)|auth)/;
+const READS = ['firstMeters', 'checkSerials', 'jobsOnAccount', 'geocode', 'nextPendingSerial', 'exportWork'];
 const person = () => ({ displayName: 'New Hand', email: `${randomUUID()}@people.example` });
 const newest = async (user) => (await user.get('/notifications')).items[0].id;
 
@@ -18,6 +19,13 @@ async function refusedRecord() {
   return (await world.supervisor.get(`/installers/${world.installer.uid}`)).refusedRecords[0].id;
 }
 
+async function waitingJob() {
+  const { serial, version, jobId } = await world.meterIn('allocated');
+  const meters = [{ serial, expectedVersion: version }];
+  await world.supervisor.post('/corrections', { kind: 'release', reason: 'Wrong meter', meters });
+  return jobId;
+}
+
 /** Each write that the app makes: who makes it, and its arguments. */
 const WRITES = {
   registerBatch: ['staff', async () => [{ manufacturer: 'V', reference: '1', model: 'V', serials: ['LOST001'] }]],
@@ -25,6 +33,12 @@ const WRITES = {
   assign: ['supervisor', async () => [[await world.meterIn('allocated')], world.installer.uid]],
   saveCustomer: ['supervisor', async () => [(await world.meterIn('allocated')).serial, CUSTOMER]],
   review: ['staff', async () => [await world.meterIn('installed'), 'verified']],
+  correct: [
+    'supervisor',
+    async () => [{ kind: 'unassign', reason: 'Off sick', meters: [await world.meterIn('assigned')] }],
+  ],
+  saveJob: ['supervisor', async () => [await waitingJob(), { ...CUSTOMER, note: 'Ring twice' }]],
+  cancelJob: ['supervisor', async () => [await waitingJob(), true]],
   markChecked: ['supervisor', async () => [await refusedRecord()]],
   addCompany: ['staff', async () => [{ name: randomUUID() }]],
   changeCompany: ['staff', async () => [world.rival.id, { name: randomUUID() }]],
@@ -57,7 +71,9 @@ test.each(Object.keys(WRITES))('%s goes through once, and says so, when its repl
   const before = switchboard.requests.length;
   switchboard.loseReply(WRITE);
   switchboard.loseReply(/settle/);
+  clearToasts();
   await commands[name](...args);
+  expect(toasts.getState().news.text).toMatch('your change went through');
   const lines = switchboard.requests.slice(before).map(({ line }) => line);
   expect(lines.filter((line) => WRITE.test(line))).toHaveLength(1);
   expect(lines.filter((line) => line.includes('settle'))).toHaveLength(2);

@@ -1,18 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { announceFailure } from '@/stores/toasts';
-import { useWorkspace } from './useWorkspace';
+import { useReconnect } from './useReconnect';
 
 const REDRAW_MS = 300;
 
 /**
  * Runs one piece of work at a time for a button. `run(work)` gives whether it succeeded; `error` says why not. If the
- * button has gone by then, the error becomes a notice.
+ * button has gone by then, or its screen is covered, the error becomes a notice.
  */
 export function useTask() {
-  const connection = useWorkspace()?.connection;
+  const screen = useContext(NavigationContext);
   const [state, setState] = useState({ busy: false, error: null });
   const running = useRef(false);
   const mounted = useRef(false);
+  const isInSight = () => mounted.current && (screen?.isFocused() ?? true);
   const reset = () => setState((current) => ({ ...current, error: null }));
 
   useEffect(() => {
@@ -22,13 +24,7 @@ export function useTask() {
     };
   }, []);
 
-  const lacksConnection = state.error?.status === 0;
-  useEffect(() => {
-    if (!lacksConnection) return undefined;
-    return connection?.store.subscribe(({ state: now }, { state: before }) => {
-      if (now !== before && ['live', 'polling'].includes(now)) reset();
-    });
-  }, [lacksConnection, connection]);
+  useReconnect(reset, state.error?.status === 0);
 
   async function run(work) {
     if (running.current) return false;
@@ -42,7 +38,7 @@ export function useTask() {
       );
     running.current = false;
     // The refetch behind a refusal may be removing this very button.
-    if (error) setTimeout(() => mounted.current || announceFailure(error), REDRAW_MS);
+    if (error) setTimeout(() => isInSight() || announceFailure(error), REDRAW_MS);
     setState({ busy: false, error });
     return !error;
   }

@@ -13,6 +13,7 @@ export { Divider } from './Layout';
 export { default as Fact } from './Fact';
 export { Field } from './Field';
 export { FieldFrame } from './Field';
+export { FieldsLocked } from './Field';
 export { default as Figure } from './Figure';
 export { default as FormSheet } from './FormSheet';
 export { default as Icon } from './Icon';

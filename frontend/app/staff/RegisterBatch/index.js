@@ -8,10 +8,14 @@ import { useTask } from '@/components/hooks/useTask';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { AppText, Button, Card, ConfirmSheet, Field, LinkRow, Notice, Section } from '@/components/ui';
+import { AppText, Button, Card, ConfirmSheet, Field, FieldsLocked, LinkRow, Notice, Section } from '@/components/ui';
 import { resources } from '@/stores/resources';
+import { announce } from '@/stores/toasts';
 import Preview, { linesInWords } from './Preview';
 import { useSerialList } from './useSerialList';
+
+const registeredInWords = ({ reference, meterCount }) =>
+  `Batch ${reference} is registered with ${plural(meterCount, 'meter')}.`;
 
 function RecentBatches() {
   const clock = useClock();
@@ -38,14 +42,17 @@ export default function RegisterBatch({ navigation }) {
   const { commands } = useWorkspace();
   const form = useForm({ manufacturer: '', reference: '', model: '', serials: '' });
   const [registered, setRegistered] = useState(null);
-  const leaving = useLeaveGuard(form.isEdited);
+  const leaving = useLeaveGuard(form.isEdited, form.busy);
   const list = useSerialList(form.values.serials);
   const checking = useTask();
   const [doubts, setDoubts] = useState([]);
+  const busy = form.busy || checking.busy;
 
   async function register() {
     const batch = parseInput(inputs.batch, { ...form.values, serials: list.toRegister() });
-    setRegistered(await commands.registerBatch(batch).finally(list.checkAgain));
+    const saved = await commands.registerBatch(batch).finally(list.checkAgain);
+    if (!navigation.isFocused()) announce(registeredInWords(saved));
+    setRegistered(saved);
     list.reset();
   }
 
@@ -62,10 +69,7 @@ export default function RegisterBatch({ navigation }) {
   }
 
   const done = registered && !form.isEdited && (
-    <Notice
-      tone="good"
-      title={`Batch ${registered.reference} is registered with ${plural(registered.meterCount, 'meter')}.`}
-    >
+    <Notice tone="good" title={registeredInWords(registered)}>
       <Button
         small
         kind="plain"
@@ -88,33 +92,36 @@ export default function RegisterBatch({ navigation }) {
           small
           kind="plain"
           label={`Leave out ${plural(list.duplicates.length, 'duplicate')}`}
+          disabled={busy}
           onPress={leaveOutDuplicates}
         />
       )}
-      <Button label="Register" busy={form.busy || checking.busy} onPress={() => checking.run(confirmOrRegister)} />
+      <Button label="Register" busy={busy} onPress={() => checking.run(confirmOrRegister)} />
     </>
   );
 
   return (
     <Screen title="Register batch" subtitle={`Up to ${LIMITS.metersPerRequest} meters`} toolbar={done} footer={footer}>
       <Page>
-        <Field label="Manufacturer" icon="business-outline" {...form.field('manufacturer')} />
-        <Field
-          label="Batch reference"
-          icon="pricetag-outline"
-          autoCapitalize="characters"
-          {...form.field('reference')}
-        />
-        <Field label="Model" icon="hardware-chip-outline" {...form.field('model')} />
-        <Field
-          label="Serials"
-          hint="One on each line, or paste them from a spreadsheet or an e-mail."
-          multiline
-          tall
-          autoCapitalize="characters"
-          {...form.field('serials')}
-          error={form.values.serials ? undefined : form.errorOf('serials')}
-        />
+        <FieldsLocked value={busy}>
+          <Field label="Manufacturer" icon="business-outline" {...form.field('manufacturer')} />
+          <Field
+            label="Batch reference"
+            icon="pricetag-outline"
+            autoCapitalize="characters"
+            {...form.field('reference')}
+          />
+          <Field label="Model" icon="hardware-chip-outline" {...form.field('model')} />
+          <Field
+            label="Serials"
+            hint="One on each line, or paste them from a spreadsheet or an e-mail."
+            multiline
+            tall
+            autoCapitalize="characters"
+            {...form.field('serials')}
+            error={form.values.serials ? undefined : form.errorOf('serials')}
+          />
+        </FieldsLocked>
         {!!form.values.serials.trim() && <Preview list={list} />}
         <RecentBatches />
       </Page>

@@ -1,8 +1,17 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import { handoverWarnings, listInWords, mayMove, metresBetween, needsAnotherInstaller, plural } from '@rules';
+import {
+  handoverWarnings,
+  hasCustomerDetails,
+  listInWords,
+  mayMove,
+  metresBetween,
+  needsAnotherInstaller,
+  plural,
+} from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
+import { useOnce } from '@/components/hooks/useOnce';
 import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import LiveList from '@/components/live/LiveList';
@@ -31,11 +40,18 @@ function distanceTo(meters, { lastLocation }, clock) {
   return `${distanceInWords(nearest)} away, as of ${clock.ago(lastLocation.at)}`;
 }
 
-function Candidate({ installer, meters, chosen, onChoose }) {
+function Candidate({ installer, meters, chosen, locked, onChoose }) {
   const clock = useClock();
   const { displayName, presence } = installer;
   return (
-    <Card role="radio" aria-checked={chosen} selected={chosen} onPress={onChoose} style={styles.candidate}>
+    <Card
+      role="radio"
+      aria-checked={chosen}
+      selected={chosen}
+      disabled={locked && !chosen}
+      onPress={onChoose}
+      style={styles.candidate}
+    >
       <Row gap="ms">
         <Avatar name={displayName} online={presence.online} />
         <Column gap="xs" grow>
@@ -72,7 +88,8 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   const { commands } = useWorkspace();
   const roster = useLive(resources.roster(useMe().orgId));
   const task = useTask();
-  const { meters, meaning, leftOut } = useActedOn(liveMeters, task.busy);
+  const close = useOnce(onClose);
+  const { meters, meaning, leftOut } = useActedOn(liveMeters.filter(hasCustomerDetails), task.busy);
   const [chosenUid, setChosenUid] = useState(null);
   const candidates = useCandidates(roster.data?.items, meters);
   const chosen = candidates?.find(({ uid }) => uid === chosenUid);
@@ -88,13 +105,18 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   const warnings = warningsFor(holdings);
   const takings = holdings.map(([{ displayName }, held]) => `${plural(held.length, 'open job')} from ${displayName}`);
 
+  function choose({ uid }) {
+    setChosenUid(uid);
+    task.reset();
+  }
+
   async function assign() {
     const moving = movableTo(meters, chosen);
     if (!(await task.run(() => commands.assign(moving, chosen.uid)))) return;
     Haptics.notificationAsync().catch(() => {});
     announce(`${plural(moving.length, 'meter')} assigned to ${chosen.displayName}.`);
     onAssigned?.();
-    onClose();
+    close();
   }
 
   const footer = (
@@ -130,7 +152,7 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   );
 
   return (
-    <Sheet title={`${verb} ${plural(meters.length, 'meter')}`} scrolls={false} footer={footer} onClose={onClose}>
+    <Sheet title={`${verb} ${plural(meters.length, 'meter')}`} scrolls={false} footer={footer} onClose={close}>
       <LiveList
         live={roster}
         rows={candidates}
@@ -142,7 +164,8 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
             installer={installer}
             meters={meters}
             chosen={installer === chosen}
-            onChoose={() => setChosenUid(installer.uid)}
+            locked={task.busy}
+            onChoose={() => choose(installer)}
           />
         )}
       />

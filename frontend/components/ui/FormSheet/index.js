@@ -1,3 +1,4 @@
+import { useOnce } from '@/components/hooks/useOnce';
 import { Button } from '../Button';
 import { FieldsLocked } from '../Field';
 import { Problem } from '../Notice';
@@ -5,7 +6,8 @@ import Sheet from '../Sheet';
 
 /** A sheet around a form from `useForm`. It closes once `onSubmit` succeeds, so it takes no typing meanwhile. */
 export default function FormSheet({ form, action, kind, meaning, disabled, onSubmit, onClose, children, ...sheet }) {
-  const submit = async () => (await form.submit(onSubmit)) && onClose();
+  const close = useOnce(onClose);
+  const submit = async () => (await form.submit(onSubmit)) && close();
   const footer = (
     <>
       <Problem error={form.problem} />
@@ -13,7 +15,7 @@ export default function FormSheet({ form, action, kind, meaning, disabled, onSub
     </>
   );
   return (
-    <Sheet {...sheet} onClose={onClose} holdsText={form.isEdited && !form.busy} footer={footer}>
+    <Sheet {...sheet} onClose={close} holdsText={form.isEdited && !form.busy} footer={footer}>
       <FieldsLocked value={form.busy}>{children}</FieldsLocked>
     </Sheet>
   );
