@@ -18,10 +18,10 @@ const ONE_WAY =
 
 const message = 'Hermes, which runs the app on phones, does not have this.';
 const NOT_IN_HERMES = [
-  ...'toSorted union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom'
+  ...'crypto toSorted union intersection difference symmetricDifference isSubsetOf isSupersetOf isDisjointFrom'
     .split(' ')
     .map((property) => ({ property, allowObjects: ['z'] })),
-  ...'Object.groupBy Map.groupBy Promise.withResolvers Array.fromAsync AbortSignal.timeout AbortSignal.any globalThis.crypto'
+  ...'Object.groupBy Map.groupBy Promise.withResolvers Array.fromAsync AbortSignal.timeout AbortSignal.any'
     .split(' ')
     .map((name) => name.split('.'))
     .map(([object, property]) => ({ object, property })),
