@@ -45,6 +45,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 jest.mock('expo-location', () => require('./native-modules').location);
+jest.mock('expo-linking', () => require('./native-modules').linking);
 // As on iOS when the chosen app is cancelled, it never answers.
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => new Promise(() => {})) }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -1,4 +1,4 @@
-// Stand-ins for the camera, pictures and location, which behave as the libraries' native source does.
+// Stand-ins for the camera, pictures, location and links, which behave as the libraries' native source does.
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -10,6 +10,7 @@ const USUAL = {
   location: 'precise',
   camera: 'working',
   manipulator: 'working',
+  link: null,
   picture: 'picture',
   size: [4000, 3000],
 };
@@ -83,4 +84,9 @@ export const location = {
     const accuracy = phone.location === 'approximate' ? 2000 : 7;
     return { timestamp: Date.now(), coords: { latitude: 6.6018, longitude: 3.3515, accuracy } };
   }),
+};
+
+export const linking = {
+  getLinkingURL: () => phone.link,
+  clearInitialURL: () => (phone.link = null),
 };

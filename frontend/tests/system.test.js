@@ -1,86 +1,35 @@
-// What the system does to the app: links, sleep, notifications and permissions.
+// What the system does to the app: sleep, notifications and permissions.
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { registerTaskAsync } from 'expo-background-task';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { openAuthSessionAsync } from 'expo-web-browser';
 import axios from 'axios';
 import { Linking } from 'react-native';
-import { appOnPhone, sees, tap, tapText } from '@/testing/app-on-phone';
+import { appOnPhone, sees, tab, tap, tapText } from '@/testing/app-on-phone';
 import { phone } from '@/testing/native-modules';
 
+const { Failed, Success } = BackgroundTaskResult;
 const app = appOnPhone();
-const email = 'ife.fitter@people.example';
+const statusOf = async (serial) => (await app.ask('call', 'staff', 'get', `/meters/${serial}`)).status;
+const shown = () => Notifications.scheduleNotificationAsync.mock.calls.map(([request]) => request);
 
-function launch(initialUrl = null) {
-  Linking.getInitialURL.mockResolvedValueOnce(initialUrl);
-  Linking.addEventListener.mockClear();
-  require('@/app/launch').launch();
-  return Linking.addEventListener.mock.calls[0][1];
+/** Loads the app as the system does for its background task, with no timers and no socket, and gives `run` the task. */
+async function inPocket(run) {
+  Notifications.scheduleNotificationAsync.mockClear();
+  const { device } = require('@/services/device');
+  const silentSocket = jest.spyOn(device, 'WebSocket').mockImplementation(() => ({ close() {} }));
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'] });
+  try {
+    require('@/app/launch').launch();
+    return await run(defineTask.mock.lastCall[1]);
+  } finally {
+    app.workspace()?.stop();
+    jest.useRealTimers();
+    silentSocket.mockRestore();
+  }
 }
 
-/** Does what the sign-in page at `url` does, and gives the link that it returns to. */
-async function linkFrom(url) {
-  const {
-    code_challenge: codeChallenge,
-    state,
-    redirect_uri: redirect,
-  } = Object.fromEntries(new URL(url).searchParams);
-  await axios.get(url);
-  await axios.post(`${app.url}/auth/code`, { email, codeChallenge });
-  return `${redirect}?${new URLSearchParams({ code: await app.ask('codeFor', email), email, state })}`;
-}
-
-async function promptedUrl() {
-  openAuthSessionAsync.mockClear();
-  await tap('Sign in');
-  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
-  await screen.findByRole('button', { name: 'Sign in', disabled: false });
-  const [url, , options] = openAuthSessionAsync.mock.lastCall;
-  expect(options.showInRecents).toBe(true);
-  return url;
-}
-
-describe('signing in', () => {
-  test('finishes from the prompt, also when the system delivers the link as well', async () => {
-    const hear = launch();
-    app.show();
-    openAuthSessionAsync.mockImplementationOnce(async (page) => {
-      const url = await linkFrom(page);
-      hear({ url });
-      return { type: 'success', url };
-    });
-    await tap('Sign in');
-    await sees('Live');
-  });
-
-  test('finishes from a link that comes after the prompt was dismissed, and a second prompt keeps the attempt', async () => {
-    const hear = launch();
-    app.show();
-    const first = await promptedUrl();
-    const url = await linkFrom(first);
-    screen.unmount();
-    app.show();
-    expect(await promptedUrl()).toBe(first);
-    hear({ url });
-    await sees('Live');
-  });
-
-  test('finishes from the link that starts the app, and says so when that link is stale', async () => {
-    launch();
-    app.show();
-    const url = await linkFrom(await promptedUrl());
-    screen.unmount();
-    launch(url);
-    app.show();
-    await sees('Live');
-    await act(() => app.session.signOut());
-    launch(url);
-    await sees('That sign-in has expired. Sign in again.');
-  });
-});
-
-test('a pocketed phone, whose timers stand still, sends its queue and shows its news from the background task', async () => {
+test('a pocketed phone sends its queue and shows its news from the background task, once there is signal', async () => {
   const job = await app.ask('meterIn', 'assigned', 'colleague');
   await app.rememberSignIn('colleague');
   await app.session.resume();
@@ -88,30 +37,47 @@ test('a pocketed phone, whose timers stand still, sends its queue and shows its 
   stop();
   await queue.add('start', job, {});
   const news = await app.ask('meterIn', 'assigned', 'colleague');
-  Notifications.scheduleNotificationAsync.mockClear();
 
-  // With no socket, only the task can bring the news.
-  const { device } = require('@/services/device');
-  const silentSocket = jest.spyOn(device, 'WebSocket').mockImplementation(() => ({ close() {} }));
-  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'] });
-  launch();
-  const [name, task] = defineTask.mock.lastCall;
-  const outcomes = [await task(), await task()];
-  app.workspace().stop();
-  jest.useRealTimers();
-  silentSocket.mockRestore();
+  const noSignal = jest.spyOn(axios, 'request').mockRejectedValue(new Error('Network Error'));
+  const outcomes = await inPocket(async (task) => {
+    const withoutSignal = await task();
+    noSignal.mockRestore();
+    return [withoutSignal, await task(), await task()];
+  }).finally(() => noSignal.mockRestore());
 
-  expect([outcomes, registerTaskAsync.mock.lastCall]).toEqual([
-    [1, 1],
-    [name, { minimumInterval: 15 }],
-  ]);
-  expect((await app.ask('call', 'staff', 'get', `/meters/${job.serial}`)).status).toBe('in_progress');
+  expect(outcomes).toEqual([Failed, Success, Success]);
+  expect(registerTaskAsync).toHaveBeenLastCalledWith(defineTask.mock.lastCall[0], { minimumInterval: 15 });
+  expect(await statusOf(job.serial)).toBe('in_progress');
   const { presence } = await app.ask('call', 'supervisor', 'get', `/installers/${job.installerId}`);
   expect([presence.unsent, typeof presence.unsentReportedAt]).toEqual([0, 'string']);
-  expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.data.meterSerial)).toEqual([
-    job.serial,
-    news.serial,
-  ]);
+  expect(shown().map(({ content }) => content.data.meterSerial)).toEqual([job.serial, news.serial]);
+});
+
+test('the background task shows nothing when nobody is signed in, or notifications are switched off', async () => {
+  expect([await inPocket((task) => task()), shown()]).toEqual([Success, []]);
+  await app.ask('call', 'colleague', 'patch', '/me', { notifyEnabled: false });
+  await app.ask('meterIn', 'assigned', 'colleague');
+  await app.rememberSignIn('colleague');
+  expect([await inPocket((task) => task()), shown()]).toEqual([Success, []]);
+});
+
+test('a notification about several meters holds only what a phone can keep, and opens the list', async () => {
+  const { installerId } = await app.ask('meterIn', 'assigned', 'installer');
+  const meters = [await app.ask('meterIn', 'allocated'), await app.ask('meterIn', 'allocated')];
+  await app.ask('call', 'supervisor', 'post', '/assignments', {
+    installerId,
+    meters: meters.map(({ serial, version }) => ({ serial, expectedVersion: version })),
+  });
+  await app.rememberSignIn('installer');
+  await inPocket((task) => task());
+  const request = shown().at(-1);
+  expect(request).toMatchObject({ identifier: expect.any(String), content: { data: { count: 2 } } });
+  expect(Object.values(request.content.data)).not.toContain(null);
+
+  await app.openAs('installer');
+  tab('Profile');
+  act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
+  expect(await screen.findByRole('tab', { name: /^Jobs/, selected: true })).toBeOnTheScreen();
 });
 
 test('a push is shown by the phone, and tapping it opens its meter, also when that starts the app', async () => {
@@ -149,4 +115,21 @@ test.each([
   await tap('Open settings');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   expect(app.workspace().queue.store.getState().actions).toEqual([]);
+});
+
+test.each([
+  ['location', 'approximate', 'Complete installation', 'Allow precise location in settings', 'GPS fix ±7 m'],
+  ['camera', 'denied', 'Add photo', 'Allow the camera in settings', 'Take photo'],
+])('once the %s is allowed in the settings, the work goes on', async (part, state, action, request, next) => {
+  phone[part] = state;
+  await app.openAs('installer');
+  await tapText(app.serials.in_progress);
+  if (part === 'camera') await tap('Complete installation');
+  await tap(action);
+  await sees(request);
+  await tap('Open settings');
+  phone.reset();
+  expect(screen.queryByText(request)).toBeNull();
+  await tap(action);
+  await sees(next);
 });

@@ -14,6 +14,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
+// iOS keeps a notification's data as a property list, which has no null.
+const withoutNulls = (data) => Object.fromEntries(Object.entries(data).filter(([, value]) => value != null));
+
 /** The phone's own notifications. */
 export const systemAlerts = {
   async obtainToken() {
@@ -31,7 +34,7 @@ export const systemAlerts = {
     Notifications.scheduleNotificationAsync({
       // A push and the background task may both bring it.
       identifier: notification.id,
-      content: { title: 'Meter Tracker', body: notification.text, data: notification },
+      content: { title: 'Meter Tracker', body: notification.text, data: withoutNulls(notification) },
       trigger: { channelId: CHANNEL },
     }),
   onTap(handler) {
