@@ -3,7 +3,8 @@ import { openOnDisk } from '#platform/database/embedded.js';
 import { explainOpenError } from '#platform/database/open-errors.js';
 import { SECOND } from '#rules';
 
-async function connect({ databaseUrl, dataDir }) {
+/** A connection as the owner. Unlike a server's start, this neither migrates nor makes a key. */
+export async function connect({ databaseUrl, dataDir }) {
   const engine = databaseUrl ? null : await openOnDisk(dataDir);
   const client = new pg.Client(
     engine?.poolConfig ?? { connectionString: databaseUrl, connectionTimeoutMillis: 10 * SECOND },
@@ -14,7 +15,7 @@ async function connect({ databaseUrl, dataDir }) {
   return { client, close: () => client.end().finally(() => engine?.close()) };
 }
 
-/** Runs `work` in one transaction as the owner. Unlike a server's start, this neither migrates nor makes a key. */
+/** Runs `work` in one transaction on such a connection. */
 export async function inTransaction(config, mode, work) {
   const { client, close } = await connect(config).catch((error) => Promise.reject(explainOpenError(config, error)));
   try {
