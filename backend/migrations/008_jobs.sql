@@ -28,8 +28,9 @@ create table job_revisions (
 );
 
 -- Until now a meter has had one customer, so the job's id can follow from the serial wherever that stands.
+-- A serial has only letters and digits, so a cast gives its bytes. convert_to would keep this from being inlined.
 create function job_of_serial(serial text) returns uuid language sql immutable
-  return encode(substr(sha256(convert_to(serial, 'UTF8')), 1, 16), 'hex')::uuid;
+  return encode(substr(sha256(serial::bytea), 1, 16), 'hex')::uuid;
 
 insert into jobs (id, map_org_id, serial, revision, created_at)
 select job_of_serial(serial), map_org_id, serial, 1, updated_at from meters where customer is not null order by 1;

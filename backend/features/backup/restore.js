@@ -6,6 +6,7 @@ import {
   holdOffStarts,
   migrateInTransaction,
   refuseLaterRelease,
+  upgradeInTransaction,
 } from '#platform/database/migrate.js';
 import { explainOpenError } from '#platform/database/open-errors.js';
 import { existingCipher } from '#platform/keys.js';
@@ -58,9 +59,9 @@ async function load(client, frames) {
 
 /**
  * Loads a backup into an empty database, all of it or none: the tables are made as they were at the backup's
- * version, filled, and then migrated to this release. Gives the moment at which the backup was made.
+ * version and filled, and `finish(client)` runs before the commit. Gives the moment at which the backup was made.
  */
-export async function restore(config, path) {
+export async function loadBackup(config, path, finish) {
   const cipher = existingCipher(config);
   if (!(await fs.stat(path).catch(() => null))?.isFile()) throw new StartError(`There is no file at ${path}.`);
   const file = await fs.open(path).catch((error) => Promise.reject(new StartError(error.message)));
@@ -74,10 +75,14 @@ export async function restore(config, path) {
       await migrateTo(client, migrations).catch((error) => Promise.reject(explainOpenError(config, error)));
       await load(client, frames);
       for (const { name, value } of sequences) await client.query(sql`select setval(${name}, ${value})`);
-      await migrateInTransaction(client);
+      await finish?.(client);
     });
     return createdAt;
   } finally {
     await file.close();
   }
 }
+
+/** Loads a backup, and migrates it to this release. */
+export const restore = (config, path) =>
+  loadBackup(config, path, (client) => upgradeInTransaction(client, console.error));

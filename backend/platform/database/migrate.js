@@ -46,6 +46,13 @@ async function installRoutines(client) {
   );
 }
 
+/** Gives the function that puts each step into words for `onProgress`. */
+function progressFrom(applied, onProgress) {
+  const total = fs.readdirSync(dir).length - applied.length;
+  let done = 0;
+  return (name) => onProgress(`Upgrading the database, step ${(done += 1)} of ${total}: ${name.replaceAll('_', ' ')}`);
+}
+
 /**
  * Processes that start together wait for one another, so each migration runs once. They are one transaction, so a
  * killed upgrade leaves the database as it was. `onProgress` hears of each step of an upgrade.
@@ -53,17 +60,18 @@ async function installRoutines(client) {
 export async function migrate(client, onProgress) {
   const applied = await appliedMigrations(client);
   refuseLaterRelease('database', applied);
-  const total = fs.readdirSync(dir).length - applied.length;
-  let done = 0;
-  const report = (name) =>
-    onProgress(`Upgrading the database, step ${(done += 1)} of ${total}: ${name.replaceAll('_', ' ')}`);
-  await run(client, undefined, applied.length ? report : undefined);
+  await run(client, undefined, applied.length ? progressFrom(applied, onProgress) : undefined);
   await installRoutines(client);
 }
 
 /** Keeps every other process from starting until the caller's transaction ends. */
 export const holdOffStarts = (client) => client.query(`select pg_advisory_xact_lock(${PG_MIGRATE_LOCK_ID})`);
 
-/** Runs `count` more migrations, or all of them, as part of the caller's transaction. */
-export const migrateInTransaction = (client, count) =>
-  run({ query: (text, values) => client.query(AS_SAVEPOINT[text] ?? text, values) }, count);
+const nested = (client) => ({ query: (text, values) => client.query(AS_SAVEPOINT[text] ?? text, values) });
+
+/** Runs `count` more migrations as part of the caller's transaction. */
+export const migrateInTransaction = (client, count) => run(nested(client), count);
+
+/** Runs all the others as part of the caller's transaction. */
+export const upgradeInTransaction = async (client, onProgress) =>
+  run(nested(client), undefined, progressFrom(await appliedMigrations(client), onProgress));

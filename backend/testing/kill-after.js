@@ -1,0 +1,10 @@
+// For `node --import`: the process is killed the moment the database has answered a statement that holds KILL_AFTER.
+import pg from 'pg';
+
+const { query } = pg.Client.prototype;
+
+pg.Client.prototype.query = function (statement, ...rest) {
+  const answer = query.call(this, statement, ...rest);
+  if (!(statement.text ?? statement).includes(process.env.KILL_AFTER)) return answer;
+  return answer.then(() => process.kill(process.pid, 'SIGKILL'));
+};
