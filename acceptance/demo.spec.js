@@ -1,7 +1,32 @@
 import { readConfig } from '#platform/config.js';
+import { caller } from '#testing/caller.js';
 import { startDemo } from '../backend/demo/index.js';
+import { REUSED_SEAL } from '../backend/demo/inventions.js';
 import { drive, newDevice } from './app-driver.js';
 import { expect, test } from './fixtures.js';
+
+async function expectVariedJobs({ url }) {
+  const anyone = caller(url);
+  const { uid } = (await anyone.get('/demo/accounts')).items.find(({ role }) => role === 'map_user');
+  const supervisor = caller(url, (await anyone.post('/demo/sign-in', { uid })).accessToken);
+  const customers = (await supervisor.get('/meters?limit=500')).items.flatMap(({ customer }) => customer ?? []);
+  expect(customers.filter(({ phone, area }) => !phone || !area)).toEqual([]);
+  expect(new Set(customers.map(({ approximate }) => approximate))).toEqual(new Set([true, false]));
+  expect((await supervisor.get('/jobs')).items).toHaveLength(2);
+}
+
+async function expectOnlyIntendedFlags({ platform: { db, cipher } }) {
+  const { rows } = await db.withOwner((owner) => owner.query('select flags, record from installations'));
+  const flagged = rows.filter(({ flags }) => flags.length);
+  expect(flagged.length / rows.length).toBeLessThan(0.15);
+  for (const { flags, record } of flagged) {
+    const intended =
+      cipher.open('installation', record).sealNo === REUSED_SEAL
+        ? ['seal_reused']
+        : ['low_accuracy', 'far_from_address', 'account_mismatch', 'mocked_location'];
+    expect(intended).toContain(flags.join());
+  }
+}
 
 test('the demo is a living rollout, with another one-tap account in each tab', async ({ browser }, { outputDir }) => {
   test.setTimeout(600_000);
@@ -32,6 +57,8 @@ test('the demo is a living rollout, with another one-tap account in each tab', a
     const before = await tiles.allTextContents();
     await expect.poll(() => tiles.allTextContents()).not.toEqual(before);
     expect(await installer.item(/^job-/).allTextContents()).toEqual(jobs);
+    await expectVariedJobs(demo);
+    await expectOnlyIntendedFlags(demo);
   } finally {
     await context.close();
     await demo.close();
