@@ -2,10 +2,10 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { CLOSE_CODES, LIMITS, MINUTE, Refusal, refusalOf } from '#rules';
-import { answerError } from '#platform/http/errors.js';
+import { CLOSE_CODES, LIMITS, MINUTE, Refusal } from '#rules';
+import { answerError, refuseInput } from '#platform/http/errors.js';
 import { addGuard } from '#platform/http/guard.js';
 import { addIdempotency } from '#platform/http/idempotency.js';
 import { addRateLimits } from '#platform/http/rates.js';
@@ -45,18 +45,6 @@ const FEATURES = [
   liveRoutes,
 ];
 
-const validatorCompiler =
-  ({ schema }) =>
-  (value) => {
-    const { data, error } = schema.safeParse(value);
-    return error ? { error: refusalOf(error.issues) } : { value: data };
-  };
-
-const serializerCompiler =
-  ({ schema }) =>
-  (reply) =>
-    JSON.stringify(schema.parse(reply));
-
 function securityHeaders({ tileUrl, publicUrl }) {
   const tiles = tileUrl ? [new URL(tileUrl.replace('{s}', '*')).origin] : [];
   return {
@@ -86,6 +74,7 @@ export async function buildApp(platform, { https, extras = [] } = {}) {
     // Long enough for three photos over a weak signal.
     requestTimeout: 5 * MINUTE,
     frameworkErrors: answerError,
+    schemaErrorFormatter: refuseInput,
   });
   app.decorate('publicUrl', () => config.publicUrl ?? app.listeningOrigin);
   app.setValidatorCompiler(validatorCompiler);

@@ -1,4 +1,4 @@
-import { Refusal } from '#rules';
+import { Refusal, refusalOf } from '#rules';
 
 const isDatabaseDown = (error) =>
   /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/.test(error.code ?? '') ||
@@ -10,6 +10,10 @@ function refusalFor(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) return new Refusal('invalid_input', error.message);
   return new Refusal(isDatabaseDown(error) ? 'unavailable' : 'server_fault');
 }
+
+/** The validator's errors as the refusal that a form would give. */
+export const refuseInput = (errors) =>
+  refusalOf(errors.map(({ instancePath, message }) => ({ path: instancePath.split('/').filter(Boolean), message })));
 
 /** Every failure leaves as `{ code, message }`. What went wrong inside the server goes only to the log. */
 export function answerError(error, request, reply) {
