@@ -5,7 +5,7 @@ import { LIMITS } from './limits.js';
 import { readReading } from './reading.js';
 import { Refusal } from './refusals.js';
 import { isSerial, normaliseSerial, SERIAL_RULE } from './serials.js';
-import { CORRECTIONS } from './steps.js';
+import { CORRECTIONS, STEPS } from './steps.js';
 import { cleanText, plainText, ungrouped } from './text.js';
 import { FAILURE_REASONS, ROLES, STATUSES } from './vocabulary.js';
 
@@ -91,10 +91,11 @@ function checkReason({ to, reason, note: remark, installerId }, context) {
 const REASONLESS = ['undo_start', 'pair'];
 const ONE_METER = ['undo_start', 'pair', 'change_meter'];
 
-function checkCorrection({ kind, reason, meters, replacement, jobId }, context) {
+function checkCorrection({ kind, reason, meters, replacement, jobId, cancelJob }, context) {
   const complain = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
   if (!reason && !REASONLESS.includes(kind)) complain('reason', 'Say why.');
   if (ONE_METER.includes(kind) && meters.length > 1) complain('meters', 'This correction is for one meter at a time.');
+  if (cancelJob && !STEPS[kind].mayCancelJob) complain('cancelJob', 'This correction cannot cancel a job.');
   if (kind === 'pair' && !jobId) complain('jobId', 'Choose the job.');
   if (kind === 'change_meter' && (!replacement || replacement === meters[0]?.serial))
     complain('replacement', 'Choose another meter.');

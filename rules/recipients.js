@@ -12,6 +12,7 @@ const NEWS = {
   verified: ['verified', 'verified'],
   rejected: ['rejected', 'rejected'],
   recalled: ['corrected', 'recalled by the utility'],
+  withdrawn: ['corrected', 'withdrawn'],
   removed: ['corrected', 'taken off your list'],
   swapped: ['corrected', 'put on your job in place of another'],
   edited: ['edited', 'given new details'],
@@ -25,7 +26,7 @@ function newsOf(tells, { before, after }) {
   const handedOver = before.installerId && before.installerId !== after.installerId;
   const audiences = {
     staff: audience.staff,
-    company: audience.company(mapOrgId),
+    company: mapOrgId && audience.company(mapOrgId),
     holder: after.installerId && audience.holder(after.installerId, mapOrgId),
     formerHolder: handedOver && audience.holder(before.installerId, mapOrgId),
   };

@@ -17,7 +17,8 @@ const IN_THE_FIELD = { startedAt: null, deliveredAt: GIVEN };
  *                 inactive company. `toByOther` gives the status from the other meter's.
  *   has           what else must be so: whether the meter has a `job`, and whether it is `withdrawn` (usually not)
  *   sets          the fields that it changes
- *   tells         who is notified, and of what
+ *   tells         who is notified, and of what. Whoever takes the step never is.
+ *   mayCancelJob  true where the job that is left without a meter may be cancelled in the same request
  *   corrects      true for a correction, which the transitions route does not reach
  */
 export const STEPS = {
@@ -78,6 +79,7 @@ export const STEPS = {
     to: 'allocated',
     has: { job: true },
     sets: { jobId: null },
+    mayCancelJob: true,
   },
   pair: {
     corrects: true,
@@ -108,7 +110,7 @@ export const STEPS = {
     from: ['registered', ...WITH_COMPANY],
     to: 'registered',
     sets: { ...OFF_THE_LIST, jobId: null, withdrawn: true },
-    tells: { formerHolder: 'removed' },
+    tells: { staff: 'withdrawn', company: 'withdrawn', formerHolder: 'removed' },
   },
   reinstate: {
     corrects: true,

@@ -50,6 +50,7 @@ const CHECK_REQUEST = `
   if not (${ROLE_MAY}) then raise insufficient_privilege; end if;
   if cardinality(serials) <> (case when ${IS_EXCHANGE} then 2
     when ${IS_REVIEW} or ${IS_FIELD_WORK} or ${gives('jobId')} then 1 else cardinality(serials) end)
+    or seen < 1 or cancels_job and not ${stepIs(({ mayCancelJob }) => mayCancelJob)}
   then raise invalid_parameter_value; end if;
 
   if ${gives('installerId')} then
@@ -75,6 +76,7 @@ const CHANGE_METERS = `
       on m.serial = judged.serial collate "C" and m.revision = judged.revision
     where m.serial = any (serials) and ${CALLER_SEES} and ${METER_MAY} order by m.serial
   );
+  if cardinality(earlier) <> cardinality(serials) then raise serialization_failure; end if;
   with changed as (
     update meters target set
       status = ${NEW_STATUS},
@@ -179,7 +181,7 @@ export const applyStep = defineRoutine({
         if not found then raise serialization_failure; end if;
       end if;
       if ${stepIs(({ tells }) => tells)} then
-        return query select * from record_notices(notices, moment, ${stepIs(({ tells }) => tells?.staff)},
+        return query select * from record_notices(notices, moment, ${stepIs(({ tells }) => tells?.staff)}, serials,
           array(select m.map_org_id from unnest(earlier || later) m), array(select m.installer_id from unnest(earlier || later) m));
       end if;
     end`,

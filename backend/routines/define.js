@@ -44,6 +44,9 @@ export function defineRoutine({ name, takes, returns, roles, settings = '', body
   };
 }
 
+/** Nobody may execute it, or they could hang it on a temporary table of their own. */
 export const defineTrigger = (name, body) => ({
-  definition: `create or replace function ${name}() returns trigger ${AS_OWNER} as $$ ${body} $$;`,
+  definition: `
+    create or replace function ${name}() returns trigger ${AS_OWNER} as $$ ${body} $$;
+    revoke execute on function ${name} from public;`,
 });

@@ -39,7 +39,6 @@ export const saveJobs = defineRoutine({
       perform from meters m where m.serial = any (serials) and m.map_org_id = actor_org() order by m.serial for no key update;
       with changed as (
         update meters m set job_id = e.job_id, job_revision = e.revision, planned_date = e.planned_date,
-          job_since = case when m.job_id is null then m.revision + 1 else m.job_since end,
           delivered_at = null, updated_at = moment, revision = m.revision + 1
         from ${EDITS}
         where m.serial = any (serials) and m.serial = e.serial and m.revision = e.meter_revision and m.map_org_id = actor_org()
@@ -60,7 +59,7 @@ export const saveJobs = defineRoutine({
       insert into job_revisions (job_id, revision, map_org_id, details, planned_date, serial, meter_revision, by_uid, at)
       select e.job_id, e.revision, actor_org(), e.details, e.planned_date, e.serial, e.meter_revision + 1, actor_uid(), moment
       from ${EDITS};
-      return query select * from record_notices(notices, moment, false, array[actor_org()], holders);
+      return query select * from record_notices(notices, moment, false, serials, array[actor_org()], holders);
     end`,
 });
 

@@ -95,10 +95,7 @@ export async function writeRevisions(platform, tx, edits) {
 
 /** What an editor who saw the meter at `expectedRevision` started from. */
 function baseOf(row, revisions, expectedRevision = row.revision) {
-  if (expectedRevision >= row.job_since)
-    return revisionAt(revisions, row.serial, expectedRevision)?.values ?? NO_DETAILS;
-  // Two people entered its first details at once.
-  if (revisions[0]?.serial === row.serial && revisions[0].meterRevision === row.job_since) return NO_DETAILS;
+  if (expectedRevision >= row.job_since) return revisionAt(revisions, row, expectedRevision)?.values ?? NO_DETAILS;
   throw new Refusal(
     'version_changed',
     'This meter’s job has been moved or released since you loaded it. Nothing was saved.',
@@ -128,7 +125,9 @@ export const saveCustomer = (platform, account, serial, input) =>
   });
 
 async function jobWithoutMeter(cipher, tx, id) {
-  const [row] = await tx.query(sql`${JOBS} where j.id = ${id} for no key update of j`);
+  // Locked apart: a read that waited for the lock would not see the revision that was written meanwhile.
+  await tx.query(sql`select from jobs where id = ${id} for no key update`);
+  const [row] = await tx.query(sql`${JOBS} where j.id = ${id}`);
   if (!row) throw new Refusal('not_found', 'That job was not found.');
   if (row.serial) throw new Refusal('version_changed', `This job now has meter ${row.serial}. Change it there.`);
   return toJob(cipher, row);
@@ -150,6 +149,7 @@ export const saveWaitingJob = (platform, account, id, input) =>
 export const setCancelled = (platform, account, id, cancelled) =>
   writeOnce(platform, account, async (tx) => {
     const job = await jobWithoutMeter(platform.cipher, tx, id);
+    if (cancelled === Boolean(job.cancelledAt)) return { result: job };
     const [cancelledAt, by] = cancelled ? [platform.now(), account.uid] : [null, null];
     await tx.query(sql`update jobs set cancelled_at = ${cancelledAt}, cancelled_by = ${by} where id = ${id}`);
     return { result: { ...job, cancelledAt }, events: [jobsUpdated(job.mapOrgId)] };

@@ -17,6 +17,6 @@ export async function revisionsOf(cipher, reader, jobIds) {
   });
 }
 
-/** The last of a job's `revisions` that was showing on its meter at the meter's `revision`. */
-export const revisionAt = (revisions, serial, revision) =>
-  revisions.findLast((one) => one.serial !== serial || one.meterRevision <= revision) ?? revisions[0];
+/** The last of a job's `revisions` that its meter showed at `revision`. Those made elsewhere show once the job came. */
+export const revisionAt = (revisions, { serial, job_since: jobSince }, revision) =>
+  revisions.findLast((one) => (one.serial === serial ? one.meterRevision : jobSince) <= revision);

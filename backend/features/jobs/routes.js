@@ -6,7 +6,7 @@ import { OVERSEERS, SUPERVISORS } from '#platform/http/guard.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Job, JobDetail } from '#platform/http/records.js';
 import { toInstallation } from '../installations/rows.js';
-import { asEdits, eventsOn, installationsOn } from '../meters/details.js';
+import { asEdits, eventsOn, installationsOn, refusedRecordsOn } from '../meters/details.js';
 import { toStatusEvent } from '../meters/rows.js';
 import { nameIn, personOf } from '../users/profiles.js';
 import { saveWaitingJob, setCancelled } from './edits.js';
@@ -23,10 +23,11 @@ async function jobDetail({ db, cipher }, account, id) {
   );
   if (!row) throw new Refusal('not_found', 'That job was not found.');
   const serials = [row.serial, ...row.past_serials];
-  const [events, installations, revisions] = await Promise.all([
+  const [events, installations, revisions, refusedRecords] = await Promise.all([
     eventsOn(reader, serials),
     installationsOn(reader, serials),
     revisionsOf(cipher, reader, [id]),
+    refusedRecordsOn(reader, [], [id]),
   ]);
   const its = (rows, time) => rows.filter((one) => one.job_id === id).sort((a, b) => a[time].localeCompare(b[time]));
   return {
@@ -35,6 +36,7 @@ async function jobDetail({ db, cipher }, account, id) {
     history: its(events, 'at').map((event) => toStatusEvent(cipher, event)),
     installations: its(installations, 'synced_at').map((record) => toInstallation(cipher, record)),
     edits: asEdits(revisions),
+    refusedRecords,
   };
 }
 

@@ -17,6 +17,11 @@ export const installationsOn = (reader, serials) =>
     sql`select ${INSTALLATION_COLUMNS} from installations i where serial = any (${serials}) order by version`,
   );
 
+export const refusedRecordsOn = (reader, serials, jobIds) =>
+  reader.query(sql`
+    select id, serial, job_id, captured_at as "capturedAt", arrived_at as "arrivedAt" from refused_records
+    where (serial = any (${serials}) or job_id = any (${jobIds})) and checked_at is null order by arrived_at`);
+
 /** The revisions whose author is on record, in the order they were made. */
 export const asEdits = (revisions) => revisions.filter(({ byUid }) => byUid).sort((a, b) => a.at.localeCompare(b.at));
 
@@ -32,10 +37,11 @@ export async function meterDetails({ db, cipher }, account, serials) {
   const [events, installations, refused] = await Promise.all([
     eventsOn(reader, [...new Set(meters.flatMap((meter) => [meter.serial, ...meter.past_serials]))]),
     installationsOn(reader, serials),
-    reader.query(sql`
-      select id, serial, job_id, captured_at as "capturedAt", arrived_at as "arrivedAt" from refused_records
-      where (serial = any (${serials}) or job_id = any (${meters.map((meter) => meter.job_id)})) and checked_at is null
-      order by arrived_at`),
+    refusedRecordsOn(
+      reader,
+      serials,
+      meters.map((meter) => meter.job_id),
+    ),
   ]);
   const [eventsOf, eventsOfJob, installationsOf] = [
     groupBy(events, 'serial'),

@@ -27,12 +27,7 @@ export const lastHeld = async (reader, serial) =>
   (await reader.query(sql`select ${heldSince.call({ wanted: serial })} as since`))[0].since;
 
 /** An installer who has lost the job learns only that it changed, and their supervisors learn of the install. */
-async function refuseInstaller(
-  { db, live },
-  account,
-  { meters: [{ serial, expectedVersion }], installCapturedAt },
-  at,
-) {
+async function refuseInstaller({ db, live }, account, { serial, expectedVersion }, { installCapturedAt }, at) {
   const reader = db.as(account);
   const since = await lastHeld(reader, serial);
   if (!since) return new Refusal('not_allowed', NOT_YOURS);
@@ -78,11 +73,11 @@ export async function judge(platform, account, command, { meters, rows, at }) {
 
   for (const check of checks) {
     const faults = command.meters
-      .map((wanted) => ({ serial: wanted.serial, refusal: check(meters.get(wanted.serial), wanted) }))
+      .map((wanted) => ({ ...wanted, refusal: check(meters.get(wanted.serial), wanted) }))
       .filter(({ refusal }) => refusal);
     if (!faults.length) continue;
     if (account.role === 'installer' && check !== checks.at(-1))
-      throw await refuseInstaller(platform, account, command, at);
+      throw await refuseInstaller(platform, account, faults[0], command, at);
     if (faults[0].refusal.code === 'version_changed')
       faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial, command.meters.length);
     throw refusalFor(faults, command.meters.length);

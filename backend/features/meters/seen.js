@@ -23,6 +23,6 @@ export async function jobAsSeen({ db, cipher }, account, { row, meter, seenRevis
   const seen =
     seenRevision == null
       ? await likeliest(reader, revisions, row, capturedAt)
-      : revisionAt(revisions, row.serial, seenRevision);
+      : (revisionAt(revisions, row, seenRevision) ?? revisions[0]);
   return { revision: seen.revision, customer: shownDetails(seen.values).customer };
 }

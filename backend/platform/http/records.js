@@ -134,7 +134,12 @@ export const Installation = z.object({
 
 export const RefusedRecord = z.object({ id: text, serial: text, capturedAt: text, arrivedAt: text });
 
-const story = { history: z.array(StatusEvent), installations: z.array(Installation), edits: z.array(Edit) };
+const story = {
+  history: z.array(StatusEvent),
+  installations: z.array(Installation),
+  edits: z.array(Edit),
+  refusedRecords: z.array(RefusedRecord).describe('Installs that arrived too late: the meter may be on a wall.'),
+};
 
 export const MeterDetail = NamedMeter.extend({
   ...story,
@@ -142,7 +147,6 @@ export const MeterDetail = NamedMeter.extend({
   batchReference: text,
   jobs: z.array(z.object({ id: text, name: text, address: text })).describe('Each job that the meter has had.'),
   jobHistory: z.array(StatusEvent).describe('What happened to its present job on other meters.'),
-  refusedRecords: z.array(RefusedRecord).describe('Installs that arrived too late: the meter may be on a wall.'),
 });
 
 export const Job = z.object({
