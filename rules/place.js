@@ -23,16 +23,17 @@ const PLUS_CODE = /(?:^|[\s/=])([2-9CFGHJMPQRVWX0]{4,8}\+[2-9CFGHJMPQRVWX]*)(?![
 const LINK = /https?:\/\/|\bgeo:|\b[a-z]+\.[a-z]{2,}\//i;
 const SHORT_LINK = /goo\.gl\/|g\.co\/|osm\.org\/go\/|maps\.apple\/p\/|waze\.com\/ul\/h|bit\.ly\//i;
 const NUMBER = '(-?\\d{1,3}(?:\\.\\d+)?)';
-const PAIR = `${NUMBER}[,~][ +]*${NUMBER}(?![\\w.])`;
-// A marked place comes before the middle of the view, which may lie streets away from it.
-const POINTS_IN_LINKS = [
+const PAIR = `${NUMBER}[,~][ +]*${NUMBER}(?!\\.?\\w)`;
+const toPattern = (source) => new RegExp(source, 'i');
+const MARKED_POINTS = [
   `.*!3d${NUMBER}!4d${NUMBER}`,
   `[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${PAIR}`,
   `[?&]mlat=${NUMBER}&mlon=${NUMBER}`,
   `(?:/place/|/search/|geo:)${PAIR}`,
-  `(?:[?&](?:ll|cp|center)=|/@)${PAIR}`,
-  `#map=[\\d.]+/${NUMBER}/${NUMBER}`,
-].map((source) => new RegExp(source, 'i'));
+  `[?&]ll=${PAIR}`,
+].map(toPattern);
+const NAMED_PLACE = /(?:\/(?:place|search)\/|[?&](?:q|query|destination|daddr)=)([^/?&#@]+)/i;
+const VIEW_CENTRES = [`(?:[?&](?:cp|center)=|/@)${PAIR}`, `#map=[\\d.]+/${NUMBER}/${NUMBER}`].map(toPattern);
 
 const plusCodes = new OpenLocationCode();
 const tidy = (typed) => plainText(typed.slice(0, LONGEST_PLACE)).replace(/\s+/g, ' ').trim();
@@ -82,13 +83,20 @@ function readPlusCode(text) {
   return pointAt(latitudeCenter, longitudeCenter);
 }
 
+function pointIn(link, patterns) {
+  const [, lat, lng] = patterns.map((pattern) => pattern.exec(link)).find(Boolean) ?? [];
+  return lat ? pointAt(Number(lat), Number(lng)) : null;
+}
+
 function readLink(text) {
   if (!LINK.test(text)) return null;
   if (SHORT_LINK.test(text)) return { problem: PROBLEMS.shortLink };
-  // A route's view is centred on neither of its ends.
-  const link = text.replace(/%(2[0BC]|3A|7E)/gi, decodeURIComponent).replace(/\/dir\/[^?].*/, '');
-  const [, lat, lng] = POINTS_IN_LINKS.map((pattern) => pattern.exec(link)).find(Boolean) ?? [];
-  return lat ? pointAt(Number(lat), Number(lng)) : (readPlusCode(link) ?? { problem: PROBLEMS.link });
+  // A route has two ends, and its view is centred on neither.
+  const link = text.replace(/%(2[027BC]|3A|7E|C2%B0)/gi, decodeURIComponent).replace(/\/dir\/[^?].*/, '');
+  // The middle of the view may lie streets or towns away from a place that the link names or searches for.
+  const [, named] = NAMED_PLACE.exec(link) ?? [];
+  const unmarked = named ? readMinutes(named.replaceAll('+', ' ')) : pointIn(link, VIEW_CENTRES);
+  return pointIn(link, MARKED_POINTS) ?? readPlusCode(link) ?? unmarked ?? { problem: PROBLEMS.link };
 }
 
 const recognise = (text) => readLink(text) ?? readPlusCode(text) ?? readDecimals(text) ?? readMinutes(text);
