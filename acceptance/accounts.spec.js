@@ -1,5 +1,5 @@
 import { Refusal } from '#rules';
-import { signIn } from '#testing/caller.js';
+import { pkcePair, signIn } from '#testing/caller.js';
 import { DESK } from './app-driver.js';
 import { expect, test } from './fixtures.js';
 
@@ -107,4 +107,55 @@ test('asking for a new code clears the old one and its error', async ({ open }) 
   await expect(popup.getByLabel('Code')).toBeVisible();
   await expect(popup.getByLabel('Code')).toHaveValue('');
   await expect(popup.getByText('wrong')).toBeHidden();
+});
+
+test('a sign-in link that is cut short, or is for another address, says where to start', async ({ backend, page }) => {
+  const challenge = `state=x&code_challenge_method=S256&code_challenge=${pkcePair().codeChallenge}`;
+  for (const query of ['', challenge, `${challenge}&redirect_uri=https://other.example/app/signed-in`]) {
+    await page.goto(`${backend.url}/auth/authorize?${query}`);
+    await expect(page.getByRole('main')).toContainText(`Start again in the phone app, or at ${backend.url}/app.`);
+  }
+});
+
+test('the sign-in page does not take a proxy’s or a portal’s page for an answer', async ({ open }) => {
+  const app = await open(null);
+  const [popup] = await Promise.all([app.page.waitForEvent('popup'), app.tap('Sign in')]);
+  for (const status of [502, 200]) {
+    await popup.route('**/auth/code', (route) => route.fulfill({ status, body: '<html>Not the server' }));
+    await popup.getByLabel('Work e-mail').fill(`sade${status}@utility.example`);
+    await popup.getByRole('button', { name: 'Send code' }).click();
+    await expect(popup.getByRole('alert')).toContainText('The server cannot be reached.');
+  }
+});
+
+test('a move or an invite that makes somebody staff says so first', async ({ rollout: { staff, installer }, open }) => {
+  const app = await open(staff, '/users');
+  async function chooseUtility() {
+    await expect(app.dialog()).not.toContainText('They will be utility staff');
+    await app.field('Organisation').selectOption(staff.orgId);
+    await expect(app.dialog()).toContainText('They will be utility staff');
+  }
+  await app.item(`user-${installer.email}`).click();
+  await app.tap('Move to another organisation');
+  await chooseUtility();
+  await app.tap('Move');
+  await app.tap('Invite user');
+  await chooseUtility();
+});
+
+test('staff who change their own address are told to try it, and can mend a typo', async ({ rollout, open }) => {
+  const { email } = rollout.staff;
+  const typo = 'sade@utilty.example';
+  const app = await open(rollout.staff, '/users');
+  for (const [from, to] of [
+    [email, typo],
+    [typo, email],
+  ]) {
+    await app.item(`user-${from}`).click();
+    await app.tap('Correct details');
+    await app.fill({ 'E-mail': to });
+    await expect(app.dialog()).toContainText('You stay signed in only here.');
+    await app.tap('Save');
+    await expect(app.item(`user-${to}`)).toBeVisible();
+  }
 });

@@ -1,13 +1,18 @@
 export const byId = (id) => document.getElementById(id);
 export const query = Object.fromEntries(new URLSearchParams(location.search));
 
+const unreachable = () =>
+  Promise.reject(new Error('The server cannot be reached. Check your connection and try again.'));
+
 export async function post(path, body) {
   const response = await fetch(path, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify(body),
-  }).catch(() => Promise.reject(new Error('The server cannot be reached. Check your connection and try again.')));
-  if (!response.ok) throw new Error((await response.json()).message);
+  }).catch(unreachable);
+  // A proxy or a Wi-Fi portal answers with a page of its own.
+  const { message } = await response.json().catch(unreachable);
+  if (!response.ok) throw new Error(message);
 }
 
 const alert = document.querySelector('[role=alert]');

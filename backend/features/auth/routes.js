@@ -5,6 +5,7 @@ import { PUBLIC } from '#platform/http/guard.js';
 import { networkOf } from '#platform/http/rates.js';
 import { DONE, Done, Tokens } from '#platform/http/records.js';
 import { checkCode, mailCode } from './codes.js';
+import { sendNotice } from './notice-page.js';
 import { refreshSession, signIn, signOut } from './sessions.js';
 
 const { email, code } = fields;
@@ -27,7 +28,14 @@ export default function authRoutes(app, platform) {
     code_challenge: codeChallenge,
     code_challenge_method: z.literal('S256'),
   });
-  app.get('/auth/authorize', { config: PUBLIC, schema: { querystring } }, (request, reply) => {
+  // A person gets a page, and a program the usual refusal.
+  function errorHandler(error, request, reply) {
+    const isBadLink = error.validation || error.code === 'invalid_input';
+    if (!isBadLink || !request.headers.accept?.includes('text/html')) throw error;
+    const text = `This link cannot sign you in. Start again in the phone app, or at ${app.publicUrl()}/app.`;
+    return sendNotice(reply.code(422), { title: 'Sign in', text });
+  }
+  app.get('/auth/authorize', { config: PUBLIC, schema: { querystring }, errorHandler }, (request, reply) => {
     if (!redirectsOf(app.publicUrl()).includes(request.query.redirect_uri)) {
       throw Refusal.ofField('redirect_uri', `Sign-in returns only to the app, at ${app.publicUrl()}/app.`);
     }

@@ -1,5 +1,5 @@
 import { Refusal, ROLE_LABELS, ROLES_BY_ORGANISATION_TYPE } from '@rules';
-import { Field, SelectField } from '@/components/ui';
+import { Field, Notice, SelectField } from '@/components/ui';
 
 const rolesIn = (organisations, orgId) =>
   ROLES_BY_ORGANISATION_TYPE[organisations.find(({ id }) => id === orgId)?.type] ?? [];
@@ -38,6 +38,9 @@ export function PostFields({ form, organisations }) {
         {...form.field('orgId')}
         error={form.errorOf('orgId') ?? (roles.length === 1 ? form.errorOf('role') : undefined)}
       />
+      {roles.includes('staff') && (
+        <Notice tone="warning" text="They will be utility staff, who see every company and manage every account." />
+      )}
       {roles.length > 1 && (
         <SelectField
           label="Role"

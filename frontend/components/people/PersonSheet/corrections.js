@@ -1,7 +1,7 @@
 import { inputs, parseInput } from '@rules';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { FormSheet, Notice } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
@@ -18,22 +18,21 @@ function useSave(user) {
   };
 }
 
+function effectOfNewAddress(user, me) {
+  if (user.status === 'invited') return 'The invite is sent again, to the new address.';
+  return user.uid === me.uid
+    ? 'You stay signed in only here. Sign in elsewhere with the new address before you leave, or a typo locks you out.'
+    : 'They are signed out, and from now on sign in with the new address.';
+}
+
 export function DetailsSheet({ user, onClose }) {
+  const me = useMe();
   const save = useSave(user);
   const form = useForm({ displayName: user.displayName, email: user.email, phone: user.phone ?? '' });
   return (
     <FormSheet title="Correct details" form={form} action="Save" onSubmit={() => save(form.changes)} onClose={onClose}>
       <ContactFields form={form} />
-      {form.changes.email !== undefined && (
-        <Notice
-          tone="warning"
-          text={
-            user.status === 'invited'
-              ? 'The invite is sent again, to the new address.'
-              : 'From now on they sign in with the new address, and their other devices are signed out.'
-          }
-        />
-      )}
+      {form.changes.email !== undefined && <Notice tone="warning" text={effectOfNewAddress(user, me)} />}
     </FormSheet>
   );
 }
