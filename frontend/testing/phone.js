@@ -9,7 +9,7 @@ import { CUSTOMER, newPhoto } from '#testing/rollout.js';
 import { asUpload } from '@/services/files.web';
 import { openShelves } from '@/services/storage/shelves';
 import { createVault } from '@/services/storage/vault';
-import { withOwnWork } from '@/stores/queue/ledger';
+import { ownRecord, withOwnWork } from '@/stores/queue/ledger';
 import { resources } from '@/stores/resources';
 import { createSession } from '@/stores/session';
 import { TIMING } from '@/stores/timing';
@@ -115,6 +115,11 @@ export async function startPhone(backend, timing) {
 
     start: (serial) => workspace().queue.add('start', phone.job(serial), {}),
     fail: (serial) => workspace().queue.add('fail', phone.job(serial), { reason: 'customer_absent' }),
+    undoStart: (serial) => workspace().queue.add('undo_start', phone.job(serial), {}),
+    amend(serial, change = { reading: 30 }) {
+      const { reading, sealNo, accountNo } = ownRecord(phone.job(serial), phone.ledger());
+      return workspace().queue.add('amend', phone.job(serial), { reading, sealNo, accountNo, ...change });
+    },
     async install(serial, { record, job = phone.job(serial) } = {}) {
       const photo = await newPhoto();
       const { accountNo, lat, lng } = CUSTOMER;

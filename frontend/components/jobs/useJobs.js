@@ -3,35 +3,49 @@ import { useStore } from 'zustand';
 import { FITTED_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
-import { withOwnWork } from '@/stores/queue/ledger';
+import { isOtherJob, ownRecord, withOwnWork } from '@/stores/queue/ledger';
 import { resources } from '@/stores/resources';
 
-/** The installer's unfinished jobs, with their queued work laid over them. */
+// A job that the first release saved on the phone lacks these.
+const EMPTY_STORY = { edits: [], jobs: [], jobHistory: [], refusedRecords: [] };
+
+const asShown = (job, ledger) => withOwnWork(job.edits ? job : { ...EMPTY_STORY, ...job }, ledger);
+
+const useLedger = () => useStore(useWorkspace().queue.store);
+
+/** The jobs on the phone, unfinished or waiting for review, with the installer's queued work laid over them. */
 export function useJobs() {
   const live = useLive(resources.jobs);
-  const ledger = useStore(useWorkspace().queue.store);
-  const jobs = useMemo(() => live.data?.items.map((job) => withOwnWork(job, ledger)), [live.data, ledger]);
+  const ledger = useLedger();
+  const jobs = useMemo(() => live.data?.items.map((job) => asShown(job, ledger)), [live.data, ledger]);
   return { live, jobs };
 }
 
 /**
- * One job. A finished one is no longer kept on the phone and comes from the server. When it is taken away,
- * `job` stays as last seen and `reassigned` is true.
+ * The job that a meter had when it was opened. A verified one is no longer kept on the phone and comes from the server.
+ * When the meter is taken away, or off that job, `job` stays as last seen and `loss` is `{ overtakenBy, movedTo }`:
+ * the step that did it, and the meter that the job has now.
  */
 export function useJob(serial) {
-  const stored = useLive(resources.jobs);
-  const ledger = useStore(useWorkspace().queue.store);
-  const onPhone = stored.data?.items.find((job) => job.serial === serial);
+  const held = useLive(resources.jobs).data?.items ?? [];
+  const ledger = useLedger();
+  const onPhone = held.find((job) => job.serial === serial);
   const fetched = useLive(onPhone ? null : resources.meter(serial));
   const finished = fetched.data && FITTED_STATUSES.includes(fetched.data.status) ? fetched.data : null;
-  const current = onPhone ?? finished;
-  const job = current && withOwnWork(current, ledger);
-  // Kept with the installer's own work in it: a sent install must not look undone while its record is fetched.
-  const [last, setLast] = useState({});
-  if (current && (current !== last.current || ledger !== last.ledger)) setLast({ current, ledger, job });
-  return {
-    job: job ?? last.job,
-    reassigned: Boolean(!onPhone && fetched.gone && fetched.error.details.onceHeld),
-    live: fetched,
-  };
+
+  // Kept with the installer's own work in it, so that nothing looks undone while the server is asked.
+  const [kept, setKept] = useState({});
+  const last = kept.job?.serial === serial ? kept : {};
+  const hasOtherJob = isOtherJob(onPhone, last.job);
+  const current = hasOtherJob ? null : (onPhone ?? finished);
+  const job = current ? asShown(current, ledger) : last.job;
+  if (current && (current !== last.current || ledger !== last.ledger)) setKept({ current, ledger, job });
+
+  const movedTo = job?.jobId && held.find((other) => other.jobId === job.jobId && other.serial !== serial)?.serial;
+  if (movedTo) return { job, loss: { overtakenBy: 'change_meter', movedTo }, live: fetched };
+  if (hasOtherJob) return { job, loss: { overtakenBy: 'pair' }, live: fetched };
+  const { onceHeld, overtakenBy } = fetched.gone ? fetched.error.details : {};
+  return { job, loss: onceHeld ? { overtakenBy } : null, live: fetched };
 }
+
+export const useOwnRecord = (job) => ownRecord(job, useLedger());

@@ -5,6 +5,7 @@ import { deliver } from './deliver';
 import {
   afterSending,
   afterSync,
+  asSeen,
   EMPTY_LEDGER,
   photosIn,
   sendable,
@@ -12,6 +13,7 @@ import {
   withChangedAction,
   withDismissed,
   withDraft,
+  withDraftOpened,
   withoutChain,
   withoutExpired,
 } from './ledger';
@@ -49,7 +51,7 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
   /** Gives false when there is no point in trying the other meters either. */
   async function onFailure(action, failure) {
     if (failure.status === 409) {
-      await change((ledger) => withoutChain(ledger, action, 'dropped'));
+      await change((ledger) => withoutChain(ledger, action, 'dropped', failure.details.overtakenBy));
       onAnswered(action);
       return true;
     }
@@ -142,6 +144,8 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
     notePlace: (place) => change((ledger) => ({ ...ledger, place })),
     placeReported: ({ location }) =>
       change((ledger) => (ledger.place?.location.at === location.at ? { ...ledger, place: undefined } : ledger)),
+    openDraft: (job) => change((ledger) => withDraftOpened(ledger, job)),
+    acceptDetails: (job) => change((ledger) => withDraft(ledger, job.serial, () => ({ seen: asSeen(job) }))),
     saveDraft: (serial, fields) => change((ledger) => withDraft(ledger, serial, () => ({ fields }))),
     async addPhoto(serial, bytes) {
       const path = `${device.newId()}.sealed`;

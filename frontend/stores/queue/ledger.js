@@ -1,10 +1,10 @@
-import { ACTION_STATUS, THRESHOLDS } from '@rules';
+import { ACTION_STATUS, NO_DETAILS, THRESHOLDS } from '@rules';
 
 // What the queue keeps on disk, as one record, and each change to it. Every function gives a new ledger.
 //   actions:  PendingActions in order: { id, kind, serial, payload, photos, expectedVersion, attempts, lastError, failed }
-//   finished: actions that were sent, dropped or discarded, kept with their photos for 7 days
-//   drafts:   half-filled install forms, by serial
-
+//   finished: actions that were sent, dropped or discarded, kept with their photos for 7 days. A dropped one has
+//             `overtakenBy`, the step that got there first.
+//   drafts:   half-filled install forms, by serial: { fields, photos, seen }. `seen` is the job that it was filled in for.
 //   place:    a GPS fix that came just after its action, until it is reported: { serial, location }
 export const EMPTY_LEDGER = { actions: [], finished: [], drafts: {} };
 
@@ -21,6 +21,14 @@ const finish = ({ id, kind, serial, payload, photos }, outcome, more) => ({
   ...more,
 });
 
+/** Removes a form that will not be submitted. Its photos are kept like those of discarded work. */
+function withDraftDiscarded(ledger, serial) {
+  const { [serial]: draft, ...drafts } = ledger.drafts;
+  const photos = draft?.photos ?? [];
+  const kept = photos.length ? [finish({ id: photos[0], kind: 'install', serial, photos }, 'discarded')] : [];
+  return { ...ledger, drafts, finished: [...ledger.finished, ...kept] };
+}
+
 /**
  * The first action on a meter carries the version the installer saw. A later one takes the version from its
  * predecessor's reply, which may have come since the installer saw it waiting (`seenPendingId`).
@@ -29,17 +37,19 @@ export function withAction(ledger, { seenVersion, seenPendingId, ...action }) {
   const { serial, kind } = action;
   const predecessor = ledger.actions.findLast((other) => other.serial === serial);
   // A double tap, or the same tap in a second tab, whether the first still waits or has just been sent.
-  const isTwin = (done) =>
-    done.serial === serial && done.kind === kind && done.awaitsSync && done.version === seenVersion + 1;
-  if (!CARRY_VALUES.includes(kind) && (predecessor?.kind === kind || ledger.finished.some(isTwin))) return ledger;
+  const sentSince = (done) => done.serial === serial && done.awaitsSync && done.version > seenVersion;
+  const latest = predecessor ?? ledger.finished.findLast(sentSince);
+  if (!CARRY_VALUES.includes(kind) && latest?.kind === kind) return ledger;
   const answered = ledger.finished.find(({ id }) => id === seenPendingId);
   const expectedVersion = predecessor ? null : (answered?.version ?? seenVersion);
   const { [serial]: submitted, ...otherDrafts } = ledger.drafts;
-  return {
+  const next = {
     ...ledger,
     actions: [...ledger.actions, { ...action, expectedVersion, attempts: 0, lastError: null, failed: false }],
     drafts: kind === 'install' ? otherDrafts : ledger.drafts,
   };
+  // A form belongs to one visit, and this one did not happen.
+  return kind === 'undo_start' ? withDraftDiscarded(next, serial) : next;
 }
 
 export const withChangedAction = (ledger, id, change) => ({
@@ -60,7 +70,7 @@ export function afterSending(ledger, action, { status, version }) {
 }
 
 /** Ends an action and those behind it on the same meter, leaving one record with all their photos. */
-export function withoutChain(ledger, action, outcome) {
+export function withoutChain(ledger, action, outcome, overtakenBy) {
   const position = ledger.actions.findIndex(({ id }) => id === action.id);
   if (position < 0) return ledger;
   const chain = ledger.actions.slice(position).filter(({ serial }) => serial === action.serial);
@@ -70,9 +80,7 @@ export function withoutChain(ledger, action, outcome) {
       photos: chain.flatMap(({ photos }) => photos),
     },
     outcome,
-    {
-      dismissed: outcome !== 'dropped',
-    },
+    { dismissed: outcome !== 'dropped', overtakenBy },
   );
   return {
     ...ledger,
@@ -99,6 +107,26 @@ export const withDismissed = (ledger, id) => ({
 export function withDraft(ledger, serial, change) {
   const draft = { fields: {}, photos: [], ...ledger.drafts[serial] };
   return { ...ledger, drafts: { ...ledger.drafts, [serial]: { ...draft, ...change(draft), at: Date.now() } } };
+}
+
+export const asSeen = ({ jobId, revision, customer, note, plannedDate }) => ({
+  jobId,
+  revision,
+  details: { ...NO_DETAILS, ...customer, note, plannedDate },
+});
+
+/** A meter can change jobs. What the first release stored names no job. */
+export const isOtherJob = (one, other) => Boolean(one?.jobId && other?.jobId && one.jobId !== other.jobId);
+
+export const draftOf = (job, { drafts }) =>
+  isOtherJob(drafts[job.serial]?.seen, job) ? undefined : drafts[job.serial];
+
+export const holdsWork = (draft) => Boolean(draft) && (draft.photos.length > 0 || Object.values(draft.fields).some(Boolean));
+
+/** Notes what a form is being filled in for. One that is blank, or was for the meter's earlier job, makes way. */
+export function withDraftOpened(ledger, job) {
+  const own = holdsWork(draftOf(job, ledger)) ? ledger : withDraftDiscarded(ledger, job.serial);
+  return withDraft(own, job.serial, ({ seen = asSeen(job) }) => ({ seen }));
 }
 
 export const isUnreadDrop = ({ outcome, dismissed }) => outcome === 'dropped' && !dismissed;

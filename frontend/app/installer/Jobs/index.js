@@ -1,4 +1,4 @@
-import { FITTED_STATUSES } from '@rules';
+import { OPEN_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
 import JobRow from '@/components/jobs/JobRow';
@@ -13,9 +13,9 @@ const GROUPS = {
   in_progress: 'In progress',
   assigned: 'Assigned',
   unsent: 'Done, not sent yet',
-  installed: 'Installed',
   failed: 'Failed, waiting for your supervisor',
   rejected: 'Rejected, waiting for your supervisor',
+  installed: 'Installed, waiting for review',
 };
 const FILTERS = [
   ...statusOptions(['assigned', 'in_progress', 'failed', 'rejected']),
@@ -24,7 +24,7 @@ const FILTERS = [
 
 const byPlan = (a, b) => (a.plannedDate ?? '9').localeCompare(b.plannedDate ?? '9') || a.serial.localeCompare(b.serial);
 
-const groupOf = ({ status, pending }) => (pending && status !== 'in_progress' ? 'unsent' : status);
+const groupOf = ({ status, pending }) => (pending && !OPEN_STATUSES.includes(status) ? 'unsent' : status);
 
 function grouped(jobs, only) {
   return Object.entries(GROUPS).flatMap(([group, title]) => {
@@ -33,13 +33,24 @@ function grouped(jobs, only) {
   });
 }
 
+/** Records that wait for review are on the phone. Verified ones come from the server. */
+function finished(jobs, { data, error }) {
+  const waiting = grouped(
+    jobs.filter((job) => !data?.items.some(({ serial }) => serial === job.serial)),
+    'installed',
+  );
+  const heading = { serial: 'verified', heading: data ? 'Verified' : `Verified · ${error ? 'not loaded' : 'loading'}` };
+  if (!data) return waiting.length ? [...waiting, heading] : undefined;
+  return data.items.length ? [...waiting, heading, ...data.items] : waiting;
+}
+
 export default function Jobs({ navigation, route }) {
   const me = useMe();
   const filter = route.params?.status;
   const setFilter = (status) => navigation.setParams({ status });
   const { live, jobs } = useJobs();
   const showsFinished = filter === 'fitted';
-  const finished = useLive(showsFinished ? resources.meters({ statuses: FITTED_STATUSES }) : null);
+  const verified = useLive(showsFinished ? resources.meters({ statuses: ['verified'] }) : null);
   const empty = filter ? (
     <Blank icon="funnel-outline" title="No jobs with this status" />
   ) : (
@@ -52,8 +63,8 @@ export default function Jobs({ navigation, route }) {
       toolbar={<Chips label="Status" options={FILTERS} value={filter} onChange={setFilter} />}
     >
       <LiveList
-        live={showsFinished ? finished : live}
-        rows={showsFinished ? finished.data?.items : jobs && grouped(jobs, filter)}
+        live={showsFinished ? verified : live}
+        rows={showsFinished ? finished(jobs ?? [], verified) : jobs && grouped(jobs, filter)}
         view={filter}
         keyOf={({ serial }) => serial}
         stampOf={({ heading, status, revision }) => (heading ? undefined : `${status} ${revision}`)}

@@ -8,8 +8,14 @@ import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import { Blank, Button, Card, ConfirmSheet, LinkRow, Notice, Section } from '@/components/ui';
 
-const KINDS = { start: 'Start', install: 'Installation', fail: 'Failure report' };
-const OUTCOMES = { sent: 'Sent', dropped: 'Not saved: reassigned', discarded: 'Discarded' };
+const KINDS = {
+  start: 'Start',
+  install: 'Installation',
+  fail: 'Failure report',
+  undo_start: 'Undo start',
+  amend: 'Correction',
+};
+const OUTCOMES = { sent: 'Sent', dropped: 'Not saved', discarded: 'Discarded' };
 
 function Pending({ action, onDiscard }) {
   const { queue } = useWorkspace();

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import { REASSIGNED_MESSAGE } from '@rules';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Button, Notice } from '@/components/ui';
 import { isUnreadDrop } from '@/stores/queue/ledger';
+import { dropInWords } from '../lossWords';
 
-/** The message for each record that a reassignment cost, one at a time, until it is dismissed. */
+/** The message for each record that came too late, one at a time, until it is dismissed. */
 export default function DroppedRecords() {
   const { queue } = useWorkspace();
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export default function DroppedRecords() {
       key={id}
       tone="danger"
       title={others.length ? `${serial} (1 of ${others.length + 1})` : serial}
-      text={REASSIGNED_MESSAGE}
+      text={dropInWords(first)}
     >
       {photos.length > 0 && !inOutbox && (
         <Button small harmless kind="plain" label="See photos" onPress={() => navigation.navigate('Outbox')} />

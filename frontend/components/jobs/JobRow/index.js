@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { isOverdue, OPEN_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { AppText, Card, Pill, Row, StatusPill } from '@/components/ui';
+import { assignmentOf } from '../story';
 import styles from './styles';
 
 export default function JobRow({ job }) {
   const navigation = useNavigation();
   const clock = useClock();
   const { serial, customer, plannedDate, pending } = job;
-  const assignedAt = job.history?.findLast(({ to }) => to === 'assigned')?.at;
+  const assignedAt = job.history && assignmentOf(job)?.at;
   const overdue = isOverdue(job, clock.today);
   return (
     <Card testID={`job-${serial}`} onPress={() => navigation.navigate('Meter', { serial })} style={styles.card}>
