@@ -58,12 +58,17 @@ export function drive(page) {
     },
 
     async fillInstallation(serial) {
+      const onFile = await app
+        .region('Customer')
+        .getByText('Account number', { exact: true })
+        .locator('+ *')
+        .textContent();
       await app.tap('Complete installation');
       await app.fill({
         'Serial on the meter': serial,
         'Initial reading': '12,5',
         'Seal number': `SEAL-${serial}`,
-        'Customer account number': CUSTOMER.accountNo,
+        'Customer account number': onFile,
       });
       await app.addPhoto();
     },

@@ -110,8 +110,9 @@ test('a half-filled form and the jobs survive a restart with no signal, sealed o
 test('a sent install does not look undone while its record cannot be fetched', async ({ rollout, backend, open }) => {
   const { serial } = await rollout.meterIn('in_progress');
   const app = await open(rollout.installer, `/meters/${serial}`);
+  await expect(app.button('Complete installation')).toBeVisible();
   const failedRead = () => app.page.waitForResponse((response) => response.status() === 500);
-  backend.switchboard.fail(new RegExp(`GET /meters/${serial}`), { times: Infinity });
+  backend.switchboard.fail(new RegExp(`GET /meters/${serial}|POST /jobs/sync`), { times: Infinity });
   await Promise.all([failedRead(), app.submitInstallation(serial)]);
   await failedRead();
   await expect(app.text('Installed')).toBeVisible();

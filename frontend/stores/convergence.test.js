@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
-import { ACTION_STATUS, OPEN_STATUSES, UNFINISHED_STATUSES } from '@rules';
+import { ON_PHONE_STATUSES, OPEN_STATUSES, STEPS, stepTo } from '@rules';
 import { sharedRollout } from '#testing/shared-rollout.js';
 import { withPhoneDisk } from '@/testing/phone';
-import { openScene, play, schedules } from '@/testing/schedules';
+import { runningTotals } from '@/testing/recount';
+import { EVERY_STEP, openScene, play, schedules } from '@/testing/schedules';
 
 const RUNS = Number(process.env.SCHEDULES ?? 12);
 const PATIENCE_MS = 60_000;
@@ -25,12 +26,11 @@ const comparable = (data) => (data?.items ? [...data.items].sort(bySerial) : dat
 const withoutDelivery = (data) =>
   data && JSON.parse(JSON.stringify(data, (key, value) => (key === 'deliveredAt' ? undefined : value)));
 
-/** The same resource, read by a client that has no cache, no socket and no faults. */
-function truthOf(resource, { api }) {
-  const query = (params = {}) => new URLSearchParams(Object.entries(params).filter(([, value]) => value !== undefined));
-  const http = { get: (path, params) => api.get(`${path}?${query(params)}`) };
-  return resource.load({ http }).catch((error) => (error.status === 404 ? undefined : Promise.reject(error)));
-}
+const stepOf = ({ correction, to }) => correction ?? stepTo(to);
+
+/** One plain request, with none of the app's code. Every list here fits on one page. */
+const truthOf = (path, { api }) =>
+  api.get(path).catch((error) => (error.status === 404 ? undefined : Promise.reject(error)));
 
 async function expectQuiet({ phone }) {
   expect(phone.session().store.getState().phase).toBe('signed_in');
@@ -40,24 +40,28 @@ async function expectQuiet({ phone }) {
 
 async function expectEqualToServer(actor) {
   const { phone, role, api } = actor;
-  for (const resource of actor.screens) {
-    expect(withoutDelivery(comparable(phone.shown(resource))), `${resource.key} is out of date`).toEqual(
-      withoutDelivery(comparable(await truthOf(resource, actor))),
-    );
-  }
+  const expectSame = (key, shown, truth) =>
+    expect(withoutDelivery(comparable(shown)), `${key} is out of date`).toEqual(withoutDelivery(comparable(truth)));
+  for (const { resource, path } of Object.values(actor.screens))
+    expectSame(resource.key, phone.shown(resource), await truthOf(path, actor));
   if (role !== 'installer') return;
-  const essentials = (jobs) =>
-    jobs.map(({ serial, status, version, customer }) => ({ serial, status, version, customer })).sort(bySerial);
-  expect(essentials(phone.jobs()), 'jobs is out of date').toEqual(
-    essentials((await api.get(`/meters?status=${UNFINISHED_STATUSES}`)).items),
-  );
+  const held = await api.get(`/meters?status=${ON_PHONE_STATUSES}`);
+  const items = await Promise.all(held.items.map(({ serial }) => api.get(`/meters/${serial}`)));
+  expectSame('jobs', { items: phone.jobs() }, { items });
 }
 
-function expectNothingLeaked({ uid, role, orgId, phone }, meter) {
-  if (role === 'staff' || (role === 'map_user' && orgId === meter.mapOrgId)) return;
-  const heldAt = meter.history.filter(({ installerId }) => installerId === uid).map(({ version }) => version);
+function expectNothingLeaked({ company }, { uid, role, orgId, phone }, meter, meters) {
+  if (role === 'staff' || (role === 'map_user' && orgId === company.id)) return;
+  const isTheirs = ({ installerId }) => installerId === uid;
+  const heldAt = meter.history.filter(isTheirs).map(({ version }) => version);
+  // A job's story names the other meters that it has had.
+  const events = meters.flatMap(({ history }) => history);
+  const jobs = events.filter(isTheirs).map(({ jobId }) => jobId);
+  const named = events
+    .filter(({ jobId }) => jobs.includes(jobId))
+    .flatMap((event) => [event.meterSerial, event.otherSerial]);
   const received = phone.signal.received();
-  if (!heldAt.length) expect(received).not.toContain(meter.serial);
+  if (!named.includes(meter.serial)) expect(received).not.toContain(meter.serial);
   // Frames and replies alike give a meter as its serial and then its version.
   const versions = [
     ...received.matchAll(new RegExp(`"serial":"${meter.serial}"(?:(?!"serial"|"type").)*?"version":(\\d+)`, 'g')),
@@ -69,24 +73,31 @@ function expectNothingLeaked({ uid, role, orgId, phone }, meter) {
 function expectExactlyOnce({ installers, accepted }, { serial, history }) {
   for (const { uid, phone } of installers) {
     const finished = phone.ledger().finished.filter((done) => done.serial === serial);
-    const sent = finished
-      .filter(({ outcome }) => outcome === 'sent')
-      .map(({ kind, version }) => [ACTION_STATUS[kind], version]);
-    expect(history.filter(({ byUid }) => byUid === uid).map(({ to, version }) => [to, version])).toEqual(sent);
-    const wasTaken = history.some(
-      ({ to, from, previousInstallerId }) =>
-        to === 'assigned' && previousInstallerId === uid && OPEN_STATUSES.includes(from),
+    const sent = finished.filter(({ outcome }) => outcome === 'sent').map(({ kind, version }) => [kind, version]);
+    expect(history.filter(({ byUid }) => byUid === uid).map((event) => [stepOf(event), event.version])).toEqual(sent);
+    const wasOvertaken = history.some(
+      ({ byUid, from, previousInstallerId }) =>
+        byUid !== uid && previousInstallerId === uid && [...OPEN_STATUSES, 'installed'].includes(from),
     );
-    if (!wasTaken) expect(finished.filter(({ outcome }) => outcome !== 'sent')).toEqual([]);
+    if (!wasOvertaken) expect(finished.filter(({ outcome }) => outcome !== 'sent')).toEqual([]);
   }
-  for (const { version, byUid, to } of accepted.filter((change) => change.serial === serial)) {
+  for (const { version, byUid, step } of accepted.filter((change) => change.serial === serial)) {
     expect(
-      history.filter((event) => isDeepStrictEqual([event.version, event.byUid, event.to], [version, byUid, to])),
+      history.filter((event) => isDeepStrictEqual([event.version, event.byUid, stepOf(event)], [version, byUid, step])),
     ).toHaveLength(1);
   }
 }
 
-const totals = { schedules: 0, changes: 0, dropped: 0 };
+/** An edit that put back what its author's screen still showed would have erased a colleague's. */
+function expectOnlyTypedChanges({ typed }, { edits }) {
+  for (const { byUid, changes } of edits.filter(({ revision }) => revision > 1)) {
+    const change = Object.fromEntries(Object.entries(changes).map(([field, { to }]) => [field, to]));
+    expect(typed).toContainEqual({ byUid, change: expect.objectContaining(change) });
+  }
+}
+
+const totals = {};
+const tally = (name, count = 1) => (totals[name] = (totals[name] ?? 0) + count);
 
 const everyoneAgrees = ({ alter, timeout = PATIENCE_MS } = {}) =>
   fc.asyncProperty(schedules, async (schedule) => {
@@ -94,17 +105,22 @@ const everyoneAgrees = ({ alter, timeout = PATIENCE_MS } = {}) =>
     try {
       await play(scene, schedule);
       await vi.waitFor(() => Promise.all(scene.actors.map(expectQuiet)), { timeout: PATIENCE_MS, interval: 50 });
-      await vi.waitFor(() => Promise.all(scene.actors.map(expectEqualToServer)), { timeout, interval: 150 });
-      for (const serial of scene.serials) {
-        const meter = await world.staff.get(`/meters/${serial}`);
-        for (const actor of scene.actors) expectNothingLeaked(actor, meter);
+      // One at a time, so that the oracle does not swamp the server that the phones are catching up with.
+      for (const actor of scene.actors) await vi.waitFor(() => expectEqualToServer(actor), { timeout, interval: 150 });
+      const meters = await Promise.all(scene.serials.map((serial) => world.staff.get(`/meters/${serial}`)));
+      const wasDrawn = ({ at }) => at > scene.openedAt;
+      for (const meter of meters) {
+        for (const actor of scene.actors) expectNothingLeaked(scene, actor, meter, meters);
         expectExactlyOnce(scene, meter);
-        totals.changes += meter.history.length - 2;
+        expectOnlyTypedChanges(scene, meter);
+        for (const event of meter.history.filter(wasDrawn)) tally(stepOf(event));
+        tally('edit', meter.edits.filter(wasDrawn).length);
       }
-      totals.schedules += 1;
-      totals.dropped += scene.installers
-        .flatMap(({ phone }) => phone.ledger().finished)
-        .filter(({ outcome }) => outcome === 'dropped').length;
+      const { kept, recounted } = await runningTotals(world.backend);
+      expect(kept).toEqual(recounted);
+      tally('schedules');
+      for (const { phone } of scene.installers)
+        tally('dropped', phone.ledger().finished.filter(({ outcome }) => outcome === 'dropped').length);
     } finally {
       for (const { phone } of scene.actors) phone.close();
     }
@@ -114,9 +130,9 @@ test(
   'after any schedule of work and faults, every client equals the server',
   { timeout: 120_000 + RUNS * 20_000 },
   async () => {
-    await fc.assert(everyoneAgrees(), { seed: SEED, numRuns: RUNS, endOnFailure: true });
+    await fc.assert(everyoneAgrees(), { seed: SEED, numRuns: RUNS + 1, examples: [[EVERY_STEP]], endOnFailure: true });
     console.log(JSON.stringify(totals));
-    expect(totals.changes).toBeGreaterThan(RUNS);
+    expect([...Object.keys(STEPS), 'edit'].filter((step) => !totals[step])).toEqual([]);
   },
 );
 

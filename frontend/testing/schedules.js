@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { mayMove, needsAnotherInstaller, OPEN_STATUSES } from '@rules';
+import { OPEN_STATUSES } from '@rules';
 import { caller, signIn } from '#testing/caller.js';
 import { CUSTOMER } from '#testing/rollout.js';
 import { tokenLasting } from '#testing/tokens.js';
 import { resources } from '@/stores/resources';
 import { startPhone } from './phone';
+import { CORRECTING_WORK, DAILY_WORK, pick } from './work';
 
 const ROUTES = [
-  /POST .*(transitions|installations)/,
+  /POST .*(transitions|installations|amendments)/,
+  /POST \/corrections|PUT .*customer/,
   /POST \/assignments/,
   /auth\/refresh/,
   /jobs\/sync/,
@@ -17,26 +18,43 @@ const ROUTES = [
 ];
 // Nine phones share one process with the server, and must not swamp it.
 const CROWD_TIMING = { heartbeatMs: 640, pollMs: 1000, refetchesPerSecond: 30 };
-const pick = (items, index) => items[index % items.length];
 
-/** What each role has on screen. */
-const screensOf = ({ role }, { company, installers, serials }) =>
+const screen = (resource, path) => ({ resource, path });
+
+/** What each role has on screen, with the plain request that gives the truth of it. */
+const screensOf = ({ role }, { company, installers: [{ uid }], serials }) =>
   ({
-    installer: [resources.meter(serials[0]), resources.unread],
-    map_user: [
-      resources.meters({ statuses: OPEN_STATUSES }),
-      resources.pins({ statuses: OPEN_STATUSES }),
-      resources.meters({ installerId: installers[0].uid }),
-      resources.notifications,
-    ],
-    staff: [
-      resources.dashboard,
-      resources.meters({ mapOrgId: company.id }),
-      resources.roster(company.id),
-      resources.installer(installers[0].uid, 7),
-      resources.meter(serials[1]),
-    ],
+    installer: {
+      meter: screen(resources.meter(serials[3]), `/meters/${serials[3]}`),
+      unread: screen(resources.unread, '/notifications/unread'),
+    },
+    map_user: {
+      meters: screen(resources.meters({}), '/meters'),
+      open: screen(resources.meters({ statuses: OPEN_STATUSES }), `/meters?status=${OPEN_STATUSES}`),
+      pins: screen(resources.pins({ statuses: OPEN_STATUSES }), `/pins?status=${OPEN_STATUSES}`),
+      held: screen(resources.meters({ installerId: uid }), `/meters?installerId=${uid}`),
+      waiting: screen(resources.waitingJobs(), '/jobs'),
+      notifications: screen(resources.notifications, '/notifications'),
+    },
+    staff: {
+      meters: screen(resources.chosenMeters(serials), `/meters?serials=${serials}`),
+      dashboard: screen(resources.dashboard, '/dashboard'),
+      stock: screen(resources.meters({ mapOrgId: company.id }), `/meters?mapOrgId=${company.id}`),
+      roster: screen(resources.roster(company.id), `/installers?mapOrgId=${company.id}`),
+      profile: screen(resources.installer(uid, 7), `/installers/${uid}?days=7`),
+      meter: screen(resources.meter(serials[4]), `/meters/${serials[4]}`),
+    },
   })[role];
+
+/** Five assigned jobs, and something for every correction: an unassigned job, a spare meter and a withdrawn one. */
+async function layOutWork(supervisor, installers, [, withdrawn, unassigned, ...assigned]) {
+  const asAllocated = (serial) => [{ serial, expectedVersion: 2 }];
+  for (const serial of [withdrawn, unassigned, ...assigned])
+    await supervisor.put(`/meters/${serial}/customer`, CUSTOMER);
+  await supervisor.post('/corrections', { kind: 'withdraw', reason: 'Faulty.', meters: asAllocated(withdrawn) });
+  for (const [index, serial] of assigned.entries())
+    await supervisor.post('/assignments', { installerId: pick(installers, index).uid, meters: asAllocated(serial) });
+}
 
 /** A new company with its people and meters, a phone for each person, and outsiders who must hear nothing of it. */
 export async function openScene({ backend, staff, register, secondStaff }, alter) {
@@ -61,68 +79,32 @@ export async function openScene({ backend, staff, register, secondStaff }, alter
     })),
   );
   const installers = actors.slice(0, 3);
-  const serials = await register(5);
+  const serials = await register(8);
   await staff.post('/allocations', { serials, mapOrgId: company.id });
-  for (const [index, serial] of serials.entries()) {
-    await actors[3].api.put(`/meters/${serial}/customer`, CUSTOMER);
-    await actors[3].api.post('/assignments', {
-      installerId: pick(installers, index).uid,
-      meters: [{ serial, expectedVersion: 2 }],
-    });
-  }
+  await layOutWork(actors[3].api, installers, serials);
 
-  const scene = { backend, company, actors, installers, serials, accepted: [], underWay: [] };
+  const scene = {
+    backend,
+    company,
+    actors,
+    installers,
+    serials,
+    openedAt: backend.now(),
+    accepted: [],
+    typed: [],
+    underWay: [],
+  };
   for (const actor of actors) {
     actor.screens = screensOf(actor, scene);
     actor.open = () => {
       alter?.(actor.phone.workspace());
-      for (const resource of actor.screens) actor.phone.workspace().cache.watch(resource);
+      for (const { resource } of Object.values(actor.screens)) actor.phone.workspace().cache.watch(resource);
     };
     actor.open();
   }
+  await Promise.all(actors.map(({ phone }) => phone.workspace().cache.reloadAll()));
   return scene;
 }
-
-/** A supervisor or reviewer acts on what their own screen shows, without waiting for the answer. */
-function command(scene, actor, resource, index, to, act) {
-  const meter = pick(actor.phone.shown(resource)?.items.filter((shown) => mayMove(actor, shown, to)) ?? [], index);
-  if (!meter) return;
-  const noted = () => scene.accepted.push({ serial: meter.serial, version: meter.version + 1, byUid: actor.uid, to });
-  scene.underWay.push(act(actor.phone.workspace().commands, meter).then(noted, () => {}));
-}
-
-// Each step gets the scene, and two numbers to choose who and what.
-const WORK = {
-  async fieldWork({ installers }, who, what) {
-    const { phone } = pick(installers, who);
-    const job = pick(
-      phone.jobs().filter(({ status }) => OPEN_STATUSES.includes(status)),
-      what,
-    );
-    if (job) await phone[job.status === 'assigned' ? 'start' : what % 3 ? 'install' : 'fail'](job.serial);
-  },
-  reassign(scene, who, what) {
-    const supervisor = scene.actors[3 + (who % 2)];
-    command(scene, supervisor, supervisor.screens[what % 2 ? 0 : 2], what, 'assigned', (commands, meter) => {
-      const others = scene.installers.filter(({ uid }) => uid !== meter.installerId || !needsAnotherInstaller(meter));
-      return commands.assign([meter], pick(others, what).uid);
-    });
-  },
-  review(scene, who, what) {
-    const reviewer = scene.actors.at(-1 - (who % 2));
-    const to = what % 2 ? 'verified' : 'rejected';
-    command(scene, reviewer, reviewer.screens[1], what, to, (commands, meter) =>
-      commands.review(meter, to, 'Blurred.'),
-    );
-  },
-  async correctCustomer({ actors, serials }, who, what) {
-    await actors[3].api.call('PUT', `/meters/${pick(serials, what)}/customer`, {
-      ...CUSTOMER,
-      name: `Customer ${who}`,
-    });
-  },
-  pause: (scene, who, what) => sleep(what),
-};
 
 const onPhone = (act) => (scene, who) => act(pick(scene.actors, who).phone);
 const onServer =
@@ -157,14 +139,37 @@ const FAULTS = {
 
 const weighted = (names, weight) => ({ arbitrary: fc.constantFrom(...names), weight });
 const stepName = fc.oneof(
-  weighted(['fieldWork'], 4),
-  weighted([...Object.keys(WORK), 'pause'], 5),
+  weighted(['fieldWork'], 5),
+  weighted([...Object.keys(DAILY_WORK), 'review', 'edit'], 7),
+  weighted(Object.keys(CORRECTING_WORK), 3),
   weighted(Object.keys(FAULTS), 4),
 );
-export const schedules = fc.array(fc.tuple(stepName, fc.nat(17), fc.nat(59)), { minLength: 20, maxLength: 40 });
+export const schedules = fc.array(fc.tuple(stepName, fc.nat(17), fc.nat(59)), { minLength: 30, maxLength: 50 });
+
+const settle = (scene, who) => Promise.all(scene.underWay).then(() => DAILY_WORK.catchUp(scene, who));
+
+/** A step, after everything before it has reached the screen of the one who takes it. */
+const calmly = (actor, step) => [['settle', actor], step];
+const byInstaller = (who, whats) => whats.flatMap((what) => calmly(who, ['fieldWork', who, what]));
+const bySupervisor = (name) => calmly(3, [name, 0, 0]);
+const byStaff = (name, what = 0) => calmly(8, [name, 0, what]);
+
+/** Takes every step once, with no fault and no race, whatever chance draws in the other schedules. */
+export const EVERY_STEP = [
+  bySupervisor('edit'),
+  // Start, undo, start, install and amend, for a record to verify. Then one to reject, and a failed visit.
+  byInstaller(2, [0, 3, 0, 0, 0]),
+  byStaff('review', 1),
+  byInstaller(1, [0, 0]),
+  byStaff('review'),
+  byInstaller(1, [0, 1]),
+  ...['release', 'pair', 'changeMeter', 'assign', 'unassign'].map(bySupervisor),
+  ...['recall', 'allocate', 'withdraw', 'reinstate'].map((name) => byStaff(name)),
+].flat();
 
 export async function play(scene, schedule) {
-  for (const [name, who, what] of schedule) await { ...WORK, ...FAULTS }[name](scene, who, what);
+  for (const [name, who, what] of schedule)
+    await { ...DAILY_WORK, ...CORRECTING_WORK, ...FAULTS, settle }[name](scene, who, what);
   scene.backend.switchboard.clear();
   for (const { phone } of scene.actors) phone.signal.regain();
   await Promise.all(scene.underWay);

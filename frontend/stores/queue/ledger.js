@@ -121,7 +121,8 @@ export const isOtherJob = (one, other) => Boolean(one?.jobId && other?.jobId && 
 export const draftOf = (job, { drafts }) =>
   isOtherJob(drafts[job.serial]?.seen, job) ? undefined : drafts[job.serial];
 
-export const holdsWork = (draft) => Boolean(draft) && (draft.photos.length > 0 || Object.values(draft.fields).some(Boolean));
+export const holdsWork = (draft) =>
+  Boolean(draft) && (draft.photos.length > 0 || Object.values(draft.fields).some(Boolean));
 
 /** Notes what a form is being filled in for. One that is blank, or was for the meter's earlier job, makes way. */
 export function withDraftOpened(ledger, job) {

@@ -47,6 +47,7 @@ function Story({ job }) {
 export default function JobDetail({ navigation, route: { params } }) {
   const { job, loss, live } = useJob(params.serial);
   const status = loss ? null : job?.status;
+  const movedTo = loss?.movedTo;
   const gps = useFix(OPEN_STATUSES.includes(status) && status);
   const act = useVisitAction(job, gps);
   const task = useTask();
@@ -54,8 +55,8 @@ export default function JobDetail({ navigation, route: { params } }) {
   const closeSheet = () => setSheet(null);
 
   const start = () => task.run(async () => (await gps.permit()) && act('start'));
-  const complete = async () => (await gps.permit()) && navigation.navigate('Install', { serial: job.serial });
-  const follow = () => navigation.replace('Meter', { serial: loss.movedTo });
+  const complete = async () => (await gps.permit()) && navigation.navigate('Install', { serial: params.serial });
+  const follow = () => navigation.replace('Meter', { serial: movedTo });
   const actions = {
     assigned: <Button icon="play" label="Start" busy={task.busy} onPress={start} />,
     in_progress: (
@@ -71,13 +72,13 @@ export default function JobDetail({ navigation, route: { params } }) {
       <Button kind="plain" icon="create-outline" label={STEP_WORDS.amend.action} onPress={() => setSheet('amend')} />
     ),
   };
-  const action = loss?.movedTo ? <Button harmless label={`Open ${loss.movedTo}`} onPress={follow} /> : actions[status];
+  const action = movedTo ? <Button harmless label={`Open ${movedTo}`} onPress={follow} /> : actions[status];
 
   return (
     <Screen
       title={params.serial}
       subtitle="Job"
-      toolbar={loss && <LossNotice loss={loss} text={!loss.movedTo && 'The job is no longer on your list.'} />}
+      toolbar={loss && <LossNotice loss={loss} text={!movedTo && 'The job is no longer on your list.'} />}
       footer={
         action && (
           <>
