@@ -109,6 +109,8 @@ test('work is saved and sent after signing out and in again', async () => {
   await app.session.signOut();
   await app.openAs('colleague');
   await tapText(serial);
+  // The stand-ins remember the first sign-in's listeners, which would keep its storage alive.
+  jest.clearAllMocks();
   await collectGarbage();
   await tap('Start');
   await waitFor(async () =>
