@@ -21,6 +21,10 @@ program
   .command('import-addresses <file>')
   .description('import an OpenAddresses CSV file')
   .action(run('import-addresses'));
+program
+  .command('invite-staff <email> <name>')
+  .description('invite a staff user, when none can sign in')
+  .action(run('invite-staff'));
 
 try {
   await program.parseAsync();
