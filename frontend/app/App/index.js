@@ -4,6 +4,7 @@ import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -24,6 +25,20 @@ function Stopped({ children }) {
       {children}
       <Button kind="quiet" label="Sign out" onPress={() => session.signOut()} />
     </View>
+  );
+}
+
+function Crashed({ resetErrorBoundary }) {
+  return (
+    <Stopped>
+      <Blank
+        icon="warning-outline"
+        title="This screen could not be shown"
+        text="Work that was saved on this device is safe."
+      >
+        <Button harmless kind="plain" label="Try again" onPress={() => resetErrorBoundary()} />
+      </Blank>
+    </Stopped>
   );
 }
 
@@ -53,7 +68,9 @@ function Session() {
   return (
     workspace && (
       <WorkspaceContext value={workspace}>
-        <SignedIn />
+        <ErrorBoundary FallbackComponent={Crashed} onError={(error) => globalThis.reportError?.(error)}>
+          <SignedIn />
+        </ErrorBoundary>
       </WorkspaceContext>
     )
   );
