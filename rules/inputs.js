@@ -13,7 +13,7 @@ const UNPRINTABLE = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 // “Ada Obi <ada@firm.example>”, as mail programs copy it. Some repeat the address as the name.
 const NAMED_ADDRESS = /^(?:[^<>@]*|["']?([^<>"']+)["']? ?(?=<\1>))<([^<>]+)>[,;]?$/;
 const DOTTED_DOMAIN = /\.[a-z][a-z\d-]+$/;
-const PHONE = /^(?=(?:\D*\d){5})\(?\+?[\d\s().-]{5,25}$|^$/;
+const PHONE = /^(?=(?:\D*\d){5,15}\D*$)\(?\+?[\d\s().-]{5,25}$|^$/;
 const EMAIL_LENGTH = 254;
 
 function bareAddress(typed) {
@@ -59,7 +59,7 @@ const code = z.string('Enter the code.').overwrite(ungrouped).max(60, 'That code
 const phone = z
   .string()
   .overwrite((typed) => plainText(typed).trim())
-  .regex(PHONE, 'A phone number has at least 5 digits, and may start with +.')
+  .regex(PHONE, 'A phone number has 5 to 15 digits, and may start with +.')
   .nullish();
 const lat = degrees('latitude', 90);
 const lng = degrees('longitude', 180);

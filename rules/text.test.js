@@ -68,7 +68,7 @@ test('folding leaves only what a search should compare', () => {
   expect(foldText('علی\u200Cرضا')).toBe(foldText('علیرضا'));
 });
 
-test.each(['(((((', '-----', '+', '12 3 4', 'call me'])('%j is no phone number', (phone) =>
+test.each(['(((((', '-----', '+', '12 3 4', 'call me', '08035550101 08055550102'])('%j is no phone number', (phone) =>
   expect(invite({ phone }).success).toBe(false),
 );
 

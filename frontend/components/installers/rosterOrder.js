@@ -14,7 +14,7 @@ const ORDERS = {
 export function matchesSearch({ displayName, email }, search) {
   const known = foldText(`${displayName} ${email}`);
   return foldText(search)
-    .split(' ')
+    .split(/[\s<>",;]+/)
     .every((word) => known.includes(word));
 }
 
