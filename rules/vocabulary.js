@@ -23,7 +23,7 @@ export const VERDICTS = ['verified', 'rejected'];
 /** What an installer's phone keeps: a record can be amended until it is reviewed. */
 export const ON_PHONE_STATUSES = [...UNFINISHED_STATUSES, 'installed'];
 
-/** Each step as the button that takes it, as a line of history, and as a deed done to %. */
+/** Each step, and an edit, as the button that takes it, as a line of history, and as a deed done to %. */
 export const STEP_WORDS = Object.fromEntries(
   Object.entries({
     allocate: ['Allocate', 'Allocated', 'allocated %'],
@@ -41,6 +41,7 @@ export const STEP_WORDS = Object.fromEntries(
     withdraw: ['Withdraw', 'Withdrawn', 'withdrew %'],
     reinstate: ['Reinstate', 'Reinstated', 'reinstated %'],
     undo_start: ['Undo start', 'Start undone', 'undid the start of %'],
+    edit: ['Save details', 'Details changed', 'changed the details of %'],
     amend: ['Correct the record', 'Record corrected', 'corrected %'],
   }).map(([name, [action, title, deed]]) => [name, { action, title, deed }]),
 );

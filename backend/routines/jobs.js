@@ -35,6 +35,7 @@ export const saveJobs = defineRoutine({
       serials text[] := array(select e.serial from ${EDITS} where e.serial is not null);
       holders uuid[];
       saved int;
+      request bigint := nextval('status_events_id_seq');
     begin
       perform from meters m where m.serial = any (serials) and m.map_org_id = actor_org() order by m.serial for no key update;
       with changed as (
@@ -56,9 +57,11 @@ export const saveJobs = defineRoutine({
       get diagnostics saved = row_count;
       if saved <> jsonb_array_length(edits) then raise serialization_failure; end if;
 
-      insert into job_revisions (job_id, revision, map_org_id, details, planned_date, serial, meter_revision, by_uid, at)
-      select e.job_id, e.revision, actor_org(), e.details, e.planned_date, e.serial, e.meter_revision + 1, actor_uid(), moment
-      from ${EDITS};
+      insert into job_revisions (job_id, revision, map_org_id, details, planned_date, serial, meter_revision, by_uid, at,
+        installer_id, meter_status, meter_version, activity_id)
+      select e.job_id, e.revision, actor_org(), e.details, e.planned_date, e.serial, m.revision, actor_uid(), moment,
+        m.installer_id, m.status, m.version, request
+      from ${EDITS} left join lateral (select * from meters where serial = e.serial offset 0) m on true;
       return query select * from record_notices(notices, moment, false, serials, array[actor_org()], holders);
     end`,
 });

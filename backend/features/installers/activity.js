@@ -1,8 +1,11 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
+import { changesBetween } from '#rules';
 import { NEWEST, toPage } from '#platform/http/paging.js';
 import { StatusEvent } from '#platform/http/records.js';
+import { openDetails } from '../jobs/rows.js';
 import { EVENT_COLUMNS, toStatusEvent } from '../meters/rows.js';
+import { personOf } from '../users/profiles.js';
 
 const SERIALS_NAMED = 3;
 
@@ -51,13 +54,33 @@ const toActivityRow = (cipher, row) => ({
   serials: row.serials ?? [row.serial],
 });
 
-/** What happened to an installer's meters, newest arrival first, including the moves that took one away. */
+/** The edits of jobs while the installer held them. Each request reads as an event that changed no status. */
+const editsPage = ({ uid, orgId }, cursor, limit) => sql`
+  select request.*, r.serial, r.meter_version as version, r.meter_status as from_status, r.meter_status as to_status,
+    'edit' as correction, r.job_id, r.by_uid, r.installer_id, r.installer_id as previous_installer_id, r.at,
+    r.at as captured_at, ${personOf('r.by_uid')} as actor, ${personOf('r.installer_id')} as installer,
+    r.details, r.planned_date, was.details as details_before, was.planned_date as date_before
+  from (
+    select activity_id as id, count(*)::int as meter_count, (array_agg(serial order by serial))[:${SERIALS_NAMED}] as serials
+    from job_revisions where installer_id = ${uid} and map_org_id = ${orgId} and activity_id < ${cursor}
+    group by 1 order by 1 desc limit ${limit}
+  ) request
+  join job_revisions r on r.installer_id = ${uid} and r.activity_id = request.id and r.serial = request.serials[1]
+  join job_revisions was on was.job_id = r.job_id and was.revision = r.revision - 1`;
+
+function toEditRow(cipher, row) {
+  const before = openDetails(cipher, { details: row.details_before, planned_date: row.date_before });
+  const changes = row.meter_count === 1 ? changesBetween(before, openDetails(cipher, row)) : null;
+  return { ...toActivityRow(cipher, row), customer: null, changes };
+}
+
+/** What happened to an installer's meters and jobs, newest arrival first, including the moves that took one away. */
 export async function activityOf({ db, cipher }, account, installer, { cursor = NEWEST, limit }) {
-  const rows = await db.as(account).query(page(installer, cursor, limit + 1));
+  const pages = [page, editsPage].map((select) => db.as(account).query(select(installer, cursor, limit + 1)));
   return toPage(
-    rows,
+    (await Promise.all(pages)).flat().sort((a, b) => b.id - a.id),
     limit,
     ({ id }) => id,
-    (row) => toActivityRow(cipher, row),
+    (row) => (row.correction === 'edit' ? toEditRow : toActivityRow)(cipher, row),
   );
 }

@@ -47,6 +47,17 @@ test('a former holder’s row counts only what was taken from them', async () =>
   ]);
 });
 
+test('an edit is a row for whoever held the job at the time, in its place among the events', async () => {
+  const [former, next] = [await newInstaller('Edem Edited'), await newInstaller('Nkem Later')];
+  const [meter] = await assign(await stock(1), former);
+  await world.supervisor.put(`/meters/${meter.serial}/customer`, { ...meter.customer, note: 'Blue gate' });
+  await assign([meter], next);
+  const edit = { correction: 'edit', byName: 'Musa Foreman', changes: { note: { from: null, to: 'Blue gate' } } };
+  for (const limit of [1, 50])
+    expect(await activityOf(former, limit)).toMatchObject([{ installerId: next.uid }, edit, { from: 'allocated' }]);
+  expect(await activityOf(next, 50)).toHaveLength(1);
+});
+
 test('requests whose ids interleave each come once, and whole', async () => {
   const installer = await newInstaller('Ini Woven');
   const meters = await stock(9);

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { dayIn, daysEnding, Refusal, trackRecord, VERDICTS, VISIT_OUTCOMES } from '#rules';
+import { dayIn, daysEnding, METER_FAULTS, Refusal, trackRecord, VERDICTS, VISIT_OUTCOMES } from '#rules';
 import { FIRST_ID as WHOLE_COMPANY } from '#platform/http/paging.js';
 import { METER_COLUMNS, toMeter } from '../meters/rows.js';
 import { activityOf } from './activity.js';
@@ -27,6 +27,9 @@ const partsOf = (installer, days) => [
     from installations where ${workOf(installer)} and work_day >= ${days[0]} and flags <> '{}'
     order by review_status <> 'pending', captured_at desc limit ${MOST_FLAGGED}`,
   sql`select serial from installations where ${workOf(installer)} and review_status = 'pending' order by synced_at limit 1`,
+  sql`select serial, reason from meters m, lateral (
+      select failure_reason as reason from status_events e where e.serial = m.serial and e.version = m.version offset 0
+    ) failure where ${workOf(installer)} and status = 'failed' and reason = any (${METER_FAULTS}) order by serial limit ${PREVIEW}`,
 ];
 
 export const periodEndingToday = ({ now }, account, length) => daysEnding(dayIn(now(), account.timeZone), length);
@@ -41,7 +44,7 @@ export async function installerProfile(platform, account, uid, { days: length, m
   const { query } = platform.db.as(account);
   const installer = await requireInstaller(platform, account, uid, mapOrgId);
   const days = periodEndingToday(platform, account, length);
-  const [tallies, started, refused, flagged, [nextPending], activity] = await Promise.all([
+  const [tallies, started, refused, flagged, [nextPending], meterFaults, activity] = await Promise.all([
     ...partsOf(installer, days).map((part) => query(part)),
     activityOf(platform, account, installer, { limit: ACTIVITY_PAGE }),
   ]);
@@ -54,6 +57,7 @@ export async function installerProfile(platform, account, uid, { days: length, m
     ...installer,
     started: started.map((row) => toMeter(platform.cipher, row)),
     refusedRecords: refused,
+    meterFaults,
     nextPendingSerial: nextPending?.serial ?? null,
     days: length,
     record: recordOf(uid),

@@ -42,6 +42,9 @@ const TrackRecord = z.object({
 export const InstallerProfile = Installer.extend({
   started: z.array(Meter),
   refusedRecords: z.array(RefusedRecord),
+  meterFaults: z
+    .array(z.object({ serial: text, reason: text }))
+    .describe('The first failures that another meter would mend.'),
   nextPendingSerial: text.nullable(),
   days: number,
   record: TrackRecord,

@@ -79,7 +79,7 @@ describe.each([
     const { activity } = await supervisor.get(`/installers/${installer.uid}`);
     expect(story).toMatchObject({ customer: NEWCOMER, installations: [{ customer }] });
     for (const events of [story.history, activity])
-      expect(events.filter(({ to }) => to === 'failed')).toMatchObject([{ customer }]);
+      expect(events.filter(({ to, correction }) => to === 'failed' && !correction)).toMatchObject([{ customer }]);
     const [installs, failures] = await readExcelFile(await supervisor.get(`/installers/${installer.uid}/work.xlsx`));
     for (const { data } of [installs, failures])
       expect(data[1].slice(0, 3)).toEqual([failed.serial, customer.name, customer.address]);

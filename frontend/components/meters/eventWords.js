@@ -19,7 +19,7 @@ export function eventReason({ to, correction, reason, note, changes }) {
     return Object.entries(changes)
       .map(([field, change]) => changeLine(AMENDABLE[field], change))
       .join('\n');
-  return [to === 'failed' ? FAILURE_REASONS[reason].label : reason, note].filter(Boolean).join(': ');
+  return [to === 'failed' && !correction ? FAILURE_REASONS[reason].label : reason, note].filter(Boolean).join(': ');
 }
 
 /** Work done without signal has two times. */

@@ -13,6 +13,7 @@ import { LivePage } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import CustomerCard from '@/components/meters/CustomerCard';
 import History from '@/components/meters/History';
+import OnAWall from '@/components/meters/OnAWall';
 import Records from '@/components/meters/Records';
 import { Awaiting, Button, ConfirmSheet, Notice, Problem, Row } from '@/components/ui';
 import { resources } from '@/stores/resources';
@@ -80,6 +81,7 @@ function Detail({ live, job }) {
       <LivePage live={live}>
         {(shown) => (
           <>
+            <OnAWall meter={shown} />
             {isWaiting || isEdited ? <CustomerForm {...details} /> : <CustomerCard meter={shown} />}
             <Records meter={{ ...shown, jobId: shown.id }} />
             <History meter={shown} />

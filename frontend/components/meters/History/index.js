@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { STEP_WORDS } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { Card, Section, TimelineEntry } from '@/components/ui';
 import { customerInWords, editInWords } from '../detailWords';
@@ -35,7 +36,7 @@ function editEntry(edit, story, clock) {
     key: `${jobId} ${revision}`,
     at,
     tone: 'neutral',
-    title: entered ? 'Job entered' : 'Details changed',
+    title: entered ? 'Job entered' : STEP_WORDS.edit.title,
     time: clock.when(at),
     lines: [...(entered ? [entered] : [...editInWords(edit, clock), whoseJob(edit, story)]), by(edit)],
   };

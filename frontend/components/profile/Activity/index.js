@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useClock } from '@/components/hooks/useClock';
+import { editInWords } from '@/components/meters/detailWords';
 import { eventReason, eventTitle, eventTone, lateArrival } from '@/components/meters/eventWords';
 import { AppText, Button, Card, Column, LinkRow, Section, TimelineEntry } from '@/components/ui';
 import styles from './styles';
@@ -24,6 +25,7 @@ export function toTimeline(activity, clock) {
 export function ActivityRow({ row }) {
   const navigation = useNavigation();
   const clock = useClock();
+  const edited = row.correction === 'edit' && row.changes ? editInWords(row, clock) : [];
   return (
     <Column gap="sm" style={row.closesDay && styles.closesDay}>
       {row.opensDay && (
@@ -35,7 +37,7 @@ export function ActivityRow({ row }) {
         tone={eventTone(row)}
         title={eventTitle(row)}
         time={clock.timeOf(row.at)}
-        lines={[serialsInWords(row), eventReason(row), lateArrival(row, clock)]}
+        lines={[serialsInWords(row), eventReason(row), ...edited, lateArrival(row, clock)]}
         isLast={row.closesDay}
         onPress={row.count === 1 ? () => navigation.push('Meter', { serial: row.meterSerial }) : undefined}
       />

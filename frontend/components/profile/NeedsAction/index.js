@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { countOf, isStuck, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from '@rules';
+import { countOf, isStuck, meterFaultOf, OPEN_STATUSES, plural, STEP_WORDS, UNFINISHED_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { lateRecordInWords, MarkChecked } from '@/components/meters/OnAWall';
 import { callPerson, mailPerson } from '@/components/people/contact';
@@ -126,6 +126,16 @@ export default function NeedsAction({ installer, assignAll, showMeters }) {
           )}
         </Item>
       )),
+    ...(installer.meterFaults ?? []).map(({ serial, reason }) => (
+      <Item
+        key={serial}
+        {...statusLooks.failed}
+        title={`${meterFaultOf(reason).label}: ${serial}`}
+        onPress={openMeter(serial)}
+      >
+        {assignAll && <Remedy label={STEP_WORDS.change_meter.action} onPress={openMeter(serial)} />}
+      </Item>
+    )),
     ...groupsOf(installer, clock.today).map(({ count, title, text, icon, tone, remedy, list, filter }) => (
       <Item
         key={title}
