@@ -1,6 +1,6 @@
 import { DAY, dayIn, shiftDay } from '#rules';
-import { install, move } from '#testing/rollout.js';
-import { CUSTOMER } from '#testing/rollout.js';
+import { copyMeter } from '#testing/bulk.js';
+import { CUSTOMER, install, move } from '#testing/rollout.js';
 import { expect, signInByMail, test } from './fixtures.js';
 
 test('a serial that starts with 0 keeps its zero everywhere', async ({ rollout, open }) => {
@@ -50,19 +50,12 @@ test('markup, quotes and line breaks in a name stay text in the roster and on th
 
 test('a map of 10,000 open jobs draws a few marks, and zooms to single pins', async ({ rollout, backend, open }) => {
   const { serial } = await rollout.meterIn('assigned');
-  const customers = Array.from({ length: 10_000 }, (_, index) =>
-    backend.platform.cipher.seal('customer', {
-      ...CUSTOMER,
-      lat: 6 + (index % 100) / 300,
-      lng: 3 + Math.floor(index / 100) / 300,
-    }),
-  );
-  await backend.sql(
-    `insert into meters (serial, batch_id, model, status, map_org_id, installer_id, customer, updated_at)
-     select 'BULK' || (10000 + n), batch_id, model, status, map_org_id, installer_id, sealed, updated_at
-     from meters, unnest($2::bytea[]) with ordinality c (sealed, n) where serial = $1`,
-    [serial, customers],
-  );
+  const customers = Array.from({ length: 10_000 }, (_, index) => ({
+    ...CUSTOMER,
+    lat: 6 + (index % 100) / 300,
+    lng: 3 + Math.floor(index / 100) / 300,
+  }));
+  await copyMeter(backend, serial, customers);
   const app = await open(rollout.supervisor, '/map');
   const middle = (name) =>
     app.page.locator('.mark').evaluateAll((marks, pattern) => {

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import { readSheet } from 'read-excel-file/node';
 import { dayIn, HOUR, shiftDay } from '#rules';
+import { copyMeter } from '#testing/bulk.js';
 import { CUSTOMER, move } from '#testing/rollout.js';
 import { DESK } from './app-driver.js';
 import { expect, goOffline, test } from './fixtures.js';
@@ -158,13 +159,8 @@ test('a new installer’s profile says that there is nothing yet, and shows no 0
 });
 
 test('a profile with 5,000 meters can be read, searched and handed over', async ({ rollout, backend, open }) => {
-  const { serial: pattern } = await rollout.meterIn('allocated');
-  await backend.sql(
-    `insert into meters (serial, batch_id, model, status, map_org_id, installer_id, customer, updated_at, version)
-     select 'BULK' || (10000 + n), batch_id, model, 'assigned', map_org_id, $2, customer, updated_at, 3
-     from meters, generate_series(1, 5000) n where serial = $1`,
-    [pattern, rollout.installer.uid],
-  );
+  const { serial } = await rollout.meterIn('assigned');
+  await copyMeter(backend, serial, Array(4999).fill(CUSTOMER));
   const app = await open(rollout.supervisor, `/installers/${rollout.installer.uid}`, { viewport: NARROW });
   await expect(app.button('5,000 meters')).toBeAttached();
   await app.tap('Assigned: 5,000');

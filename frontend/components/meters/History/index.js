@@ -55,7 +55,7 @@ function entriesOf(story, clock) {
 }
 
 /** Every step, correction and edit in the story of a meter, or of a job that has none. */
-export default function History({ events, meter = { history: events, serial: events[0]?.meterSerial } }) {
+export default function History({ meter }) {
   const entries = entriesOf(meter, useClock());
   if (!entries.length) return null;
   return (
