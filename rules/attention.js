@@ -4,7 +4,7 @@ import { DAY, HOUR, MINUTE, THRESHOLDS } from './limits.js';
 import { inviteHasExpired } from './people.js';
 import { countOf, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from './vocabulary.js';
 
-const NAMES_SHOWN = 4;
+const NAMES_SHOWN = 2;
 
 export function spanInWords(ms) {
   if (ms < HOUR) return `${Math.max(0, Math.floor(ms / MINUTE))} min`;

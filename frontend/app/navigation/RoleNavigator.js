@@ -7,6 +7,7 @@ import { uncoverControls } from '@/components/hooks/useSeen';
 import { useMe } from '@/components/hooks/useWorkspace';
 import { linkingRoot } from '@/services/host';
 import { palette } from '@/styles/tokens';
+import DoubleTapShield from './DoubleTapShield';
 import { SCREENS } from './screens';
 import TabBar from './TabBar';
 import { useNotices } from './useNotices';
@@ -73,6 +74,7 @@ export default function RoleNavigator({ role }) {
           <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
+      <DoubleTapShield />
     </NavigationContainer>
   );
 }

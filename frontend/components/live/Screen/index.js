@@ -6,7 +6,6 @@ import { AboveKeyboard, AppText, Column, IconButton, Row, Unanswered } from '@/c
 import Banners from '../Banners';
 import ConnectionPill from '../ConnectionPill';
 import Toast from '../Toast';
-import DoubleTapShield from './DoubleTapShield';
 import styles from './styles';
 
 /** The frame of every signed-in screen: title, connection state, banners, a `toolbar` and a `footer` that stay put. */
@@ -51,7 +50,6 @@ export default function Screen({ title, subtitle, wide, toolbar, footer, childre
           </Column>
         )}
       </View>
-      <DoubleTapShield />
     </AboveKeyboard>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { mayCorrect, ROLE_LABELS, ROLES_BY_ORGANISATION_TYPE } from '@rules';
+import { useOnce } from '@/components/hooks/useOnce';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { Button, ConfirmSheet, Fact, Notice, Sheet } from '@/components/ui';
 import { announce } from '@/stores/toasts';
@@ -68,7 +69,8 @@ function questionsAbout({ uid, displayName: name, role, status }, me, commands) 
 }
 
 /** All that the viewer may do to one person's account. */
-export default function PersonSheet({ user, onClose, onRemoved }) {
+export default function PersonSheet({ user, onClose: close, onRemoved }) {
+  const onClose = useOnce(close);
   const { commands } = useWorkspace();
   const me = useMe();
   const [step, setStep] = useState(null);
