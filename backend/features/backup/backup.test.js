@@ -59,7 +59,10 @@ test('a restored installation holds the same rows, and work goes on in it', asyn
   await move(staff, meter, 'verified');
   expect(await newest()).toMatchObject({ type: 'verified', meterSerial: meter.serial });
   expect((await staff.get('/dashboard')).counts).toMatchObject({ registered: 1, installed: 0, verified: 2 });
-  expect((await supervisor.get(`/meters/${meter.serial}`)).customer).toMatchObject(CUSTOMER);
+  expect((await supervisor.get(`/meters/${meter.serial}`)).customer).toMatchObject({
+    ...CUSTOMER,
+    accountNo: `AC-${meter.serial}`,
+  });
   expect((await rivalSupervisor.get('/meters')).items).toEqual([]);
 });
 
