@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { STEPS } from '#rules';
 import { correct, install, move } from '#testing/rollout.js';
@@ -128,7 +128,7 @@ async function takenMeter() {
 const cannotBeHung = (trigger) => async () => {
   const text = `do $$ begin create temporary table own () on commit drop;
     create trigger forged after insert on own execute function ${trigger}(); end $$`;
-  for (const who of CALLERS) expect(await outcomeOf(who, { text, values: [] }), who).toBe(DENIED);
+  for (const who of CALLERS) expect(await outcomeOf(who, raw(text)), who).toBe(DENIED);
 };
 
 const CHECKS = {

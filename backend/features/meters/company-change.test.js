@@ -1,3 +1,4 @@
+import sql, { raw } from 'sql-template-tag';
 import readExcelFile from 'read-excel-file/node';
 import { beforeAll, expect, test } from 'vitest';
 import { correct, CUSTOMER, edit, install, move, reread } from '#testing/rollout.js';
@@ -50,7 +51,7 @@ async function everythingFor(user) {
   return Promise.all([
     ...[...paths, ...more, ...profiles].map((path) => user.call('GET', path)),
     user.call('POST', '/jobs/sync', { held: [] }),
-    ...JOB_TABLES.map((table) => world.backend.platform.db.as(user).query(`select * from ${table}`)),
+    ...JOB_TABLES.map((table) => world.backend.platform.db.as(user).query(sql`select * from ${raw(table)}`)),
   ]);
 }
 

@@ -38,7 +38,7 @@ export async function listOrganisations({ db, cipher }, account, { cursor, limit
 
 // Names are sealed, so no index can keep them apart. Those who give one take turns, and a utility has few companies.
 async function refuseTakenName(cipher, tx, name, ownId) {
-  await tx.query(`select pg_advisory_xact_lock(hashtext('company names'))`);
+  await tx.query(sql`select pg_advisory_xact_lock(hashtext('company names'))`);
   const others = await tx.query(sql`select name from organisations where id is distinct from ${ownId}`);
   const taken = others
     .map((row) => cipher.open('organisation', row.name))

@@ -4,7 +4,7 @@ import { Refusal } from '#rules';
 import { insertUser } from '../users/invites.js';
 
 const ALREADY_DONE = 'Set-up has already been done. Sign in instead.';
-const SIGNED_IN = 'select from users where activated_at is not null limit 1';
+const SIGNED_IN = sql`select from users where activated_at is not null limit 1`;
 
 // Derived from the key, so that every process of a new installation prints the same link.
 const tokenOf = (cipher) => cipher.hash('setup', '').toString('base64url');
@@ -28,7 +28,7 @@ export async function setUp(platform, { token, utilityName, timeZone, ...person 
       on conflict (type) where type = 'utility' do update set name = excluded.name, time_zone = excluded.time_zone
       returning id`);
     if ((await tx.query(SIGNED_IN)).length) throw new Refusal('not_allowed', ALREADY_DONE);
-    await tx.query('delete from users where activated_at is null');
+    await tx.query(sql`delete from users where activated_at is null`);
     return insertUser(platform, tx, { ...person, role: 'staff', orgId: utility.id, status: 'active' });
   });
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import serveFiles from '@fastify/static';
+import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { Refusal } from '#rules';
 import { PUBLIC } from '#platform/http/guard.js';
@@ -22,7 +23,7 @@ export default async function systemRoutes(app, { config, db }) {
     { config: PUBLIC, schema: { response: { 200: z.object({ status: z.literal('ready') }) } } },
     async () => {
       await db.service
-        .query('select')
+        .query(sql`select`)
         .catch(() => Promise.reject(new Refusal('unavailable', 'The database does not answer.')));
       return { status: 'ready' };
     },

@@ -1,3 +1,4 @@
+import sql, { raw } from 'sql-template-tag';
 import { beforeAll, expect, test } from 'vitest';
 import { CUSTOMER, install, move } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
@@ -69,7 +70,7 @@ test.each(PEOPLE)('an unfiltered SELECT on each table gives %s exactly their row
     const condition = (VISIBLE[table] ?? NOBODY)[['staff', 'map_user', 'installer'].indexOf(role)];
     const owned = (where) => world.backend.sql(`select * from ${table} where ${where}`);
     const expected = await owned(condition.replaceAll(':uid', `'${uid}'`).replaceAll(':org', `'${orgId}'`));
-    const seen = await rowsUnlessDenied(as(world[name]).query(`select * from ${table}`));
+    const seen = await rowsUnlessDenied(as(world[name]).query(sql`select * from ${raw(table)}`));
     expect(asText(seen), table).toEqual(asText(expected));
     if (VISIBLE[table]) expect(await owned('true'), `${table} has rows to hide`).not.toEqual([]);
   }
@@ -91,7 +92,7 @@ test('the idle role can read no table, and the service role nothing about meters
     'notifications',
     'idempotency_keys',
   ])
-    await expect(db.service.query(`select * from ${table}`), table).rejects.toMatchObject({ code: DENIED });
+    await expect(db.service.query(sql`select * from ${raw(table)}`), table).rejects.toMatchObject({ code: DENIED });
 });
 
 test.each([
@@ -113,20 +114,25 @@ test.each([
   'update work_tallies set count = 0',
 ])('no role may run: %s', async (statement) => {
   for (const user of [world.staff, world.supervisor, world.installer, { role: 'service' }])
-    await expect(as(user).query(statement), user.role).rejects.toMatchObject({ code: DENIED });
+    await expect(as(user).query(raw(statement)), user.role).rejects.toMatchObject({ code: DENIED });
 });
 
 test('a refused identity reads nothing, and spoils neither the connection nor its prepared statements', async () => {
   const { staff, installer } = world;
-  const text = 'select current_user::text as role, actor_uid() as uid';
+  const text = sql`select current_user::text as role, actor_uid() as uid`;
   const impostors = [{ uid: installer.uid, role: 'staff' }, { role: 'staff' }, { uid: staff.uid, role: 'service' }];
   for (const identity of impostors) {
     await expect(as(identity).query(text)).rejects.toMatchObject({ code: 'not_signed_in' });
     await expect(as(identity).transaction((tx) => tx.query(text))).rejects.toMatchObject({ code: 'not_signed_in' });
-    await expect(as(staff).query('select 1 / $1::int', [0])).rejects.toMatchObject({ code: '22012' });
+    await expect(as(staff).query(sql`select 1 / ${0}::int`)).rejects.toMatchObject({ code: '22012' });
     expect(await as(staff).query(text)).toEqual([{ role: 'meter_staff', uid: staff.uid }]);
     expect(await world.backend.platform.db.service.query(text)).toEqual([{ role: 'meter_service', uid: null }]);
   }
+});
+
+test('a statement that is not tagged never reaches the database', async () => {
+  await expect(as(world.staff).query('select')).rejects.toThrow('must be tagged');
+  await expect(as(world.staff).transaction((tx) => tx.query({ text: 'select' }))).rejects.toThrow('must be tagged');
 });
 
 test('no table holds a name, address or account number in the clear', async () => {

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { Sql } from 'sql-template-tag';
 import { Refusal } from '#rules';
 import { IdentifiedQuery, PREPARE_IDENTITY } from './identified-query.js';
 import { migrate } from './migrate.js';
@@ -29,9 +30,9 @@ async function engineFor(config) {
 }
 
 /**
- * Opens and migrates the database. `db.as(account)` and `db.service` each give `query(text, values)`, which
- * resolves to rows, and `transaction(work)`. Every distinct text is prepared, so texts must not hold values.
- * With `{ planAnew: true }` as a third argument, a query is planned for its own values.
+ * Opens and migrates the database. `db.as(account)` and `db.service` each give `query(statement)`, which takes an
+ * `sql` template and resolves to rows, and `transaction(work)`. Every distinct text is prepared, so `raw` must not
+ * hold values. With `{ planAnew: true }` as a second argument, a query is planned for its own values.
  */
 export async function openDatabase(config, log, givenEngine) {
   const engine = givenEngine ?? (await engineFor(config));
@@ -60,9 +61,9 @@ export async function openDatabase(config, log, givenEngine) {
       return work(client);
     });
 
-  function run(client, { uid = null, role }, statement, given) {
-    const { text = statement, values = given } = statement;
-    const { planAnew } = given ?? {};
+  function run(client, { uid = null, role }, statement, { planAnew } = {}) {
+    if (!(statement instanceof Sql)) throw new TypeError('A query must be tagged with sql.');
+    const { text, values } = statement;
     if (!statementNumbers.has(text)) statementNumbers.set(text, statementNumbers.size);
     // A plan depends on the role's policies, so each role keeps its own.
     const name = planAnew ? undefined : `${role}_${statementNumbers.get(text)}`;
@@ -76,10 +77,10 @@ export async function openDatabase(config, log, givenEngine) {
   }
 
   const as = (account) => ({
-    query: (...statement) => withIdleClient((client) => run(client, account, ...statement)),
+    query: (statement, options) => withIdleClient((client) => run(client, account, statement, options)),
     transaction: (work) =>
       withIdleClient(async (client) => {
-        const within = (who) => ({ query: (text, values) => run(client, who, text, values) });
+        const within = (who) => ({ query: (statement, options) => run(client, who, statement, options) });
         await client.query('begin');
         try {
           const result = await work({ ...within(account), service: within({ role: 'service' }) });
