@@ -48,7 +48,6 @@ export async function startPhone(backend, timing) {
   const frames = [];
   const pushToken = `local:${randomUUID()}`;
   const device = {
-    baseUrl: signal.url,
     WebSocket: class extends WebSocket {
       constructor(url) {
         super(url);
@@ -74,7 +73,7 @@ export async function startPhone(backend, timing) {
       return () => wakers.delete(handler);
     },
   };
-  const launch = () => createSession(device, { ...QUICK, ...timing });
+  const launch = () => createSession({ ...device, baseUrl: signal.url }, { ...QUICK, ...timing });
   let session = launch();
   const workspace = () => session.store.getState().workspace;
 
@@ -108,6 +107,7 @@ export async function startPhone(backend, timing) {
     /** Kills the app and opens it again. `meanwhile` runs while it is closed. */
     async restart(meanwhile) {
       workspace()?.stop();
+      await signal.cutOffApp();
       await meanwhile?.();
       session = launch();
       await session.resume();

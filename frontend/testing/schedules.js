@@ -17,7 +17,7 @@ const ROUTES = [
   /GET \/(meters|dashboard|installers|pins)/,
 ];
 // Nine phones share one process with the server, and must not swamp it.
-const CROWD_TIMING = { heartbeatMs: 640, pollMs: 1000, refetchesPerSecond: 30 };
+const CROWD_TIMING = { heartbeatMs: 2000, pollMs: 3000, reconnectMostMs: 1000, refetchesPerSecond: 30 };
 
 const screen = (resource, path) => ({ resource, path });
 
@@ -92,11 +92,12 @@ export async function openScene({ backend, staff, register, secondStaff }, alter
     openedAt: backend.now(),
     accepted: [],
     typed: [],
-    underWay: [],
   };
   for (const actor of actors) {
     actor.screens = screensOf(actor, scene);
     actor.open = () => {
+      // A killed app never hears the answers that it was waiting for.
+      actor.underWay = [];
       alter?.(actor.phone.workspace());
       for (const { resource } of Object.values(actor.screens)) actor.phone.workspace().cache.watch(resource);
     };
@@ -146,7 +147,8 @@ const stepName = fc.oneof(
 );
 export const schedules = fc.array(fc.tuple(stepName, fc.nat(17), fc.nat(59)), { minLength: 30, maxLength: 50 });
 
-const settle = (scene, who) => Promise.all(scene.underWay).then(() => DAILY_WORK.catchUp(scene, who));
+const answers = ({ actors }) => Promise.all(actors.flatMap(({ underWay }) => underWay));
+const settle = (scene, who) => answers(scene).then(() => DAILY_WORK.catchUp(scene, who));
 
 /** A step, after everything before it has reached the screen of the one who takes it. */
 const calmly = (actor, step) => [['settle', actor], step];
@@ -172,5 +174,5 @@ export async function play(scene, schedule) {
     await { ...DAILY_WORK, ...CORRECTING_WORK, ...FAULTS, settle }[name](scene, who, what);
   scene.backend.switchboard.clear();
   for (const { phone } of scene.actors) phone.signal.regain();
-  await Promise.all(scene.underWay);
+  await answers(scene);
 }

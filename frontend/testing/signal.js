@@ -6,10 +6,10 @@ export async function startSignal(url) {
   const { hostname, port } = new URL(url);
   const links = new Set();
   const chunks = [];
+  const doors = [];
   let isUp = true;
 
-  const relay = net.createServer((phone) => {
-    if (!isUp) return phone.destroy();
+  function relay(phone) {
     const server = net.connect(Number(port), hostname);
     const link = { phone, server, silent: false, isSocket: false };
     links.add(link);
@@ -20,8 +20,14 @@ export async function startSignal(url) {
     server.on('data', (bytes) => link.silent || (chunks.push(bytes) && phone.write(bytes)));
     phone.on('error', () => {}).on('close', () => links.delete(link) && server.destroy());
     server.on('error', () => {}).on('close', () => link.silent || phone.end());
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  }
+
+  async function openDoor() {
+    const door = net.createServer((phone) => (isUp && door === doors.at(-1) ? relay(phone) : phone.destroy()));
+    doors.push(door);
+    await once(door.listen(0, '127.0.0.1'), 'listening');
+  }
+  await openDoor();
 
   const sockets = () => [...links].filter(({ isSocket }) => isSocket);
   function lose() {
@@ -30,7 +36,14 @@ export async function startSignal(url) {
   }
 
   return {
-    url: `http://127.0.0.1:${relay.address().port}`,
+    get url() {
+      return `http://127.0.0.1:${doors.at(-1).address().port}`;
+    },
+    /** Moves to a new `url`. A killed app's code runs on in the test's process, and must reach nothing. */
+    cutOffApp() {
+      for (const { phone } of links) phone.destroy();
+      return openDoor();
+    },
     lose,
     regain: () => (isUp = true),
     dropSockets: () => sockets().forEach(({ phone }) => phone.destroy()),
@@ -39,7 +52,7 @@ export async function startSignal(url) {
     received: () => Buffer.concat(chunks).toString('latin1'),
     close() {
       lose();
-      relay.close();
+      for (const door of doors) door.close();
     },
   };
 }

@@ -30,7 +30,7 @@ function command(scene, actor, step, index, act) {
   );
   const sent = meter && act(actor.phone.workspace().commands, meter);
   const noted = () => scene.accepted.push({ serial: meter.serial, version: meter.version + 1, byUid: actor.uid, step });
-  if (sent) scene.underWay.push(sent.then(noted, () => {}));
+  if (sent) actor.underWay.push(sent.then(noted, () => {}));
 }
 
 /** `more(actor, meter, what)` gives the rest of the request, or nothing if there is nothing to choose. */
@@ -80,7 +80,7 @@ export const DAILY_WORK = {
       const change = pick(EDITS, what % 2 ? what : mark)(mark);
       const details = { ...CUSTOMER, ...customer, note, plannedDate, ...change, expectedRevision: revision };
       scene.typed.push({ byUid: actor.uid, change });
-      scene.underWay.push(
+      actor.underWay.push(
         actor.phone
           .workspace()
           .commands.saveCustomer(serial, details)
@@ -119,6 +119,6 @@ export const CORRECTING_WORK = {
       shownTo(stafferOf(scene, who), 'meters').filter(({ status, withdrawn }) => status === 'registered' && !withdrawn),
       what,
     );
-    if (meter) scene.underWay.push(commands.allocate([meter.serial], scene.company.id).catch(() => {}));
+    if (meter) stafferOf(scene, who).underWay.push(commands.allocate([meter.serial], scene.company.id).catch(() => {}));
   },
 };
