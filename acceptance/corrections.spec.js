@@ -1,4 +1,4 @@
-import { CUSTOMER, install, move } from '#testing/rollout.js';
+import { correct, CUSTOMER, install, move } from '#testing/rollout.js';
 import { expect, test } from './fixtures.js';
 
 const SMALL = { viewport: { width: 360, height: 640 } };
@@ -13,6 +13,12 @@ async function spare({ register, staff, company }) {
 async function begin(app, action) {
   await app.tap('Correct a mistake');
   await app.tap(new RegExp(`^\\W*${action}`));
+}
+
+async function pickFromJob(app, { serial }) {
+  await app.choice('Another job’s meter').click();
+  await app.choice(new RegExp(serial)).click();
+  await app.tap(`Go on with ${serial}`);
 }
 
 async function confirm(app, action, reason = 'Entered by mistake') {
@@ -71,20 +77,21 @@ test('after “Meter faulty”, Change meter comes first, and withdraws the faul
   await expect(app.dialog()).toContainText(`takes ${next}, and is assigned to Ife Fitter again`);
   await confirm(app, 'Change meter', 'Dead display');
 
+  await expect(app.toast()).toContainText(`${serial} is withdrawn.`);
   await expect(app.page).toHaveURL(new RegExp(next));
   await expect(app.region('History')).toContainText(`Meter faultyOn meter ${serial}`);
   await expect(phone.item(`job-${next}`)).toContainText('Assigned');
   expect(await meterOf(rollout, serial)).toMatchObject({ withdrawn: true, customer: null });
 });
 
-test('two open jobs exchange their meters', async ({ rollout, open }) => {
+test('two open jobs exchange their meters, with a warning of unsaved typing', async ({ rollout, open }) => {
   const first = await rollout.meterIn('assigned');
   const second = await rollout.meterIn('assigned', { customer: { name: 'Tunde Madeup' } });
   const app = await open(rollout.supervisor, `/meters/${first.serial}`);
+  await app.fill({ Area: 'Allen' });
   await begin(app, 'Change meter');
-  await app.choice('Another job’s meter').click();
-  await app.choice(new RegExp(second.serial)).click();
-  await app.tap(`Go on with ${second.serial}`);
+  await pickFromJob(app, second);
+  await expect(app.dialog().getByText(/^The details that you typed will be lost/)).toBeInViewport();
   await expect(app.dialog()).toContainText(`The job for Tunde Madeup takes ${first.serial}.`);
   await confirm(app, 'Change meter');
   expect((await meterOf(rollout, first.serial)).customer.name).toBe('Tunde Madeup');
@@ -119,6 +126,53 @@ test('a correction whose meter a colleague moves first says so, and changes noth
   await install(rollout.installer, meter);
   await expect(app.dialog()).toContainText(`1 meter changed meanwhile, and is left out: ${meter.serial}.`);
   await expect(app.button('Withdraw')).toBeDisabled();
+});
+
+test('an exchange warns that it sends a faulty meter out again', async ({ rollout, open }) => {
+  const started = await rollout.meterIn('in_progress');
+  const { serial } = await move(rollout.installer, started, 'failed', { reason: 'meter_faulty' });
+  const other = await rollout.meterIn('assigned', { customer: { name: 'Tunde Madeup' } });
+  const app = await open(rollout.supervisor, `/meters/${serial}`, SMALL);
+  await app.tap('Change meter');
+  await pickFromJob(app, other);
+  await expect(app.dialog().getByText(`${serial} was reported faulty, and would go to Tunde Madeup.`)).toBeInViewport();
+});
+
+test('no open sheet acts on the job that a colleague has since put on its meter', async ({ rollout, open }) => {
+  const { serial } = await rollout.meterIn('assigned');
+  const other = await rollout.meterIn('assigned', { customer: { name: 'Tunde Madeup' } });
+  const app = await open(rollout.supervisor, `/meters/${serial}`);
+  async function overtake(action) {
+    const button = app.dialog().getByRole('button', { name: action, exact: true });
+    await expect(button).toBeVisible();
+    await correct(rollout.supervisor, 'change_meter', await meterOf(rollout, serial), { replacement: other.serial });
+    await expect(app.dialog()).toContainText(new RegExp(`changed meanwhile, and \\w+ left out: ${serial}`));
+    await expect(button).toBeDisabled();
+    await app.page.keyboard.press('Escape');
+  }
+
+  await begin(app, 'Unassign');
+  await expect(app.dialog()).toContainText(`1 job, for ${CUSTOMER.name}`);
+  await overtake('Unassign');
+  await begin(app, 'Change meter');
+  await pickFromJob(app, other);
+  await overtake('Change meter');
+  await app.tap('Reassign');
+  await overtake('Choose an installer');
+});
+
+test('a typed reason for rejecting outlives the installer’s correction', async ({ rollout, open }) => {
+  const { serial } = await rollout.meterIn('installed');
+  const app = await open(rollout.staff, `/meters/${serial}`);
+  await app.tap('Reject');
+  await app.fill({ Reason: 'The seal is not in the photo.' });
+  const phone = await open(rollout.installer, `/meters/${serial}`);
+  await phone.tap('Correct the record');
+  await phone.fill({ 'Initial reading': '99' });
+  await phone.tap('Save correction');
+  await expect(app.dialog()).toBeHidden();
+  await app.tap('Reject');
+  await expect(app.field('Reason')).toHaveValue('The seal is not in the photo.');
 });
 
 test('“may already be on a wall” shows on the meter until it is checked', async ({ rollout, open }) => {

@@ -1,4 +1,4 @@
-import { CUSTOMER, install } from '#testing/rollout.js';
+import { correct, CUSTOMER, install } from '#testing/rollout.js';
 import { expect, test } from './fixtures.js';
 
 const NOTE = 'Note for the installer';
@@ -109,4 +109,20 @@ test('what was typed for one job is not saved to the job that takes its meter', 
   await expect(app.text(/^The job has just left this meter/)).toBeInViewport();
   await app.tap('Discard my changes');
   await expect(app.field(NOTE)).toHaveValue('');
+});
+
+test('typing for a waiting job is said to be unsaved once a colleague ends its wait', async ({ rollout, open }) => {
+  const { supervisor } = rollout;
+  const meter = await rollout.meterIn('allocated');
+  const [spare] = await correct(supervisor, 'release', meter);
+  const app = await open(supervisor, '/stock?status=waiting');
+  await app.tap(new RegExp(CUSTOMER.name));
+  await app.fill({ [NOTE]: 'Blue gate' });
+  await supervisor.patch(`/jobs/${meter.jobId}`, { cancelled: true });
+  await expect(app.text(/^The job has just been cancelled/)).toBeInViewport();
+  await supervisor.patch(`/jobs/${meter.jobId}`, { cancelled: false });
+  await correct(supervisor, 'pair', spare, { jobId: meter.jobId });
+  await expect(app.text(/^The job has just been given a meter/)).toBeInViewport();
+  await app.tap('Discard my changes');
+  await expect(app.button(`Open meter ${spare.serial}`)).toBeVisible();
 });

@@ -7,7 +7,7 @@ import CorrectionMenu from './CorrectionMenu';
 import { correctionsFor } from './effects';
 
 /** Corrections on a meter's page: the `button` that offers them, `begin(kind)`, and their `sheet`. */
-export function useCorrections(meter) {
+export function useCorrections(meter, hasUnsaved) {
   const me = useMe();
   const navigation = useNavigation();
   const [begun, setBegun] = useState(null);
@@ -28,6 +28,7 @@ export function useCorrections(meter) {
         meters={[meter]}
         first={begun.kind}
         fault={fault}
+        hasUnsaved={hasUnsaved}
         onDone={onDone}
         onClose={() => setBegun(null)}
       />

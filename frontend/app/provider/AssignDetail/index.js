@@ -3,6 +3,7 @@ import { hasCustomerDetails, mayEditCustomer, mayMove, Refusal, REWORK_STATUSES,
 import { useCorrections } from '@/components/corrections/useCorrections';
 import CustomerForm from '@/components/customers/CustomerForm';
 import SaveDetails from '@/components/customers/SaveDetails';
+import Unsavable from '@/components/customers/Unsavable';
 import { useDetails } from '@/components/customers/useDetails';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
@@ -32,19 +33,13 @@ function Detail({ live, meter }) {
   const { commands } = useWorkspace();
   const me = useMe();
   const details = useDetails(meter, meter.jobId, (values) => commands.saveCustomer(meter.serial, values));
-  const corrections = useCorrections(meter);
   const { form } = details;
+  const corrections = useCorrections(meter, form.isEdited);
   const editable = mayEditCustomer(me, meter);
   const obstacle = useObstacle(meter, form, editable);
 
   function footer() {
-    if (obstacle) {
-      return (
-        <Notice tone="warning" text={`${obstacle}, so your changes can no longer be saved.`}>
-          <Button small kind="plain" label="Discard my changes" onPress={() => form.forget()} />
-        </Notice>
-      );
-    }
+    if (obstacle) return <Unsavable obstacle={obstacle} form={form} />;
     if (editable && (form.isEdited || !hasCustomerDetails(meter))) {
       const hint = !hasCustomerDetails(meter) && new Refusal('customer_required').message;
       return <SaveDetails details={details} hint={hint} />;
@@ -65,7 +60,12 @@ function Detail({ live, meter }) {
   }
 
   return (
-    <Screen title={meter.serial} subtitle="Meter" toolbar={<ColleagueNotice meter={meter} />} footer={footer()}>
+    <Screen
+      title={meter.serial}
+      subtitle="Meter"
+      toolbar={<ColleagueNotice meter={meter} />}
+      footer={footer()}
+    >
       <LivePage live={live}>
         {(shown) => (
           <>

@@ -4,6 +4,7 @@ import { STEP_WORDS } from '@rules';
 import MeterPicker from '@/components/corrections/MeterPicker';
 import CustomerForm from '@/components/customers/CustomerForm';
 import SaveDetails from '@/components/customers/SaveDetails';
+import Unsavable from '@/components/customers/Unsavable';
 import { useDetails } from '@/components/customers/useDetails';
 import { useClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
@@ -71,13 +72,16 @@ function Detail({ live, job }) {
   const details = useDetails(job, job.id, (values) => commands.saveJob(job.id, values));
   const { isEdited } = details.form;
   const isWaiting = !job.serial && !job.cancelledAt;
+
+  function footer() {
+    if (!isEdited) return <Actions job={job} />;
+    if (isWaiting) return <SaveDetails details={details} />;
+    const obstacle = `The job has just been ${job.serial ? 'given a meter' : 'cancelled'}`;
+    return <Unsavable obstacle={obstacle} form={details.form} />;
+  }
+
   return (
-    <Screen
-      title={job.customer.name}
-      subtitle="Job"
-      toolbar={<Standing job={job} />}
-      footer={isWaiting && isEdited ? <SaveDetails details={details} /> : <Actions job={job} />}
-    >
+    <Screen title={job.customer.name} subtitle="Job" toolbar={<Standing job={job} />} footer={footer()}>
       <LivePage live={live}>
         {(shown) => (
           <>

@@ -18,8 +18,7 @@ import { Button, ConfirmSheet, Field, FormSheet, Problem, Row } from '@/componen
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
 
-function RejectSheet({ meter, onReject, onClose }) {
-  const form = useForm({ reason: '' });
+function RejectSheet({ meter, form, onReject, onClose }) {
   const reject = () =>
     onReject(parseInput(inputs.transition, { ...form.values, to: 'rejected', expectedVersion: meter.version }).reason);
   return (
@@ -49,6 +48,8 @@ export default function MeterReview({ navigation, route: { params } }) {
   const [asking, setAsking] = useState(null);
   const ask = (question) => setAsking({ question, version: meter.version });
   const question = asking?.version === meter?.version && asking?.question;
+  // The typed reason outlives its sheet, which closes when the installer corrects the record.
+  const rejection = useForm({ reason: '' });
   const flags = meter?.installations.at(-1)?.flags ?? [];
   const pending = meter && mayMove(me, meter, 'verified');
 
@@ -66,6 +67,11 @@ export default function MeterReview({ navigation, route: { params } }) {
     announce(`${meter.serial} is ${to}.`);
     // The verdict stands even if the next record cannot be fetched, and “Next record” then tries again.
     if (reviewing) await goOn().catch(() => {});
+  }
+
+  function closeRejection() {
+    rejection.forget();
+    setAsking(null);
   }
 
   const next = reviewing && meter && <Button label="Next record" busy={task.busy} onPress={() => task.run(goOn)} />;
@@ -120,7 +126,12 @@ export default function MeterReview({ navigation, route: { params } }) {
         </ConfirmSheet>
       )}
       {question === 'reject' && (
-        <RejectSheet meter={meter} onReject={(reason) => review('rejected', reason)} onClose={() => setAsking(null)} />
+        <RejectSheet
+          meter={meter}
+          form={rejection}
+          onReject={(reason) => review('rejected', reason)}
+          onClose={closeRejection}
+        />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { useFrozen } from '@/components/hooks/useFinger';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
-import { AppText, Chips } from '@/components/ui';
+import { AppText, Chips, Notice } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce, announceFailure } from '@/stores/toasts';
 import { ReasonSheet } from '../CorrectionSheet';
@@ -17,7 +17,7 @@ const OLD_METER_FATES = [
   { value: true, label: 'Withdraw it' },
 ];
 
-function Confirmation({ meter: liveMeter, picked, fault, onDone, onClose }) {
+function Confirmation({ meter: liveMeter, picked, fault, hasUnsaved, onDone, onClose }) {
   const { commands } = useWorkspace();
   const me = useMe();
   const form = useForm({ reason: fault?.label ?? '', withdraws: Boolean(fault?.isBroken) });
@@ -29,11 +29,14 @@ function Confirmation({ meter: liveMeter, picked, fault, onDone, onClose }) {
   async function change(seen, reason) {
     const { serial, version: replacementVersion, customer } = replacement;
     await commands.correct({ kind: KIND, meters: [meter], replacement: serial, replacementVersion, reason });
-    announce(`The job for ${meter.customer.name} now has meter ${serial}.`);
+    const outcome = [`The job for ${meter.customer.name} now has meter ${serial}.`];
     if (form.values.withdraws && !customer) {
       const spare = { serial: meter.serial, version: meter.version + 1 };
-      await commands.correct({ kind: 'withdraw', meters: [spare], reason }).catch(announceFailure);
+      await commands
+        .correct({ kind: 'withdraw', meters: [spare], reason })
+        .then(() => outcome.push(`${meter.serial} is withdrawn.`), announceFailure);
     }
+    announce(outcome.join(' '));
     onDone?.(serial);
   }
 
@@ -47,6 +50,13 @@ function Confirmation({ meter: liveMeter, picked, fault, onDone, onClose }) {
       onSubmit={change}
       onClose={onClose}
     >
+      {hasUnsaved && <Notice tone="warning" text="The details that you typed will be lost. Close this to save them." />}
+      {fault?.isBroken && replacement.customer && (
+        <Notice
+          tone="danger"
+          text={`${meter.serial} was reported faulty, and would go to ${replacement.customer.name}. With a spare meter, it can be withdrawn.`}
+        />
+      )}
       {possible && <AppText>{exchangeInWords(meter, replacement)}</AppText>}
       {possible && !replacement.customer && (
         <>

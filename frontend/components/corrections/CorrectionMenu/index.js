@@ -7,11 +7,11 @@ import CorrectionSheet from '../CorrectionSheet';
 import { correctionsFor, EFFECTS, mayCorrectAs } from '../effects';
 
 /** Offers the corrections that fit some live `meters`, or goes straight to the `first` kind. */
-export default function CorrectionMenu({ meters, first, fault, onDone, onClose }) {
+export default function CorrectionMenu({ meters, first, fault, hasUnsaved, onDone, onClose }) {
   const me = useMe();
   const [kind, setKind] = useState(first);
   if (kind === 'change_meter' && meters.length === 1)
-    return <ChangeMeter meter={meters[0]} fault={fault} onDone={onDone} onClose={onClose} />;
+    return <ChangeMeter meter={meters[0]} fault={fault} hasUnsaved={hasUnsaved} onDone={onDone} onClose={onClose} />;
   if (kind && kind !== 'change_meter')
     return <CorrectionSheet kind={kind} meters={meters} onDone={onDone} onClose={onClose} />;
 

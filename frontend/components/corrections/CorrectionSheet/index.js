@@ -32,6 +32,8 @@ export function ReasonSheet({ kind, meters: liveMeters, needsAll, form, what, on
   const holdings = useHoldings(meters);
   const { action } = STEP_WORDS[kind];
   const serials = meters.map(({ serial }) => serial);
+  const customers = meters.flatMap(({ customer }) => customer?.name ?? []);
+  const isStopped = !meters.length || (needsAll && Boolean(leftOut));
   return (
     <FormSheet
       title={meters.length > 1 && !needsAll ? `${action}: ${plural(meters.length, 'meter')}` : action}
@@ -39,13 +41,20 @@ export function ReasonSheet({ kind, meters: liveMeters, needsAll, form, what, on
       form={form}
       action={action}
       meaning={`${meaning} ${handoverWarnings(holdings ?? [])}`}
-      disabled={!meters.length || !holdings || (needsAll && Boolean(leftOut))}
+      disabled={isStopped || !holdings}
       onSubmit={() => onSubmit(meters, form.values.reason)}
       onClose={onClose}
     >
       {!!leftOut && <Notice tone="warning" text={leftOut} />}
-      <HandoverNotice holdings={holdings ?? []} what={what} />
-      {children}
+      {!isStopped && (
+        <>
+          <HandoverNotice holdings={holdings ?? []} what={what} />
+          {!needsAll && customers.length > 0 && (
+            <AppText kind="strong">{`${plural(customers.length, 'job')}, for ${listInWords(customers, 2)}`}</AppText>
+          )}
+          {children}
+        </>
+      )}
       <Field label="Reason" autoCorrect {...form.field('reason')} />
     </FormSheet>
   );

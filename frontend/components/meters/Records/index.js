@@ -32,7 +32,11 @@ function DetailsThen({ record, then, now }) {
       {(!now || customerInWords(now) !== customerInWords(then)) && (
         <Fact label="Customer at the visit">{customerInWords(then)}</Fact>
       )}
-      {moved && <Fact label="From the pin as it is now">{distanceInWords(metresBetween(record, now))}</Fact>}
+      {moved && (
+        <Fact label={`From the ${now.approximate ? 'approximate ' : ''}pin as it is now`}>
+          {distanceInWords(metresBetween(record, now))}
+        </Fact>
+      )}
     </>
   );
 }
