@@ -1,14 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useState } from 'react';
-import {
-  handoverWarnings,
-  hasCustomerDetails,
-  listInWords,
-  mayMove,
-  metresBetween,
-  needsAnotherInstaller,
-  plural,
-} from '@rules';
+import { handoverWarnings, hasCustomerDetails, mayMove, metresBetween, needsAnotherInstaller, plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
 import { useOnce } from '@/components/hooks/useOnce';
@@ -21,10 +13,9 @@ import Avatar from '@/components/people/Avatar';
 import { AppText, Awaiting, Blank, Button, Card, Column, Notice, Problem, Row, Sheet } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
+import HandoverNotice, { holdingsOf } from '../HandoverNotice';
 import { openJobsOf, presenceInWords } from '../presence';
 import styles from './styles';
-
-const SHOWN_HOLDERS = 3;
 
 export const assignVerb = (meters) => (meters.length && meters.every(needsAnotherInstaller) ? 'Reassign' : 'Assign');
 
@@ -94,16 +85,7 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   const candidates = useCandidates(roster.data?.items, meters);
   const chosen = candidates?.find(({ uid }) => uid === chosenUid);
   const verb = assignVerb(meters);
-  const holders = (roster.data?.items ?? [])
-    .map((holder) => [
-      holder,
-      meters.filter((meter) => meter.installerId === holder.uid && needsAnotherInstaller(meter)),
-    ])
-    .filter(([, held]) => held.length);
-  const warningsFor = (some) => handoverWarnings(some);
-  const holdings = holders.filter(([holder]) => holder !== chosen);
-  const warnings = warningsFor(holdings);
-  const takings = holdings.map(([{ displayName }, held]) => `${plural(held.length, 'open job')} from ${displayName}`);
+  const holdings = holdingsOf(roster.data?.items, meters);
 
   function choose({ uid }) {
     setChosenUid(uid);
@@ -122,18 +104,10 @@ export function AssignSheet({ meters: liveMeters, onAssigned, onClose }) {
   const footer = (
     <>
       {!!leftOut && !task.error && <Notice tone="warning" text={leftOut} />}
-      {takings.length > 0 && (
-        <Notice
-          tone={warnings.length ? 'warning' : 'info'}
-          title={`This takes ${listInWords(takings, SHOWN_HOLDERS)}.`}
-          text={
-            warnings.length > 0 && `${warnings.join(' ')} Check with them first: a record sent after this is refused.`
-          }
-        />
-      )}
+      <HandoverNotice holdings={holdings.filter(([holder]) => holder !== chosen)} />
       <Problem error={task.error} />
       <Button
-        meaning={`${meaning} ${warningsFor(holders)}`}
+        meaning={`${meaning} ${handoverWarnings(holdings)}`}
         label={chosen ? `${verb} to ${chosen.displayName}` : 'Choose an installer'}
         disabled={!chosen}
         busy={task.busy}
