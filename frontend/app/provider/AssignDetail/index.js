@@ -60,12 +60,7 @@ function Detail({ live, meter }) {
   }
 
   return (
-    <Screen
-      title={meter.serial}
-      subtitle="Meter"
-      toolbar={<ColleagueNotice meter={meter} />}
-      footer={footer()}
-    >
+    <Screen title={meter.serial} subtitle="Meter" toolbar={<ColleagueNotice meter={meter} />} footer={footer()}>
       <LivePage live={live}>
         {(shown) => (
           <>

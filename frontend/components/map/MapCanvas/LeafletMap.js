@@ -26,6 +26,7 @@ const textElement = (textContent, className = '') =>
 
 function markerFor(mark) {
   const html = textElement(mark.count ?? '', (mark.count && 'crowd') || (mark.person && 'person') || '');
+  html.classList.toggle('hollow', Boolean(mark.approximate));
   html.style.setProperty('--tone', tones[mark.tone][mark.count ? 'ink' : 'solid']);
   html.style.setProperty('--halo', tones[mark.tone].edge);
   const icon = Leaflet.divIcon({ html, className: 'mark', iconSize: [MARK_SIZE, MARK_SIZE] });

@@ -53,15 +53,16 @@ function GoogleMap({ pins, box, onMark, onPlace, onMove }) {
       onPress={({ nativeEvent: { coordinate } }) => onPlace?.({ lat: coordinate.latitude, lng: coordinate.longitude })}
     >
       {marks.map((mark) => (
-        // Android does not repaint a marker whose colour changes, so the colour is in its key.
+        // Android does not repaint a marker whose look changes, so the look is in its key.
         <Marker
-          key={`${mark.id} ${mark.tone}`}
+          key={`${mark.id} ${mark.tone} ${mark.approximate}`}
           coordinate={{ latitude: mark.lat, longitude: mark.lng }}
           pinColor={tones[mark.tone].solid}
           opacity={mark.dimmed ? 0.5 : 1}
           accessibilityLabel={mark.label}
           onPress={() => onMark(mark)}
         >
+          {mark.approximate && <View style={[styles.hollow, { borderColor: tones[mark.tone].solid }]} />}
           {(mark.count || mark.person) && (
             <View style={[styles.badge, { backgroundColor: tones[mark.tone].ink }]}>
               {mark.person ? (

@@ -45,3 +45,7 @@
   border: 3px solid var(--ink);
   box-shadow: 0 0 0 8px var(--halo);
 }
+.pin-map .mark > .hollow {
+  border: 3px solid var(--tone);
+  background: none;
+}

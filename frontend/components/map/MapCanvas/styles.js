@@ -10,6 +10,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  hollow: { width: 28, height: 28, borderWidth: 4, borderRadius: corners.round },
   count: { color: palette.onBright },
   list: { padding: gaps.ms, gap: gaps.sm },
 });
