@@ -1,6 +1,6 @@
 import { applyStep } from './apply-step.js';
 import { jobsOnAccount, saveJobs } from './jobs.js';
-import { batchOrigin, evidenceSeen, heldSince } from './lookups.js';
+import { batchOrigin, evidenceSeen, heldSince, lastStepWhileHeld } from './lookups.js';
 import { recordNotices } from './notices.js';
 import { checkRefusedRecord, noteRefusedRecord } from './refused-records.js';
 import { countMeters, tallyWork } from './tallies.js';
@@ -13,6 +13,7 @@ export {
   checkRefusedRecord,
   evidenceSeen,
   heldSince,
+  lastStepWhileHeld,
   jobsOnAccount,
   noteRefusedRecord,
   saveJobs,
@@ -27,6 +28,7 @@ export const ROUTINES_SQL = [
   saveJobs,
   jobsOnAccount,
   heldSince,
+  lastStepWhileHeld,
   batchOrigin,
   evidenceSeen,
   noteRefusedRecord,

@@ -19,6 +19,21 @@ export const heldSince = defineRoutine({
     end`,
 });
 
+/** The last step that was taken on a meter while the caller held it. It names nobody, and gives no reason. */
+export const lastStepWhileHeld = defineRoutine({
+  name: 'last_step_while_held',
+  takes: { wanted: 'text' },
+  returns: 'table (correction text, "to" text, "isKept" boolean)',
+  roles: ['installer'],
+  settings: 'stable',
+  body: `
+    begin
+      return query select e.correction::text, e.to_status::text, e.installer_id is not distinct from actor_uid()
+      from status_events e where e.serial = wanted and e.previous_installer_id = actor_uid()
+      order by e.version desc limit 1;
+    end`,
+});
+
 /** The sealed manufacturer and reference of a meter that the caller can see. */
 export const batchOrigin = defineRoutine({
   name: 'batch_origin',

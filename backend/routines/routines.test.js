@@ -201,6 +201,13 @@ const CHECKS = {
     ]);
   },
 
+  async last_step_while_held() {
+    const { serial } = await takenMeter();
+    expect(await answersTo(call(routines.lastStepWhileHeld, { wanted: serial }))).toEqual({
+      installer: [{ correction: null, to: 'assigned', isKept: false }],
+    });
+  },
+
   async batch_origin() {
     const { serial } = await takenMeter();
     expect(Object.keys(await answersTo(call(routines.batchOrigin, { wanted: serial })))).toEqual([

@@ -41,7 +41,8 @@ async function syncJobs({ http, previous }) {
   const askedAt = Date.now();
   const { changed, gone, more } = await http.post('/jobs/sync', {
     withUnreviewed: true,
-    held: items.map(({ serial, revision }) => [serial, revision]),
+    // What the first release saved has no job's id or story, so it is fetched again.
+    held: items.map(({ serial, revision, jobId }) => [serial, jobId ? revision : 0]),
   });
   const replaced = new Set([...gone, ...changed.map(({ serial }) => serial)]);
   return { items: [...items.filter(({ serial }) => !replaced.has(serial)), ...changed], more, askedAt };

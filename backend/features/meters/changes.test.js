@@ -143,6 +143,7 @@ describe('a former holder', () => {
         status: 409,
         code: 'version_changed',
         message: expect.any(String),
+        overtakenBy: 'assign',
       });
     }
     expect(await read(meter)).toMatchObject({ installerId: colleague.uid, installations: [] });

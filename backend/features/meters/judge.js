@@ -7,9 +7,10 @@ import {
   objectionToReplacement,
   Refusal,
   REWORK_STATUSES,
+  stepTo,
   timeIn,
 } from '#rules';
-import { heldSince, noteRefusedRecord } from '#routines';
+import { heldSince, lastStepWhileHeld, noteRefusedRecord } from '#routines';
 import { refusedRecordEvents } from './events.js';
 import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 
@@ -26,7 +27,14 @@ function refusalFor(faults, requested) {
 export const lastHeld = async (reader, serial) =>
   (await reader.query(sql`select ${heldSince.call({ wanted: serial })} as since`))[0].since;
 
-/** An installer who has lost the job learns only that it changed, and their supervisors learn of the install. */
+/** The step that took a meter from an installer, or changed it under them. Being assigned it again is neither. */
+export async function overtakingStep(reader, serial) {
+  const [last] = await reader.query(sql`select * from ${lastStepWhileHeld.call({ wanted: serial })}`);
+  const step = last && (last.correction ?? stepTo(last.to));
+  return !step || (step === 'assign' && last.isKept) ? null : step;
+}
+
+/** An installer who has lost the job learns only by which step, and their supervisors learn of the install. */
 async function refuseInstaller({ db, live }, account, { serial, expectedVersion }, { installCapturedAt }, at) {
   const reader = db.as(account);
   const since = await lastHeld(reader, serial);
@@ -36,7 +44,7 @@ async function refuseInstaller({ db, live }, account, { serial, expectedVersion 
     const note = noteRefusedRecord.call({ wanted: serial, seen_version: expectedVersion, captured, arrived: at });
     live.publish(refusedRecordEvents(await reader.query(sql`select * from ${note}`)));
   }
-  return new Refusal('version_changed');
+  return new Refusal('version_changed', undefined, { overtakenBy: await overtakingStep(reader, serial) });
 }
 
 /** Tells a supervisor or reviewer who got there first, and with what. */

@@ -8,7 +8,7 @@ import { saveCustomer } from '../jobs/edits.js';
 import { customerIn } from '../jobs/rows.js';
 import { allocate, assign, correct, transition } from './commands.js';
 import { meterDetails } from './details.js';
-import { lastHeld } from './judge.js';
+import { lastHeld, overtakingStep } from './judge.js';
 import { selectMeters } from './list.js';
 import { METER_COLUMNS, toNamedMeter } from './rows.js';
 
@@ -40,7 +40,10 @@ const Pin = Meter.pick({ serial: true, status: true }).extend({
 
 /** What a reader who can no longer see a meter still has of it. */
 async function traceOf(reader, { role }, serial) {
-  if (role === 'installer') return (await lastHeld(reader, serial)) ? { onceHeld: true } : {};
+  if (role === 'installer')
+    return (await lastHeld(reader, serial))
+      ? { onceHeld: true, overtakenBy: await overtakingStep(reader, serial) }
+      : {};
   const [event] = await reader.query(sql`
     select job_id as "jobId" from status_events where serial = ${serial} and job_id is not null order by version desc limit 1`);
   return event;

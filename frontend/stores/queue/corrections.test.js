@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { correct, move, newPhoto } from '#testing/rollout.js';
+import { dropInWords, lossInWords } from '@/components/jobs/lossWords';
 import { sentEverything, sharedField } from '@/testing/field';
 import { draftOf, ownRecord } from './ledger';
 
@@ -86,4 +87,23 @@ test('a form does not pass to the next job of its meter, and its photos are kept
   await queue.openDraft(phone.job(serial));
   expect(draftOf(phone.job(serial), phone.ledger()).photos).toEqual([]);
   expect(Buffer.from(await queue.readPhoto(phone.ledger().finished[0].photos[0]))).toEqual(photo);
+});
+
+const TAKINGS = {
+  reassigned: (meter) => move(world.supervisor, meter, 'assigned', { installerId: world.colleague.uid }),
+  unassigned: (meter) => correct(world.supervisor, 'unassign', meter),
+  withdrawn: (meter) => correct(world.staff, 'withdraw', meter),
+  'another meter': async (meter) =>
+    correct(world.supervisor, 'change_meter', meter, { replacement: (await world.meterIn('allocated')).serial }),
+};
+
+test.for(Object.keys(TAKINGS))('work that comes too late is told why: %s', async (words) => {
+  const { phone, installer, meter, serial } = await world.inTheField(['in_progress']);
+  phone.signal.lose();
+  await phone.install(serial);
+  await TAKINGS[words](meter);
+  phone.signal.regain();
+  await sentEverything(phone);
+  expect(dropInWords(phone.ledger().finished[0])).toContain(words);
+  expect(lossInWords((await installer.call('GET', `/meters/${serial}`)).body)).toContain(words);
 });
