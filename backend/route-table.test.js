@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { pkcePair } from '#testing/caller.js';
-import { correct, CUSTOMER, install, installForm, move } from '#testing/rollout.js';
+import { announce, chunkHeaders } from '#testing/originals.js';
+import { correct, CUSTOMER, install, installForm, move, newPhoto } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
 
 const world = sharedRollout();
@@ -17,6 +18,7 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
   const { serial, version: expectedVersion } = meter;
   const { uid, email } = installer;
   const { codeChallenge, codeVerifier } = pkcePair();
+  const photo = { id: record.id, position: 1 };
   const page = { limit: 500 };
   const filtered = {
     ...page,
@@ -117,7 +119,9 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
       INSTALLERS,
       { record: { reading: 1, sealNo: 'x', lat: 6, capturedAt: location.at, mocked: false }, meter },
     ],
-    'GET /installations/:id/photos/:position': [EVERYONE, { params: { id: record.id, position: 1 } }],
+    'GET /installations/:id/photos/:position': [EVERYONE, { params: photo, query: { preview: true } }],
+    'OPTIONS /installations/:id/originals/:position': [PUBLIC, { params: photo }],
+    'PATCH /installations/:id/originals/:position': [EVERYONE, { params: photo, headers: chunkHeaders(0) }],
     'GET /jobs': [SUPERVISORS, { query: { ...page, cancelled: false } }],
     'GET /jobs/:id': [OVERSEERS, { params: { id: waitingId } }],
     'PUT /jobs/:id': [
@@ -149,16 +153,16 @@ const realRoutes = () => [...world.backend.switchboard.routes.keys()].filter((na
 const guardedRoutes = () => realRoutes().filter((name) => routes[name][0] !== PUBLIC);
 const asText = (value) => (typeof value === 'string' ? value.toWellFormed() : (JSON.stringify(value) ?? ''));
 
-async function send(user, name, { params, query = {}, body, record, meter } = routes[name][1] ?? {}) {
+async function send(user, name, { params, query = {}, body, record, meter, headers } = routes[name][1] ?? {}) {
   const [method, pattern] = name.split(' ');
   const path = pattern.replace(/:(\w+)|\*/g, (star, key) => encodeURIComponent(asText(params[key ?? star])));
   const search = new URLSearchParams(Object.entries(query).map(([key, value]) => [key, asText(value)]));
-  return user.call(method, `${path}?${search}`, meter ? await installForm(meter, record) : body);
+  return user.call(method, `${path}?${search}`, meter ? await installForm(meter, record) : body, headers);
 }
 
 beforeAll(async () => {
   const { installer, supervisor, meterIn, join, company } = world;
-  const record = await install(installer, await meterIn('in_progress'));
+  const record = await announce(installer, await meterIn('in_progress'), [await newPhoto()]);
   const taken = await meterIn('in_progress');
   const spare = await join('Third Hand', 'installer', company.id);
   await move(supervisor, taken, 'assigned', { installerId: spare.uid });
@@ -238,7 +242,7 @@ test('no malformed body, query or parameter gives a 500', async () => {
   for (const name of realRoutes().filter((name) => routes[name][1])) {
     const [roles, request] = routes[name];
     const callers = { staff: world.staff, map_user: world.supervisor, installer: world.installer };
-    const { meter, ...parts } = request;
+    const { meter, headers, ...parts } = request;
     const paths = pathsIn(parts, []).filter((path) => path.length > 1 || path[0] === 'body');
     if (request.query) paths.push(['query', 'cursor']);
     const neverFaults = fc.asyncProperty(fc.constantFrom(...paths), junk, async (path, value) => {

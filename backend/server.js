@@ -1,5 +1,6 @@
 import { StartError } from '#platform/config.js';
 import { openPlatform } from '#platform/index.js';
+import { movePhotosOut } from '#platform/photos/move.js';
 import { startUpkeep } from '#platform/upkeep.js';
 import { buildApp } from './app.js';
 import { indexJobs } from './features/jobs/index-keys.js';
@@ -8,6 +9,7 @@ import { indexJobs } from './features/jobs/index-keys.js';
 export async function startServer(config, options) {
   const platform = await openPlatform(config, options);
   await indexJobs(platform);
+  await movePhotosOut(platform);
   const stopUpkeep = startUpkeep(platform);
   const app = await buildApp(platform, options);
 

@@ -111,6 +111,17 @@ const fromTheField = {
 };
 const amendable = { reading, sealNo: text('seal number'), accountNo: text('account number') };
 
+const original = z.object({
+  sha256: z
+    .string()
+    .regex(/^[0-9a-f]{64}$/i, 'Give the photo’s SHA-256 as 64 hexadecimal digits.')
+    .toLowerCase(),
+  bytes: z
+    .int()
+    .min(1)
+    .max(LIMITS.photoBytes, `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`),
+});
+
 export const fields = { id, serial, version, email, code, moment, day, location };
 
 /** Each input's rules, for the form that collects it and the route that receives it. */
@@ -213,6 +224,7 @@ export const inputs = {
       accuracyM,
       capturedAt: moment,
       mocked: z.boolean().default(false),
+      originals: z.array(original).max(LIMITS.photos).nullish(),
     })
     .refine((record) => !record.confirmedSerial || record.confirmedSerial === record.meterSerial, {
       path: ['confirmedSerial'],

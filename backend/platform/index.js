@@ -7,6 +7,7 @@ import { unlock } from './keys.js';
 import { startLive } from './live/index.js';
 import { createLog } from './log.js';
 import { createMailer } from './mail.js';
+import { createPhotoStore } from './photos/index.js';
 import { createSocketPush } from './push.js';
 
 // On a machine with plenty of memory, V8 would let garbage reach three times the live heap before collecting it.
@@ -35,6 +36,7 @@ export async function openPlatform(config, { engine, log, mail, now = () => new 
     live,
     accessTokens: createAccessTokens(store.cipher, config.accessTokenSeconds),
     mail: mail ?? createMailer(config, store.log),
+    photos: createPhotoStore({ ...store, now }),
     push: createSocketPush(live),
     async close() {
       await live.stop();

@@ -39,9 +39,10 @@ export function startUpkeep(platform) {
   const queue = (job) => {
     running = running.then(() => job(platform)).catch((error) => platform.log.warn({ err: error }, 'upkeep failed'));
   };
-  const timers = [setInterval(queue, HOUR, removeExpired)];
+  const hourly = () => [removeExpired, platform.photos.sweep].forEach(queue);
+  const timers = [setInterval(hourly, HOUR)];
   if (platform.db.embedded) timers.push(setInterval(queue, TIDY_MS, tidyEmbedded));
-  queue(removeExpired);
+  hourly();
   return () => {
     timers.forEach(clearInterval);
     return running;

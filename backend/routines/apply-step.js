@@ -1,6 +1,7 @@
 import { GIVEN, ROLES, VERDICTS } from '#rules';
 import { CALLER_SEES, defineRoutine } from './define.js';
 import { RECIPIENTS } from './notices.js';
+import { claimPhotos } from './photos.js';
 import { METER_MAY, NEW_STATUS, newValue, ROLE_MAY, stepIs } from './step-sql.js';
 
 /** All that a step can be given. Whatever else it writes follows from the rows that it changes. */
@@ -29,12 +30,12 @@ const PLAN = {
   sealed_record: 'bytea',
   record_seal_hash: 'bytea',
   record_flags: 'text[]',
-  photo_hashes: 'bytea[]',
+  photo_ids: 'uuid[]',
   photo_types: 'text[]',
-  // Apart, because only so do they travel as raw bytes.
-  photo_1: 'bytea',
-  photo_2: 'bytea',
-  photo_3: 'bytea',
+  photo_hashes: 'bytea[]',
+  photo_digests: 'bytea[]',
+  // With these, the photos are previews, and the digests are those of their originals.
+  original_sizes: 'int[]',
   notices: 'jsonb',
   replay_key: 'text',
   replay_request: 'text',
@@ -114,20 +115,28 @@ const CHANGE_RECORD = `
   meter := later[1];
   if step = 'install' then
     insert into installations (id, serial, version, installer_id, map_org_id, job_id, job_revision, record, seal_hash,
-      flags, photo_count, first_attempt, captured_at, work_day, synced_at)
+      flags, photo_count, first_attempt, captured_at, work_day, synced_at, awaited_photos)
     values (record_id, meter.serial, meter.version, actor_uid(), meter.map_org_id, meter.job_id,
-      least(seen, meter.job_revision), sealed_record, record_seal_hash, record_flags, cardinality(photo_hashes),
+      least(seen, meter.job_revision), sealed_record, record_seal_hash, record_flags, cardinality(photo_ids),
       not exists (select from installations i where i.serial = meter.serial and i.installer_id = actor_uid()),
-      least(captured, moment), captured_day, moment);
-    insert into photos (installation_id, position, content_hash, content_type, content)
-    select record_id, n, photo_hashes[n], photo_types[n], case n when 1 then photo_1 when 2 then photo_2 else photo_3 end
-    from generate_subscripts(photo_hashes, 1) n;
+      least(captured, moment), captured_day, moment, array(select generate_subscripts(original_sizes, 1)));
+    ${claimPhotos('photo_ids')}
+    if original_sizes is null then
+      insert into photos (installation_id, position, digest_hash, content_id, content_type, content_hash)
+      select record_id, n, photo_digests[n], photo_ids[n], photo_types[n], photo_hashes[n]
+      from generate_subscripts(photo_ids, 1) n;
+    else
+      insert into photos (installation_id, position, digest_hash, preview_id, preview_type, announced_bytes)
+      select record_id, n, photo_digests[n], photo_ids[n], photo_types[n], original_sizes[n]
+      from generate_subscripts(photo_ids, 1) n;
+    end if;
   elsif step = 'amend' then
     update installations i set record = sealed_record, seal_hash = record_seal_hash, flags = record_flags
     where i.serial = meter.serial and i.review_status = 'pending';
   elsif ${IS_REVIEW} then
     update installations i
-    set review_status = meter.status, review_note = sealed_review_note, reviewed_by = actor_uid(), reviewed_at = moment
+    set review_status = meter.status, review_note = sealed_review_note, reviewed_by = actor_uid(), reviewed_at = moment,
+      verified_without_originals = meter.status = 'verified' and i.awaited_photos <> '{}'
     where i.serial = meter.serial and i.review_status = 'pending' returning i.* into reviewed;
   end if;`;
 

@@ -2,6 +2,7 @@ import { applyStep } from './apply-step.js';
 import { jobsOnAccount, saveJobs } from './jobs.js';
 import { batchOrigin, evidenceSeen, heldSince, lastStepWhileHeld } from './lookups.js';
 import { recordNotices } from './notices.js';
+import { finishUpload, partsOfUpload, savePart, uploadState } from './photos.js';
 import { checkRefusedRecord, noteRefusedRecord } from './refused-records.js';
 import { countMeters, tallyWork } from './tallies.js';
 
@@ -12,11 +13,15 @@ export {
   batchOrigin,
   checkRefusedRecord,
   evidenceSeen,
+  finishUpload,
   heldSince,
   lastStepWhileHeld,
   jobsOnAccount,
   noteRefusedRecord,
+  partsOfUpload,
   saveJobs,
+  savePart,
+  uploadState,
 };
 
 /** The database's functions, written from the rules. Unlike a migration, they are replaced whenever they change. */
@@ -33,6 +38,10 @@ export const ROUTINES_SQL = [
   evidenceSeen,
   noteRefusedRecord,
   checkRefusedRecord,
+  uploadState,
+  partsOfUpload,
+  savePart,
+  finishUpload,
 ]
   .map(({ definition }) => definition)
   .join('\n');

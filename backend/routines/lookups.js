@@ -50,7 +50,7 @@ export const batchOrigin = defineRoutine({
 /** Evidence for a meter that the caller holds is compared across all companies, but only yes or no comes back. */
 export const evidenceSeen = defineRoutine({
   name: 'evidence_seen',
-  takes: { wanted: 'text', seal: 'bytea', contents: 'bytea[]' },
+  takes: { wanted: 'text', seal: 'bytea', contents: 'bytea[]', digests: 'bytea[]' },
   returns: 'table ("sealSeen" boolean, "photoSeen" boolean, "accountSeen" boolean)',
   roles: ['installer'],
   settings: 'stable',
@@ -58,7 +58,8 @@ export const evidenceSeen = defineRoutine({
     begin
       return query select
         exists (select from installations i where i.seal_hash = seal and i.serial <> wanted),
-        exists (select from photos p where p.content_hash = any (contents)),
+        exists (select from photos p where p.content_hash = any (contents))
+          or exists (select from photos p where p.digest_hash = any (digests) and p.digest_hash is not null),
         exists (select from jobs o where o.account_hash = j.account_hash and o.id <> j.id and o.cancelled_at is null)
       from meters m join jobs j on j.id = m.job_id where m.serial = wanted and ${CALLER_SEES};
     end`,

@@ -107,7 +107,7 @@ const stepOn = (step, meters, more) =>
     sealed_record: BYTES,
     record_seal_hash: BYTES,
     record_flags: [],
-    photo_hashes: [],
+    photo_ids: [],
     ...more,
   });
 

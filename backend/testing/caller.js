@@ -5,7 +5,7 @@ import WebSocket from 'ws';
 /** Calls the API at `url`. `call` gives `{ status, body, headers }`; the verbs give the body, and throw on a refusal. */
 export function caller(url, accessToken) {
   async function call(method, path, body, headers) {
-    const json = body !== undefined && !(body instanceof FormData);
+    const json = body !== undefined && !(body instanceof FormData || Buffer.isBuffer(body));
     const response = await fetch(url + path, {
       method,
       body: json ? JSON.stringify(body) : body,
@@ -16,7 +16,7 @@ export function caller(url, accessToken) {
       },
     });
     const bytes = Buffer.from(await response.arrayBuffer());
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const isJson = method !== 'HEAD' && response.headers.get('content-type')?.includes('json');
     return { status: response.status, headers: response.headers, body: isJson ? JSON.parse(bytes) : bytes };
   }
 

@@ -5,9 +5,11 @@ import { folderIn } from '#platform/database/embedded.js';
 import { appliedMigrations } from '#platform/database/migrate.js';
 import { renameDurably } from '#platform/disk.js';
 import { existingCipher, refuseOtherKey } from '#platform/keys.js';
+import { PHOTO_TABLE } from '#platform/photos/table.js';
 import { sealFrames } from './archive.js';
 import { sequencesOf, tablesOf } from './catalog.js';
-import { inTransaction } from './connection.js';
+import { batchesOf, inTransaction } from './connection.js';
+import { framesOfPhotos } from './photos.js';
 
 const FRAME_BYTES = 4 * 1024 * 1024;
 const FRAME_ROWS = 5000;
@@ -22,22 +24,14 @@ async function rowsPerFrame(client, { name, columns }) {
 
 // Rows stay the JSON text that PostgreSQL wrote, so no number or time passes through JavaScript.
 async function* framesOfTable(client, table) {
-  const count = await rowsPerFrame(client, table);
-  await client.query(
-    `declare reading no scroll cursor for
-     select to_json(whole_row.*)::text as json from (select ${table.columns} from ${table.name}) whole_row`,
-  );
-  for (;;) {
-    const { rows } = await client.query(`fetch ${count} from reading`);
-    if (!rows.length) break;
+  const select = `select to_json(whole_row.*)::text as json from (select ${table.columns} from ${table.name}) whole_row`;
+  for await (const rows of batchesOf(client, select, await rowsPerFrame(client, table)))
     yield { table: table.name, rows: rows.map(({ json }) => json) };
-  }
-  await client.query('close reading');
 }
 
-async function* framesOf(client, manifest) {
+async function* framesOf(client, manifest, photos) {
   yield manifest;
-  for (const table of await tablesOf(client)) yield* framesOfTable(client, table);
+  for (const table of await tablesOf(client)) yield* table.name === PHOTO_TABLE ? photos : framesOfTable(client, table);
 }
 
 // The file gets its name only when it is whole and on disk.
@@ -52,16 +46,19 @@ async function writeWhole(file, bytes) {
   }
 }
 
-/** Writes one snapshot of every table to `file`, at the version the database has. */
+/** Writes one snapshot of every table and photo to `file`, at the database's version. Gives the ids of missing photos. */
 export async function backUp(config, file) {
   if (fs.existsSync(file)) throw new StartError(`${file} already exists. Choose another name.`);
   if (!config.databaseUrl && !fs.existsSync(folderIn(config.dataDir))) throw new StartError(NOTHING_THERE);
   const cipher = existingCipher(config);
+  const missing = [];
   await inTransaction(config, 'isolation level repeatable read read only', async (client) => {
     const migrations = await appliedMigrations(client);
     if (!migrations.length) throw new StartError(NOTHING_THERE);
     await refuseOtherKey(config, client, cipher);
     const manifest = { createdAt: new Date().toISOString(), migrations, sequences: await sequencesOf(client) };
-    await writeWhole(file, sealFrames(cipher, framesOf(client, manifest)));
+    const photos = framesOfPhotos(config, client, (id) => missing.push(id));
+    await writeWhole(file, sealFrames(cipher, framesOf(client, manifest, photos)));
   });
+  return missing;
 }

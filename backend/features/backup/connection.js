@@ -31,3 +31,14 @@ export async function inTransaction(config, mode, work) {
     await close();
   }
 }
+
+/** Gives the rows of `select`, `count` at a time, within a transaction. */
+export async function* batchesOf(client, select, count) {
+  await client.query(`declare reading no scroll cursor for ${select}`);
+  for (;;) {
+    const { rows } = await client.query(`fetch ${count} from reading`);
+    if (!rows.length) break;
+    yield rows;
+  }
+  await client.query('close reading');
+}

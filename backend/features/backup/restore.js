@@ -14,6 +14,7 @@ import { LISTENER_NAME } from '#platform/live/relay.js';
 import { openFrames } from './archive.js';
 import { foreignKeysOf, tablesOf } from './catalog.js';
 import { inTransaction } from './connection.js';
+import { restorePhoto, shelfOf } from './photos.js';
 
 // What a server writes merely by running, before anybody has set it up.
 const NOT_DATA = ['encryption_keys', 'server_processes', 'sign_in_codes', 'sign_in_tries'];
@@ -37,13 +38,13 @@ async function migrateTo(client, migrations) {
 }
 
 // The tallies are in the backup, so their triggers must not count again. Foreign keys are checked once, at the end.
-async function load(client, frames) {
+async function load(client, frames, shelf) {
   const tables = new Map((await tablesOf(client)).map(({ name, columns }) => [name, columns]));
   const foreignKeys = await foreignKeysOf(client);
   for (const { table, name } of foreignKeys) await client.query(`alter table ${table} drop constraint ${name}`);
   for (const table of tables.keys()) await client.query(`truncate ${table}; alter table ${table} disable trigger user`);
 
-  for await (const { table, rows } of frames) {
+  async function insert({ table, rows }) {
     const columns = tables.get(table);
     if (!columns) throw new StartError(`The backup holds a table that is not Meter Tracker's: ${table}.`);
     const [target, named] = [table, columns.join()].map(raw);
@@ -51,6 +52,7 @@ async function load(client, frames) {
       insert into ${target} (${named}) overriding system value
       select ${named} from json_populate_recordset(null::${target}, ${`[${rows}]`})`);
   }
+  for await (const frame of frames) await (frame.photo ? restorePhoto(shelf, frame) : insert(frame));
 
   for (const table of tables.keys()) await client.query(`alter table ${table} enable trigger user; analyze ${table}`);
   for (const { table, name, definition } of foreignKeys)
@@ -73,7 +75,7 @@ export async function loadBackup(config, path, finish) {
       await holdOffStarts(client);
       await refuseDatabaseInUse(client);
       await migrateTo(client, migrations).catch((error) => Promise.reject(explainOpenError(config, error)));
-      await load(client, frames);
+      await load(client, frames, shelfOf(config, client));
       for (const { name, value } of sequences) await client.query(sql`select setval(${name}, ${value})`);
       await finish?.(client);
     });

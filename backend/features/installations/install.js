@@ -3,12 +3,13 @@ import sql from 'sql-template-tag';
 import { AMENDABLE, changesBetween, flagsFor, metresBetween, Refusal, withoutSeparators } from '#rules';
 import { evidenceSeen } from '#routines';
 import { changeStatus } from '../meters/change-status.js';
+import { contentHash, digestHash, sha256Of } from './photos.js';
 import { INSTALLATION_COLUMNS, toInstallation } from './rows.js';
 
 /** A record's part of a step's plan: sealed, and flagged against the `customer` that its installer saw. */
-async function planRecord({ db, cipher }, account, { meter, customer, record, photoHashes = [], photoSeen }) {
+async function planRecord({ db, cipher }, account, { meter, customer, record, photoHashes, photoSeen }) {
   const sealHash = cipher.hash('seal', withoutSeparators(record.sealNo));
-  const lookup = evidenceSeen.call({ wanted: meter.serial, seal: sealHash, contents: photoHashes });
+  const lookup = evidenceSeen.call({ wanted: meter.serial, seal: sealHash, ...photoHashes });
   const [seen] = await db.as(account).query(sql`select * from ${lookup}`);
   return {
     sealed_record: cipher.seal('installation', record),
@@ -21,10 +22,18 @@ async function planRecord({ db, cipher }, account, { meter, customer, record, ph
   };
 }
 
-/** Records an installation with its photos, which come from `readPhoto`. */
+/** Records an installation with its photos, which come from `readPhoto`. They are previews if it announces `originals`. */
 export function install(platform, account, { record: sent, photos }) {
   const { cipher } = platform;
-  const { meterSerial: serial, expectedVersion, seenRevision, capturedAt, confirmedSerial, ...values } = sent;
+  const {
+    meterSerial: serial,
+    expectedVersion,
+    seenRevision,
+    capturedAt,
+    confirmedSerial,
+    originals,
+    ...values
+  } = sent;
   const command = {
     step: 'install',
     meters: [{ serial, expectedVersion }],
@@ -33,11 +42,17 @@ export function install(platform, account, { record: sent, photos }) {
     capturedAt,
     installCapturedAt: capturedAt,
   };
+  const photoHashes = {
+    contents: photos.map(({ received }) => contentHash(cipher, received)),
+    digests: photos.map(({ received }, index) => digestHash(cipher, originals?.[index].sha256 ?? sha256Of(received))),
+  };
+  let photoIds;
 
   return changeStatus(platform, account, command, async ({ meters: [meter], job: { customer }, plan }) => {
     const record = { ...values, distanceM: Math.round(metresBetween(values, customer)) };
-    const photoHashes = photos.map(({ received }) => cipher.hash('photo', received));
     const recordPlan = await planRecord(platform, account, { meter, customer, record, photoHashes });
+    // Only for a record that has been judged, and once however often it is judged again.
+    photoIds ??= await platform.photos.put(photos.map(({ content }) => content));
     const row = {
       id: randomUUID(),
       serial,
@@ -46,6 +61,8 @@ export function install(platform, account, { record: sent, photos }) {
       record: recordPlan.sealed_record,
       flags: recordPlan.record_flags,
       photo_count: photos.length,
+      awaited_photos: originals?.map((_, index) => index + 1) ?? [],
+      verified_without_originals: false,
       captured_at: plan.captured,
       synced_at: plan.moment,
       review_status: 'pending',
@@ -55,11 +72,11 @@ export function install(platform, account, { record: sent, photos }) {
       plan: {
         ...recordPlan,
         record_id: row.id,
-        photo_hashes: photoHashes,
+        photo_ids: photoIds,
+        photo_hashes: photoHashes.contents,
+        photo_digests: photoHashes.digests,
         photo_types: photos.map(({ contentType }) => contentType),
-        ...Object.fromEntries(
-          photos.map(({ content }, index) => [`photo_${index + 1}`, cipher.sealBytes('photo', content)]),
-        ),
+        original_sizes: originals?.map(({ bytes }) => bytes),
       },
     };
   });

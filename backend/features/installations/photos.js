@@ -1,6 +1,13 @@
+import { createHash } from 'node:crypto';
 import { LIMITS, Refusal } from '#rules';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
+
+export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
+
+// A photo is known again by either: its digest can be announced before it arrives, and release 0.1.0 kept only the other.
+export const digestHash = (cipher, sha256) => cipher.hash('photo digest', sha256);
+export const contentHash = (cipher, bytes) => cipher.hash('photo', bytes);
 
 /** Proves that the bytes are a picture, and turns one upright that carries its rotation in EXIF. */
 export async function readPhoto(bytes, position) {

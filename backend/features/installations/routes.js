@@ -4,6 +4,7 @@ import { fields, inputs, LIMITS, Refusal } from '#rules';
 import { INSTALLERS } from '#platform/http/guard.js';
 import { Installation, Meter } from '#platform/http/records.js';
 import { amend, install } from './install.js';
+import { tusRoutes } from './tus-routes.js';
 import { readUpload } from './upload.js';
 
 export default function installationRoutes(app, platform) {
@@ -31,13 +32,24 @@ export default function installationRoutes(app, platform) {
   const params = z.object({ id: fields.id, position: z.coerce.number().int().min(1).max(LIMITS.photos) });
   app.get(
     '/installations/:id/photos/:position',
-    { schema: { params } },
-    async ({ account, params: { id, position } }, reply) => {
-      const [photo] = await platform.db
-        .as(account)
-        .query(sql`select content_type, content from photos where installation_id = ${id} and position = ${position}`);
+    {
+      schema: {
+        description:
+          'The original once it has arrived, otherwise its preview. With `preview`, the preview if there is one.',
+        params,
+        querystring: z.object({ preview: z.stringbool().default(false) }),
+      },
+    },
+    async ({ account, params: { id, position }, query }, reply) => {
+      const [photo] = await platform.db.as(account).query(sql`
+        select content_id, content_type, preview_id, preview_type from photos
+        where installation_id = ${id} and position = ${position}`);
       if (!photo) throw new Refusal('not_found', 'That photo was not found.');
-      return reply.type(photo.content_type).send(platform.cipher.openBytes('photo', photo.content));
+      const isPreview = photo.preview_id && (query.preview || !photo.content_id);
+      const content = await platform.photos.get(isPreview ? photo.preview_id : photo.content_id);
+      return reply.type(isPreview ? photo.preview_type : photo.content_type).send(content);
     },
   );
+
+  app.register(async (scope) => tusRoutes(scope, platform, params));
 }

@@ -12,6 +12,8 @@ export const toInstallation = (cipher, row) => ({
   customer: customerIn(cipher, row),
   ...cipher.open('installation', row.record),
   photoUrls: Array.from({ length: row.photo_count }, (_, index) => `/installations/${row.id}/photos/${index + 1}`),
+  awaitedPhotos: row.awaited_photos,
+  verifiedWithoutOriginals: row.verified_without_originals,
   flags: row.flags,
   capturedAt: row.captured_at,
   syncedAt: row.synced_at,

@@ -28,5 +28,7 @@ export async function readUpload(request) {
   });
   const record = parseInput(inputs.installation, parts.record);
   if (!parts.photos.length) throw Refusal.ofField('photos', PHOTO_COUNT);
+  if (record.originals && record.originals.length !== parts.photos.length)
+    throw Refusal.ofField('originals', 'Announce one original for each photo.');
   return { record, photos: await Promise.all(parts.photos.map((bytes, index) => readPhoto(bytes, index + 1))) };
 }

@@ -30,6 +30,8 @@ const partsOf = (installer, days) => [
   sql`select serial, reason from meters m, lateral (
       select failure_reason as reason from status_events e where e.serial = m.serial and e.version = m.version offset 0
     ) failure where ${workOf(installer)} and status = 'failed' and reason = any (${METER_FAULTS}) order by serial limit ${PREVIEW}`,
+  sql`select coalesce(sum(cardinality(awaited_photos)), 0) as count
+    from installations where ${workOf(installer)} and awaited_photos <> '{}'`,
 ];
 
 export const periodEndingToday = ({ now }, account, length) => daysEnding(dayIn(now(), account.timeZone), length);
@@ -44,7 +46,7 @@ export async function installerProfile(platform, account, uid, { days: length, m
   const { query } = platform.db.as(account);
   const installer = await requireInstaller(platform, account, uid, mapOrgId);
   const days = periodEndingToday(platform, account, length);
-  const [tallies, started, refused, flagged, [nextPending], meterFaults, activity] = await Promise.all([
+  const [tallies, started, refused, flagged, [nextPending], meterFaults, [awaited], activity] = await Promise.all([
     ...partsOf(installer, days).map((part) => query(part)),
     activityOf(platform, account, installer, { limit: ACTIVITY_PAGE }),
   ]);
@@ -59,6 +61,7 @@ export async function installerProfile(platform, account, uid, { days: length, m
     refusedRecords: refused,
     meterFaults,
     nextPendingSerial: nextPending?.serial ?? null,
+    photosOnPhone: awaited.count,
     days: length,
     record: recordOf(uid),
     companyRecord: recordOf(WHOLE_COMPANY),

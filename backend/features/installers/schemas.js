@@ -46,6 +46,7 @@ export const InstallerProfile = Installer.extend({
     .array(z.object({ serial: text, reason: text }))
     .describe('The first failures that another meter would mend.'),
   nextPendingSerial: text.nullable(),
+  photosOnPhone: number.describe('Originals that their records announced, and that have not arrived.'),
   days: number,
   record: TrackRecord,
   companyRecord: TrackRecord,

@@ -118,6 +118,8 @@ export const Installation = z.object({
   sealNo: text,
   accountNo: text,
   photoUrls: z.array(text),
+  awaitedPhotos: z.array(number).optional().describe('The positions, from 1, whose original has not arrived.'),
+  verifiedWithoutOriginals: z.boolean().optional(),
   lat: number,
   lng: number,
   accuracyM: number,
