@@ -2,9 +2,10 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDatabase, startCluster } from '#testing/cluster.js';
-import { newInstallation } from '#testing/installation.js';
+import { filesUnder, newInstallation } from '#testing/installation.js';
 import { startMailServer } from '#testing/mail-server.js';
-import { CUSTOMER, install, installForm, move, newPhoto, startRollout } from '#testing/rollout.js';
+import { announce, sendRest, uploadPath } from '#testing/originals.js';
+import { CUSTOMER, installForm, move, newPhoto, startRollout } from '#testing/rollout.js';
 import { onPostgres } from '#testing/stand-in.js';
 import { openFrames } from '../features/backup/archive.js';
 import { readConfig } from './config.js';
@@ -29,7 +30,11 @@ async function doEverything(backend) {
   const form = await installForm(await started(), { sealNo: WORDS.sealNo }, [photo]);
   const { meter } = await installer.post('/installations', form, { 'idempotency-key': 'install-1' });
   await move(staff, meter, 'rejected', { reason: WORDS.rejection });
-  await move(staff, (await install(installer, await started())).meter, 'verified');
+  const [arrived, partial] = [await newPhoto(200, 150), await newPhoto(200, 150)];
+  const record = await announce(installer, await started(), [arrived, partial]);
+  await sendRest(installer, uploadPath(record, 1), arrived, 8000);
+  await sendRest(installer, uploadPath(record, 2), partial.subarray(0, 8000));
+  await move(staff, record.meter, 'verified');
 
   // Refusals are what gets logged.
   await supervisor.call('PUT', `/meters/${meter.serial}/customer`, { ...CUSTOMER, lat: CUSTOMER.name });
@@ -48,14 +53,9 @@ async function doEverything(backend) {
     ...[CUSTOMER.name, CUSTOMER.address, CUSTOMER.accountNo, company.name],
     ...Object.values(WORDS),
   ];
-  return { serial: meter.serial, secrets: [...texts, photo.subarray(3000, 3024)].map((secret) => Buffer.from(secret)) };
+  const pixels = [photo, arrived, partial, ...record.previews].map((bytes) => bytes.subarray(500, 524));
+  return { serial: meter.serial, secrets: [...texts, ...pixels].map((secret) => Buffer.from(secret)) };
 }
-
-const filesUnder = (folder) =>
-  fs
-    .readdirSync(folder, { recursive: true })
-    .map((name) => path.join(folder, name))
-    .filter((file) => fs.statSync(file).isFile());
 
 function leaks(secrets, place, bytes) {
   const holds = (secret) => bytes.includes(secret) || bytes.includes(secret.toString('hex'));
@@ -92,7 +92,8 @@ test('after a full workflow, nothing personal is in the database’s files, a ba
   // Compression alone would hide text, so the backup's rows are searched as well.
   const file = await fs.promises.open(backup);
   let rows = '';
-  for await (const frame of openFrames(existingCipher(readConfig(installation.env)), file)) rows += frame.rows;
+  for await (const frame of openFrames(existingCipher(readConfig(installation.env)), file))
+    rows += frame.photo ? Buffer.from(frame.sealed, 'base64').toString('hex') : frame.rows;
   await file.close();
   expect(rows).toContain(serial);
   expect(leaks(secrets, 'rows of the backup', Buffer.from(rows))).toEqual([]);

@@ -3,7 +3,7 @@ import { DAY, HOUR, SECOND } from '#rules';
 
 // Far longer than a phone stays offline, so that a late retry still finds its first result.
 const IDEMPOTENCY_KEY_MS = 180 * DAY;
-const TIDY_MS = 20 * SECOND;
+export const TIDY_MS = 20 * SECOND;
 
 // Autovacuum's own rule, for the database that has no autovacuum.
 const WORN_TABLES = `

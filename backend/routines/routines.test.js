@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import sql, { raw } from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { STEPS } from '#rules';
-import { correct, install, move } from '#testing/rollout.js';
+import { announce, sendRest, uploadPath } from '#testing/originals.js';
+import { correct, install, move, newPhoto } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
 import * as routines from './index.js';
 import { recordNotices } from './notices.js';
@@ -18,6 +19,8 @@ const WRITTEN = [
   'status_events',
   'installations',
   'photos',
+  'upload_parts',
+  'unclaimed_photos',
   'refused_records',
   'notifications',
   'meter_counts',
@@ -129,6 +132,19 @@ const cannotBeHung = (trigger) => async () => {
   const text = `do $$ begin create temporary table own () on commit drop;
     create trigger forged after insert on own execute function ${trigger}(); end $$`;
   for (const who of CALLERS) expect(await outcomeOf(who, raw(text)), who).toBe(DENIED);
+};
+
+/** The routine answers an upload's author alone, though the job is now a colleague's. */
+const servesTheAuthor = (routine, valuesFor) => async () => {
+  const { staff, supervisor, installer, colleague, meterIn } = world;
+  const photo = await newPhoto();
+  const record = await announce(installer, await meterIn('in_progress'), [photo]);
+  await sendRest(installer, uploadPath(record), photo.subarray(0, 100));
+  const rejected = await move(staff, record.meter, 'rejected', { reason: 'Blurred.' });
+  await move(supervisor, rejected, 'assigned', { installerId: colleague.uid });
+  const statement = call(routine, { record_id: record.id, n: 1, ...(await valuesFor?.()) });
+  await expectClosedToAllBut(['installer'], statement);
+  expect(await run('installer', statement)).toHaveLength(1);
 };
 
 const CHECKS = {
@@ -248,6 +264,13 @@ const CHECKS = {
         expect(['not_signed_in', 'MT401']).toContain(await outcomeOf(who, sql`select identify(${uid}, ${role})`));
   },
 
+  upload_state: servesTheAuthor(routines.uploadState),
+  parts_of_upload: servesTheAuthor(routines.partsOfUpload),
+  save_part: servesTheAuthor(routines.savePart, () => ({ seen_turn: 1, part_start: 0, part_end: 6, sealed: BYTES })),
+  finish_upload: servesTheAuthor(routines.finishUpload, async () => ({
+    photo_id: (await world.backend.platform.photos.put([BYTES]))[0],
+  })),
+
   count_meters: cannotBeHung('count_meters'),
   tally_work: cannotBeHung('tally_work'),
 };
@@ -285,6 +308,12 @@ test('a step cannot cancel a job unless the table says so, nor point to a revisi
   const meter = await world.meterIn('assigned');
   expect(await outcomeOf('staff', stepOn('withdraw', [meter], { cancels_job: true }))).toBe(INVALID);
   expect(await outcomeOf('installer', stepOn('start', [meter], { seen: 0 }))).toBe(INVALID);
+});
+
+test('a record cannot name the photo of another', async () => {
+  await world.meterIn('installed', { supervisor: world.rivalSupervisor, installer: world.rivalInstaller });
+  const [{ id }] = await world.backend.sql('select content_id as id from photos where content_id is not null limit 1');
+  await expectClosedToAllBut([], stepOn('install', [await world.meterIn('in_progress')], { photo_ids: [id] }));
 });
 
 test('a step notifies nobody at another company, and nobody about another meter', async () => {

@@ -1,10 +1,12 @@
 import { execFileSync } from 'node:child_process';
+import { hash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { readConfig } from '#platform/config.js';
 import { folderIn } from '#platform/database/embedded.js';
+import { photoFolderIn } from '#platform/photos/files.js';
 import { inTransaction } from '../features/backup/connection.js';
 import { freePort } from './cluster.js';
 import { launch, listening } from './launch.js';
@@ -16,6 +18,11 @@ export function scratchFolder() {
   onTestFinished(() => fs.rmSync(folder, { recursive: true }));
   return folder;
 }
+
+export const filesUnder = (folder) =>
+  (fs.existsSync(folder) ? fs.readdirSync(folder, { recursive: true }) : [])
+    .map((name) => path.join(folder, name))
+    .filter((file) => fs.statSync(file).isFile());
 
 // Making an embedded database takes seconds, and unpacking an empty one does not.
 function unpackEmptyDatabase({ DATABASE_URL, DATA_DIR }) {
@@ -59,6 +66,11 @@ export async function newInstallation(settings) {
     },
     /** Runs `work(client)` as the owner. The embedded database must not be in use. */
     asOwner,
+    /** The photos that lie in files, as `{ id, md5 }` in the order of their ids. */
+    photoFiles: () =>
+      filesUnder(photoFolderIn(env.DATA_DIR))
+        .sort()
+        .map((file) => ({ id: path.basename(file), md5: hash('md5', fs.readFileSync(file)) })),
     sql: (text) => asOwner(async (client) => (await client.query(text)).rows),
   };
 }

@@ -5,8 +5,10 @@ import { expect, test, vi } from 'vitest';
 import { MINUTE } from '#rules';
 import { readConfig } from '#platform/config.js';
 import { existingCipher } from '#platform/keys.js';
+import { fileShelf } from '#platform/photos/files.js';
 import { newInstallation, refusedWith } from '#testing/installation.js';
-import { CUSTOMER, install, move, newPhoto, startRollout } from '#testing/rollout.js';
+import { announce, offsetOf, sendRest, uploadPath } from '#testing/originals.js';
+import { CUSTOMER, move, newPhoto, startRollout } from '#testing/rollout.js';
 import { onPostgres } from '#testing/stand-in.js';
 import { sealFrames } from './archive.js';
 import { foreignKeysOf, sequencesOf, tablesOf } from './catalog.js';
@@ -18,6 +20,7 @@ const contentsOf = (installation) =>
   installation.asOwner(async (client) => {
     await client.query(`set local timezone = 'UTC'`);
     const contents = {
+      photoFiles: installation.photoFiles(),
       sequences: await sequencesOf(client),
       foreignKeys: (await foreignKeysOf(client)).map((key) => JSON.stringify(key)).sort(),
     };
@@ -31,9 +34,11 @@ async function backedUp() {
   const server = await source.start();
   const rollout = await startRollout(server);
   for (const status of ['registered', 'failed', 'verified', 'rejected']) await rollout.meterIn(status);
-  // Enough to fill several frames of one table.
+  // Two are left a byte short, which is enough to fill several frames of one table.
   const photos = await Promise.all([1, 2, 3].map(() => newPhoto(2400, 1800)));
-  const { meter } = await install(rollout.installer, await rollout.meterIn('in_progress'), {}, photos);
+  const record = await announce(rollout.installer, await rollout.meterIn('in_progress'), photos);
+  for (const [index, photo] of photos.entries())
+    await sendRest(rollout.installer, uploadPath(record, index + 1), index ? photo.subarray(0, -1) : photo);
   await server.stop();
 
   const file = path.join(source.folder, 'first.backup');
@@ -43,18 +48,23 @@ async function backedUp() {
   });
   const { PORT, ENCRYPTION_KEY } = source.env;
   const newTarget = (settings) => newInstallation({ PORT, ENCRYPTION_KEY, ...settings });
-  return { source, rollout, meter, file, newTarget };
+  return { source, rollout, record, photos, file, newTarget };
 }
 
 test('a restored installation holds the same rows, and work goes on in it', async () => {
-  const { source, rollout, meter, file, newTarget } = await backedUp();
+  const { source, rollout, record, photos, file, newTarget } = await backedUp();
   const target = await newTarget();
   await (await target.start()).stop();
   expect((await target.run(['restore', file])).code).toBe(0);
   expect(await contentsOf(target)).toEqual(await contentsOf(source));
 
   await target.start();
-  const { staff, supervisor, rivalSupervisor } = rollout;
+  const { staff, supervisor, rivalSupervisor, installer } = rollout;
+  const { meter, photoUrls, previews } = record;
+  expect(await offsetOf(installer, uploadPath(record, 2))).toBe(photos[1].length - 1);
+  await sendRest(installer, uploadPath(record, 2), photos[1]);
+  const shown = await Promise.all(photoUrls.map((url) => staff.get(url)));
+  expect(Buffer.concat(shown).equals(Buffer.concat([photos[0], photos[1], previews[2]]))).toBe(true);
   const newest = async () => (await supervisor.get('/notifications')).items[0];
   await move(staff, meter, 'verified');
   expect(await newest()).toMatchObject({ type: 'verified', meterSerial: meter.serial });
@@ -99,7 +109,18 @@ test('a restore that is refused or fails leaves the database as it was', async (
   fs.writeFileSync(other, fs.readFileSync(file).subarray(0, -1));
   expect(await target.run(['restore', other])).toEqual(refusedWith('damaged or incomplete'));
   expect(await target.sql(`select from pg_tables where schemaname = 'public'`)).toEqual([]);
+  expect(target.photoFiles()).toEqual([]);
   expect((await target.run(['restore', file])).code).toBe(0);
+});
+
+test('a backup names a photo that has gone missing, and saves all the rest', async () => {
+  const { source, newTarget } = await backedUp();
+  const [{ id }] = await source.sql('select content_id as id from photos where content_id is not null limit 1');
+  if (onPostgres) await source.sql(`delete from photo_contents where id = '${id}'`);
+  else await fileShelf(source.env.DATA_DIR).remove(id);
+  const file = path.join(source.folder, 'second.backup');
+  expect(await source.run(['backup', file])).toEqual(refusedWith(`missing from the photo store: ${id}\\.`));
+  expect((await (await newTarget()).run(['restore', file])).code).toBe(0);
 });
 
 test('a backup needs a database and its key, and a restore a stopped server', async () => {

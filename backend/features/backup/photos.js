@@ -8,7 +8,7 @@ const NAMED = 'select id from photos, unnest(array[content_id, preview_id]) id w
 const rowsFrom = (client) => async (statement) => (await client.query(statement)).rows;
 
 /** This installation's shelf of photos, within the transaction of `client`. */
-export const shelfOf = ({ databaseUrl, dataDir }, client) => shelfFor(!databaseUrl && dataDir, rowsFrom(client));
+const shelfOf = ({ databaseUrl, dataDir }, client) => shelfFor(!databaseUrl && dataDir, rowsFrom(client));
 
 /** A frame for each photo that a record names. It is the same wherever the photo lies, so any shelf can take it. */
 export async function* framesOfPhotos(config, client, onMissing) {
@@ -22,4 +22,17 @@ export async function* framesOfPhotos(config, client, onMissing) {
   }
 }
 
-export const restorePhoto = (shelf, { photo, sealed }) => shelf.put(photo, Buffer.from(sealed, 'base64'));
+/** Runs `work(putPhoto)`, where `putPhoto` takes such a frame. If it fails, what it added outside the database goes too. */
+export async function restoringPhotos(config, client, work) {
+  const shelf = shelfOf(config, client);
+  const added = [];
+  try {
+    await work(async ({ photo: id, sealed }) => {
+      if (!shelf.isTable && !(await shelf.has(id))) added.push(id);
+      await shelf.put(id, Buffer.from(sealed, 'base64'));
+    });
+  } catch (error) {
+    for (const id of added) await shelf.remove(id);
+    throw error;
+  }
+}

@@ -14,7 +14,7 @@ import { LISTENER_NAME } from '#platform/live/relay.js';
 import { openFrames } from './archive.js';
 import { foreignKeysOf, tablesOf } from './catalog.js';
 import { inTransaction } from './connection.js';
-import { restorePhoto, shelfOf } from './photos.js';
+import { restoringPhotos } from './photos.js';
 
 // What a server writes merely by running, before anybody has set it up.
 const NOT_DATA = ['encryption_keys', 'server_processes', 'sign_in_codes', 'sign_in_tries'];
@@ -38,7 +38,7 @@ async function migrateTo(client, migrations) {
 }
 
 // The tallies are in the backup, so their triggers must not count again. Foreign keys are checked once, at the end.
-async function load(client, frames, shelf) {
+async function load(client, frames, putPhoto) {
   const tables = new Map((await tablesOf(client)).map(({ name, columns }) => [name, columns]));
   const foreignKeys = await foreignKeysOf(client);
   for (const { table, name } of foreignKeys) await client.query(`alter table ${table} drop constraint ${name}`);
@@ -52,7 +52,7 @@ async function load(client, frames, shelf) {
       insert into ${target} (${named}) overriding system value
       select ${named} from json_populate_recordset(null::${target}, ${`[${rows}]`})`);
   }
-  for await (const frame of frames) await (frame.photo ? restorePhoto(shelf, frame) : insert(frame));
+  for await (const frame of frames) await (frame.photo ? putPhoto(frame) : insert(frame));
 
   for (const table of tables.keys()) await client.query(`alter table ${table} enable trigger user; analyze ${table}`);
   for (const { table, name, definition } of foreignKeys)
@@ -75,9 +75,11 @@ export async function loadBackup(config, path, finish) {
       await holdOffStarts(client);
       await refuseDatabaseInUse(client);
       await migrateTo(client, migrations).catch((error) => Promise.reject(explainOpenError(config, error)));
-      await load(client, frames, shelfOf(config, client));
-      for (const { name, value } of sequences) await client.query(sql`select setval(${name}, ${value})`);
-      await finish?.(client);
+      await restoringPhotos(config, client, async (putPhoto) => {
+        await load(client, frames, putPhoto);
+        for (const { name, value } of sequences) await client.query(sql`select setval(${name}, ${value})`);
+        await finish?.(client);
+      });
     });
     return createdAt;
   } finally {

@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { beforeAll, expect, test } from 'vitest';
-import { CUSTOMER, install, move } from '#testing/rollout.js';
+import { announce, sendRest, uploadPath } from '#testing/originals.js';
+import { CUSTOMER, install, move, newPhoto } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
 
 const world = sharedRollout();
@@ -32,6 +33,9 @@ const VISIBLE = {
   status_events: ['true', COMPANY, `${OF_HELD_JOB} or job_id is null and ${HELD} and ${COMPANY}`],
   installations: ['true', COMPANY, OF_HELD_JOB],
   photos: ['true', photosOf(COMPANY), photosOf(OF_HELD_JOB)],
+  photo_contents: NOBODY,
+  upload_parts: NOBODY,
+  unclaimed_photos: NOBODY,
   refused_records: ['true', COMPANY, `${OF_HELD_JOB} or ${HELD} and ${COMPANY}`],
   meter_counts: ['true', COMPANY, 'installer_id = :uid'],
   open_job_counts: ['true', COMPANY, 'false'],
@@ -61,6 +65,10 @@ beforeAll(async () => {
   const taken = await meterIn('in_progress');
   await handOver(taken);
   await refusalOf(install(installer, taken));
+  const photo = await newPhoto();
+  const record = await announce(installer, await meterIn('in_progress'), [photo]);
+  await sendRest(installer, uploadPath(record), photo.subarray(0, 100));
+  await backend.platform.photos.put([photo]);
   while ((await backend.sql('select from connected_phones')).length < 3) await world.anyone.get('/health');
 });
 
@@ -89,6 +97,7 @@ test('the idle role can read no table, and the service role nothing about meters
     'status_events',
     'installations',
     'photos',
+    'upload_parts',
     'notifications',
     'idempotency_keys',
   ])
@@ -101,6 +110,10 @@ test.each([
   'update meters set version = 1',
   `insert into meters (serial, status) values ('FORGED1', 'verified')`,
   `update installations set review_status = 'verified'`,
+  'update installations set verified_without_originals = false',
+  'update photos set content_id = preview_id',
+  `update photo_contents set content = ''`,
+  'delete from upload_parts',
   'update meters set job_id = null',
   'update meters set withdrawn = true',
   'update jobs set map_org_id = actor_org()',

@@ -5,11 +5,13 @@ import { everyStatus, MINUTE } from '#rules';
 import { caller } from '#testing/caller.js';
 import { createDatabase, startCluster } from '#testing/cluster.js';
 import { newInstallation } from '#testing/installation.js';
-import { CUSTOMER, install, move, startRollout } from '#testing/rollout.js';
+import { announce, offsetOf, sendChunk, sendRest, uploadPath } from '#testing/originals.js';
+import { CUSTOMER, move, newPhoto, startRollout } from '#testing/rollout.js';
 import { onPostgres } from '#testing/stand-in.js';
 
 const KILLS = Number(process.env.TEST_KILLS ?? 3);
 const WRITERS = 6;
+const CHUNK_BYTES = 8000;
 
 const AT_ODDS_WITH_HISTORY = `
   select serial from meters m
@@ -23,14 +25,27 @@ const AT_ODDS_WITH_HISTORY = `
   union all
   select serial from installations i where photo_count <> (select count(*) from photos where installation_id = i.id)`;
 
+/** Installs, and sends the original in chunks. `uploads` gets the record, and how many bytes were acknowledged. */
+async function installInChunks(installer, meter, uploads) {
+  const photo = await newPhoto(200, 150);
+  const upload = { photo, record: await announce(installer, meter, [photo]), reached: 0 };
+  uploads.push(upload);
+  while (upload.reached < photo.length) {
+    const chunk = photo.subarray(upload.reached, upload.reached + CHUNK_BYTES);
+    await sendChunk(installer, uploadPath(upload.record), upload.reached, chunk);
+    upload.reached += chunk.length;
+  }
+  return upload.record.meter;
+}
+
 /** Takes new meters from batch to verified until the server is gone, noting each step that it acknowledged. */
-async function write({ staff, supervisor, installer, register }, acknowledged) {
+async function write({ staff, supervisor, installer, register }, acknowledged, uploads) {
   const steps = {
     allocated: ({ serial }) => staff.post('/allocations', { serials: [serial], mapOrgId: supervisor.orgId }),
     customer: ({ serial }) => supervisor.put(`/meters/${serial}/customer`, CUSTOMER),
     assigned: (meter) => move(supervisor, meter, 'assigned', { installerId: installer.uid }),
     in_progress: (meter) => move(installer, meter, 'in_progress'),
-    installed: async (meter) => (await install(installer, meter)).meter,
+    installed: (meter) => installInChunks(installer, meter, uploads),
     verified: (meter) => move(staff, meter, 'verified'),
   };
   try {
@@ -60,10 +75,11 @@ test(
     let server = await installation.start();
     const rollout = await startRollout(server);
     const acknowledged = [];
+    const uploads = [];
 
     for (let kill = 0; kill < KILLS; kill += 1) {
       const enough = acknowledged.length + randomInt(40, 120);
-      const writing = Promise.all(Array.from({ length: WRITERS }, () => write(rollout, acknowledged)));
+      const writing = Promise.all(Array.from({ length: WRITERS }, () => write(rollout, acknowledged, uploads)));
       await Promise.race([writing, expect.poll(() => acknowledged.length).toBeGreaterThan(enough)]);
       await sleep(randomInt(20));
       await server.stop('SIGKILL');
@@ -71,6 +87,12 @@ test(
       server = await installation.start();
     }
 
+    for (const { photo, record, reached } of uploads) {
+      expect(await offsetOf(rollout.installer, uploadPath(record))).toBeGreaterThanOrEqual(reached);
+      await sendRest(rollout.installer, uploadPath(record), photo);
+      expect(photo.equals(await rollout.staff.get(record.photoUrls[0]))).toBe(true);
+      expect(await rollout.staff.get(`${record.photoUrls[0]}?preview=true`)).toEqual(record.previews[0]);
+    }
     const { counts } = await rollout.staff.get('/dashboard');
     await server.stop();
     const stored = new Set((await installation.sql(STORED)).map(({ step }) => step));

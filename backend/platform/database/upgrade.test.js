@@ -3,7 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { MINUTE } from '#rules';
 import { signIn } from '#testing/caller.js';
 import { newInstallation } from '#testing/installation.js';
+import { announce, sendRest, uploadPath } from '#testing/originals.js';
 import { fixtureOf, recordedReleases, senderTo } from '#testing/recording.js';
+import { install, move, reread } from '#testing/rollout.js';
 import { onPostgres } from '#testing/stand-in.js';
 import { AT_ODDS_WITH_JOBS, FIXTURE_KEY } from '#testing/stored-formats.js';
 import { loadBackup } from '../../features/backup/restore.js';
@@ -18,6 +20,12 @@ const RAISED = ['revision'];
 const NEW_EACH_TIME = [...RAISED, 'id', 'photoUrls', 'updatedAt', 'deliveredAt', 'syncedAt'];
 
 const recordingOf = (release) => JSON.parse(fs.readFileSync(fixtureOf(release).recording));
+
+const killedAfter = (statement, times = 1) => ({
+  NODE_OPTIONS: `--import ${new URL('../../testing/kill-after.js', import.meta.url)}`,
+  KILL_AFTER: statement,
+  KILL_AFTER_TIMES: String(times),
+});
 
 /** An installation whose database is as `release` left it. */
 async function databaseOf(release) {
@@ -133,8 +141,7 @@ describe('the upgrade that makes customers into jobs', () => {
         await sql(digestOf('select * from meters order by 1')),
       ];
       async function killAfter(statement) {
-        const NODE_OPTIONS = `--import ${new URL('../../testing/kill-after.js', import.meta.url)}`;
-        const { code, output } = await run(['start'], { NODE_OPTIONS, KILL_AFTER: statement });
+        const { code, output } = await run(['start'], killedAfter(statement));
         expect(code, output).toBeNull();
         return output;
       }
@@ -163,6 +170,53 @@ describe('the upgrade that makes customers into jobs', () => {
       const servers = await Promise.all([1, 2, 3].map(() => start({ PORT: '0' })));
       expect(servers.filter((server) => server.output().includes('step 1 of'))).toHaveLength(1);
       await expectWhole();
+    },
+    SLOW,
+  );
+});
+
+describe('the photos of release 0.1.0', () => {
+  test(
+    'are known again, in a whole photo and in an original that arrives later',
+    async () => {
+      const installation = await databaseOf('0.1.0');
+      const [{ id }] = await installation.sql('select installation_id as id from photos limit 1');
+      const server = await installation.start();
+      const staff = await signIn(server, 'sade@utility.example');
+      const photo = await staff.get(`/installations/${id}/photos/1`);
+      const installer = await signIn(server, 'ife.fitter@people.example');
+      const { items } = await installer.get('/meters?status=assigned,in_progress');
+      const [first, second] = await Promise.all(
+        items.map((meter) => (meter.status === 'assigned' ? move(installer, meter, 'in_progress') : meter)),
+      );
+
+      await sendRest(installer, uploadPath(await announce(installer, first, [photo])), photo);
+      expect((await reread(staff, first)).installations.at(-1).flags).toContain('photo_reused');
+      await server.stop();
+      await installation.sql('delete from photos where digest_hash is not null');
+      await installation.start();
+      expect((await install(installer, second, {}, [photo])).flags).toContain('photo_reused');
+    },
+    SLOW,
+  );
+
+  test.skipIf(onPostgres)(
+    'move to files through a kill, and the database gives their space back',
+    async () => {
+      const { run, start, sql, photoFiles } = await databaseOf('0.1.0');
+      await sql(`
+        insert into photos select installation_id, n, content_hash, content_type, repeat(md5(n::text), 10000)::bytea
+        from generate_series(4, 40) n, (select * from photos limit 1) model`);
+      const digests = (rows) => rows.map(({ md5 }) => md5).sort();
+      const before = digests(await sql('select md5(content) from photos'));
+
+      const killed = await run(['start'], killedAfter('from photo_contents where id >', 3));
+      expect(killed).toEqual({ code: null, output: expect.stringContaining(`Moving photos: 0 of ${before.length}`) });
+      expect(photoFiles()).toHaveLength(20);
+      await (await start()).stop();
+      expect(digests(photoFiles())).toEqual(before);
+      const [{ bytes }] = await sql(`select pg_total_relation_size('photo_contents')::int as bytes`);
+      expect(bytes).toBeLessThan(50_000);
     },
     SLOW,
   );

@@ -10,7 +10,7 @@ const UNCLAIMED_MS = HOUR;
 /**
  * Where sealed photos lie: in files if the database has a `dataDir`, otherwise in the database. A shelf has
  * `put(id, sealed)`, which is durable when it resolves, `get(id)`, which gives null for none, and `remove(id)`.
- * What lies under an id never changes.
+ * One outside the database also has `has(id)`. What lies under an id never changes.
  */
 export const shelfFor = (dataDir, query) => (dataDir ? fileShelf(dataDir) : tableShelf(query));
 
