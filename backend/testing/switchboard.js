@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '#rules';
 
@@ -25,6 +26,12 @@ export function createSwitchboard() {
     routes,
     /** Holds back the reply, already computed, for `ms`. */
     delay: set('delay', { ms: 100 }),
+    /** Holds back a reply, already computed, until `release()`. `reached` resolves once it is being held. */
+    hold(pattern, options) {
+      const gate = new EventEmitter();
+      set('hold', { gate, released: once(gate, 'released') })(pattern, options);
+      return { reached: once(gate, 'reached'), release: () => gate.emit('released') };
+    },
     fail: set('refuse', { code: 'server_fault' }),
     conflict: set('refuse', { code: 'version_changed' }),
     /** Lets the request commit, then cuts the connection. */
@@ -43,6 +50,9 @@ export function createSwitchboard() {
       app.addHook('onSend', async (request) => {
         const fault = take('delay', request);
         if (fault) await sleep(fault.ms);
+        const held = take('hold', request);
+        held?.gate.emit('reached');
+        await held?.released;
         if (take('lose', request)) request.raw.socket.destroy();
       });
     },

@@ -51,9 +51,10 @@ async function select({ db, cipher, now }, account, people, condition) {
   return rows.map((row) => toInstaller(cipher, row));
 }
 
-export function listInstallers(platform, account, { mapOrgId, cursor, limit }) {
+export function listInstallers(platform, account, { mapOrgId, uids, cursor, limit }) {
   const scope = mapOrgId ? sql`u.org_id = ${mapOrgId} and` : empty;
-  return select(platform, account, CURRENT, sql`${scope} u.uid > ${cursor} order by u.uid limit ${limit}`);
+  const named = uids ? sql`u.uid = any (${uids}::uuid[]) and` : empty;
+  return select(platform, account, CURRENT, sql`${scope} ${named} u.uid > ${cursor} order by u.uid limit ${limit}`);
 }
 
 /** An installer at one company: `mapOrgId`, or else where they work now, or else where they last did. */

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
 import { checkRefusedRecord } from '#routines';
+import { commaList } from '#platform/http/comma-list.js';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done } from '#platform/http/records.js';
@@ -29,7 +30,10 @@ export default function installerRoutes(app, platform) {
 
   get(
     '/installers',
-    { querystring: pageQuery(fields.id, company), response: { 200: pageOf(Installer) } },
+    {
+      querystring: pageQuery(fields.id, { ...company, uids: commaList(fields.id) }),
+      response: { 200: pageOf(Installer) },
+    },
     async ({ account, query }) => {
       const installers = await listInstallers(platform, account, {
         cursor: FIRST_ID,

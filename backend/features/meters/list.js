@@ -37,8 +37,8 @@ const conditionsOf = ({ installerId, mapOrgId, plannedBefore, undelivered, seria
     pattern && sql`serial like ${pattern}`,
     undelivered && sql`delivered_at is null`,
     spare && sql`job_id is null`,
-    // A withdrawn meter is in no list but its own, unless it is asked for by name.
-    withdrawn ? sql`withdrawn` : !serials && sql`not withdrawn`,
+    // A withdrawn meter is in no list but its own, unless it is asked for by name alone.
+    withdrawn ? sql`withdrawn` : (withdrawn === false || !serials) && sql`not withdrawn`,
   ].filter(Boolean);
 
 /** Meter rows in serial order, so that a change never moves a row. The policies scope them to the account. */

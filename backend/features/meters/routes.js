@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { fields, inputs, LIMITS, normaliseSerial, Refusal, STATUSES } from '#rules';
+import { fields, inputs, normaliseSerial, Refusal, STATUSES } from '#rules';
+import { commaList } from '#platform/http/comma-list.js';
 import { STAFF, SUPERVISORS } from '#platform/http/guard.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Meter, MeterDetail, NamedMeter } from '#platform/http/records.js';
@@ -11,13 +12,6 @@ import { meterDetails } from './details.js';
 import { lastHeld, overtakingStep } from './judge.js';
 import { selectMeters } from './list.js';
 import { METER_COLUMNS, toNamedMeter } from './rows.js';
-
-const commaList = (item) =>
-  z
-    .string()
-    .transform((text) => text.split(','))
-    .pipe(z.array(item).max(LIMITS.pageSize))
-    .optional();
 
 const filters = {
   status: commaList(z.enum(STATUSES, 'That is not a status.')),

@@ -1,16 +1,20 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import * as z from 'zod';
 import { audience, LIMITS } from '#rules';
+import { commaList } from '#platform/http/comma-list.js';
 import { NEWEST, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done, Notification } from '#platform/http/records.js';
 import { writeOnce } from '#platform/writes.js';
 
+const listQuery = pageQuery(serialNumber, { ids: commaList(serialNumber) });
+
 const READ_UP_TO = sql`(select read_up_to from users where uid = actor_uid())`;
 
-const olderThan = (id, most) => sql`
+const olderThan = (id, most, ids) => sql`
   select id::text, to_uid as "toUid", type, meter_serial as "meterSerial", meter_count as count, text, at,
     read or n.id <= ${READ_UP_TO} as read
-  from notifications n where n.id < ${id} order by n.id desc limit ${most}`;
+  from notifications n where n.id < ${id} ${ids ? sql`and n.id = any (${ids}::bigint[])` : empty}
+  order by n.id desc limit ${most}`;
 
 const UNREAD = sql`
   select count(*) from (
@@ -25,18 +29,21 @@ const readAll = (upTo) => sql`
 
 export default function notificationRoutes(app, platform) {
   const { db } = platform;
-  const markRead = (account, statement) =>
+  const markRead = (account, statement, which) =>
     writeOnce(platform, account, async (tx) => {
       await tx.query(statement);
-      return { result: DONE, events: [{ to: [audience.user(account.uid)], frame: { type: 'notification.read' } }] };
+      return {
+        result: DONE,
+        events: [{ to: [audience.user(account.uid)], frame: { type: 'notification.read', ...which } }],
+      };
     });
 
   app.get(
     '/notifications',
-    { schema: { querystring: pageQuery(serialNumber), response: { 200: pageOf(Notification) } } },
-    async ({ account, query: { limit, cursor = NEWEST } }) =>
+    { schema: { querystring: listQuery, response: { 200: pageOf(Notification) } } },
+    async ({ account, query: { limit, ids, cursor = NEWEST } }) =>
       toPage(
-        await db.as(account).query(olderThan(cursor, limit + 1)),
+        await db.as(account).query(olderThan(cursor, limit + 1, ids)),
         limit,
         ({ id }) => id,
         (row) => row,
@@ -58,6 +65,6 @@ export default function notificationRoutes(app, platform) {
   app.post(
     '/notifications/:id/read',
     { schema: { params: z.object({ id: serialNumber }), response: { 200: Done } } },
-    ({ account, params }) => markRead(account, readOne(params.id)),
+    ({ account, params }) => markRead(account, readOne(params.id), { id: String(params.id) }),
   );
 }

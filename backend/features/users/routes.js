@@ -1,6 +1,7 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import * as z from 'zod';
 import { fields, inputs } from '#rules';
+import { commaList } from '#platform/http/comma-list.js';
 import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Done, UserProfile } from '#platform/http/records.js';
@@ -10,6 +11,7 @@ import { changeOwnSettings, ownProfile } from './own-settings.js';
 import { PROFILE_COLUMNS, profileTables, toProfile } from './profiles.js';
 
 const Me = UserProfile.extend({ timeZone: z.string() });
+const usersQuery = pageQuery(fields.id, { uids: commaList(fields.id) });
 
 export default function userRoutes(app, platform) {
   const { db, cipher } = platform;
@@ -26,12 +28,13 @@ export default function userRoutes(app, platform) {
 
   app.get(
     '/users',
-    { config: OVERSEERS, schema: { querystring: pageQuery(), response: { 200: pageOf(UserProfile) } } },
-    async ({ account, query: { limit, cursor = FIRST_ID } }) => {
+    { config: OVERSEERS, schema: { querystring: usersQuery, response: { 200: pageOf(UserProfile) } } },
+    async ({ account, query: { limit, uids, cursor = FIRST_ID } }) => {
+      const named = uids ? sql`u.uid = any (${uids}::uuid[]) and` : empty;
       const rows = await db
         .as(account)
         .query(
-          sql`select ${PROFILE_COLUMNS} from ${profileTables()} where u.uid > ${cursor} order by u.uid limit ${limit + 1}`,
+          sql`select ${PROFILE_COLUMNS} from ${profileTables()} where ${named} u.uid > ${cursor} order by u.uid limit ${limit + 1}`,
         );
       return toPage(
         rows,
