@@ -3,10 +3,12 @@ import { createSavedReads } from './saved-reads';
 import { createThrottle } from './throttle';
 
 const GONE = [403, 404];
+const MOST_LINGERING = 5;
 
 /**
  * Keeps what screens show equal to the server. A screen watches a resource (see resources.js); events mark it
  * out of date, and it is fetched again. One fetch runs per resource, so an older reply never lands on a newer.
+ * A long list that `lingers` goes on noting events when nobody watches it, and fetches only those rows on return.
  *
  * `store.entries[key]` is `{ data, fetchedAt, error, slow, gone }`. `store.staleSince` is the age of the oldest
  * data on screen that could not be refreshed.
@@ -17,6 +19,7 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
   const entryOf = (key) => store.getState().entries[key] ?? {};
   const saved = createSavedReads(vault, (key) => !feeds.has(key) && setEntry(key, undefined));
   const watched = () => [...feeds.values()].filter((feed) => feed.watchers > 0);
+  const lengthOf = ({ resource }) => entryOf(resource.key).data?.items?.length ?? 0;
   let stopped = false;
 
   const throttle = createThrottle({
@@ -36,24 +39,30 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
     store.setState({ entries, staleSince: stale.length ? Math.min(...stale.map(({ fetchedAt }) => fetchedAt)) : null });
   }
 
-  /** `serial` names the one meter that changed; without it, anything may have. */
-  function outdate(feed, serial) {
+  /** `row` names the one row that changed; without it, anything may have. */
+  function outdate(feed, row) {
     if (!feed.outdated) feed.changed = new Set();
     feed.outdated = true;
-    if (serial) feed.changed?.add(serial);
+    if (row) feed.changed?.add(row);
     else feed.changed = null;
-    throttle.poke();
+    if (feed.watchers) throttle.poke();
   }
 
   function consider(feed, event) {
+    const { key, affectedBy, canWait, rowOf } = feed.resource;
     // Whether an event matters depends on the rows shown, and a fetch is about to replace those.
-    if (feed.loading) feed.heard.push(event);
-    else if (feed.resource.affectedBy(event, entryOf(feed.resource.key).data)) outdate(feed, event.serial);
+    if (feed.loading) return feed.heard.push(event);
+    if (!affectedBy(event, entryOf(key).data)) return;
+    const waitMs = canWait?.(event) ? timing.restMs - Math.abs(Date.now() - feed.askedAt) : 0;
+    if (waitMs > 0) feed.resting ??= setTimeout(() => outdate(feed), waitMs);
+    else outdate(feed, rowOf?.(event));
   }
 
-  function save(feed) {
+  function save(feed, isPatch) {
     const { key, pinned, unsaved } = feed.resource;
     if (unsaved) return;
+    // A list is sealed whole, so the longer it is, the more changes share one save.
+    const waitMs = timing.saveCacheMs * Math.max(1, isPatch ? lengthOf(feed) / timing.longListRows : 0);
     feed.saving ??= setTimeout(
       async () => {
         feed.saving = null;
@@ -65,7 +74,7 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
           () => {},
         );
       },
-      pinned ? 0 : timing.saveCacheMs,
+      pinned ? 0 : waitMs,
     );
   }
 
@@ -84,7 +93,10 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
     const { resource } = feed;
     const { data: previous, error } = entryOf(resource.key);
     const changed = feed.outdated && !error ? feed.changed : null;
-    if (!more) feed.outdated = false;
+    if (!more) {
+      clearTimeout(feed.resting);
+      Object.assign(feed, { outdated: false, resting: null, askedAt: Date.now() });
+    }
     const slowTimer = setTimeout(
       () => setEntry(resource.key, { ...entryOf(resource.key), slow: true }),
       timing.slowReadMs,
@@ -93,7 +105,7 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
       const data = await resource.load({ http, previous, changed, more });
       if (stopped) return;
       setEntry(resource.key, { data, fetchedAt: Date.now(), error: more ? error : undefined });
-      save(feed);
+      save(feed, Boolean(changed));
       if (resource.isPartial?.(data)) outdate(feed);
     } catch (failure) {
       if (!stopped) onFailure(feed, failure);
@@ -121,20 +133,39 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
     if (entry && !store.getState().entries[key]) setEntry(key, entry);
   }
 
-  function retire(feed) {
-    const { key, unsaved } = feed.resource;
-    if (feed.loading) return;
-    clearTimeout(feed.retry);
+  function forget({ resource: { key, unsaved }, resting }) {
+    clearTimeout(resting);
     feeds.delete(key);
     const { data, fetchedAt } = entryOf(key);
     setEntry(key, unsaved || !data ? undefined : { data, fetchedAt });
   }
 
-  /** Fetches at once, outside the throttle: the user asked. */
-  async function reload(feed) {
-    outdate(feed);
+  function retire(feed) {
+    const { key, lingers } = feed.resource;
+    if (feed.loading) return;
+    clearTimeout(feed.retry);
+    const stays = lingers && lengthOf(feed) >= timing.longListRows && !entryOf(key).error;
+    forget(feed);
+    if (stays) feeds.set(key, feed);
+    const lingering = [...feeds.values()].filter(({ watchers, loading }) => !watchers && !loading);
+    lingering.slice(0, -MOST_LINGERING).forEach(forget);
+  }
+
+  /** Fetches what is out of date at once, outside the throttle: the user is waiting. */
+  async function hurry(feed) {
     await feed.loading;
     await (feed.loading ?? (feed.outdated && feed.watchers && fetchFeed(feed)));
+  }
+
+  function reload(feed) {
+    outdate(feed);
+    return hurry(feed);
+  }
+
+  /** Whether events alone have told of all that changed since the last fetch. */
+  function isFollowed({ resource }) {
+    const { data, error } = entryOf(resource.key);
+    return isLive() && data && !error;
   }
 
   return {
@@ -143,10 +174,12 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
     read: (resource) => entryOf(resource.key),
 
     watch(resource) {
-      if (!feeds.has(resource.key)) feeds.set(resource.key, { resource, watchers: 0, heard: [] });
+      const isKnown = feeds.has(resource.key);
+      if (!isKnown) feeds.set(resource.key, { resource, watchers: 0, heard: [] });
       const feed = feeds.get(resource.key);
       feed.watchers += 1;
-      if (feed.watchers === 1) reload(feed);
+      const catchUp = isKnown && resource.lingers && isFollowed(feed) ? hurry : reload;
+      if (feed.watchers === 1) catchUp(feed);
       return () => {
         feed.watchers -= 1;
         if (!feed.watchers) retire(feed);
@@ -165,21 +198,31 @@ export function createCache({ http, vault, timing, isLive, onSaved }) {
 
     /** Data that no event has touched was still true when the connection was last heard, however long ago it came. */
     wasCurrentAt(moment) {
-      for (const { resource, outdated, loading } of watched()) {
+      for (const { resource, outdated, resting, loading } of feeds.values()) {
         const entry = entryOf(resource.key);
-        if (entry.fetchedAt < moment && !outdated && !loading && !entry.error)
+        if (entry.fetchedAt < moment && !outdated && !resting && !loading && !entry.error)
           setEntry(resource.key, { ...entry, fetchedAt: moment });
       }
     },
 
-    hear: (event) => watched().forEach((feed) => consider(feed, event)),
-    outdateAll: () => watched().forEach((feed) => outdate(feed)),
+    hear: (event) => feeds.forEach((feed) => consider(feed, event)),
+    outdateAll: () => feeds.forEach((feed) => outdate(feed)),
     reloadAll: () => Promise.all(watched().map(reload)),
+
+    /** Shows the user's own change without waiting for its `events` to arrive. */
+    showChange: (events) =>
+      Promise.all(
+        watched().map((feed) => {
+          if (!feed.resource.rowOf || !isFollowed(feed)) return reload(feed);
+          for (const event of events) consider(feed, event);
+          return hurry(feed);
+        }),
+      ),
 
     stop() {
       stopped = true;
       throttle.stop();
-      for (const feed of feeds.values()) [feed.retry, feed.saving].forEach(clearTimeout);
+      for (const feed of feeds.values()) [feed.retry, feed.resting, feed.saving].forEach(clearTimeout);
     },
 
     /** Forgets everything but the pinned resources that are being watched. */

@@ -9,18 +9,31 @@ const serialsInWords = (meters) =>
     2,
   );
 
+const ofMeters = (meters) =>
+  [meters]
+    .flat()
+    .map(({ serial, status, version, installerId }) => ({
+      type: 'meter.updated',
+      serial,
+      status,
+      version,
+      installerId,
+    }));
+const ofPerson = ({ uid }) => [{ type: 'installer.updated', uid }];
+
 /** The changes that need the server there and then. An installer's work goes through the queue instead. */
 export function createCommands({ http, writes, cache }) {
   // The screen shows the outcome by the time the button stops spinning. A refusal may also mean it is out of date.
-  // `describe` names the change, for a failure that is shown away from its screen.
+  // `describe` names the change, for a failure that is shown away from its screen. With `eventsOf(result, ...args)`,
+  // lists fetch only the rows that it touched.
   const changing =
-    (describe, request) =>
+    (describe, request, eventsOf) =>
     async (...args) => {
       const subject = describe(...args);
       try {
         const result = await request(...args);
         withdrawFailures(subject);
-        await cache.reloadAll();
+        await (eventsOf ? cache.showChange(eventsOf(result, ...args)) : cache.reloadAll());
         return result;
       } catch (failure) {
         if (failure.status && failure.status < 500) await cache.reloadAll();
@@ -30,15 +43,19 @@ export function createCommands({ http, writes, cache }) {
 
   /** The server takes 500 meters at a time; each such group moves whole or not at all. */
   async function inGroups(meters, send) {
-    let done = 0;
+    const changed = [];
     for (const group of inGroupsOf(LIMITS.metersPerRequest, meters)) {
-      await send(group.map(({ serial, version }) => ({ serial, expectedVersion: version }))).catch((failure) => {
-        if (!done) throw failure;
-        const [moved, left] = [done, meters.length - done].map((count) => plural(count, 'meter'));
-        throw new Error(`${moved} went through. For the other ${left}: ${failure.message}`);
-      });
-      done += group.length;
+      const done = changed.length;
+      const { items } = await send(group.map(({ serial, version }) => ({ serial, expectedVersion: version }))).catch(
+        (failure) => {
+          if (!done) throw failure;
+          const [moved, left] = [done, meters.length - done].map((count) => plural(count, 'meter'));
+          throw new Error(`${moved} went through. For the other ${left}: ${failure.message}`);
+        },
+      );
+      changed.push(...items);
     }
+    return changed;
   }
 
   return {
@@ -49,10 +66,12 @@ export function createCommands({ http, writes, cache }) {
     allocate: changing(
       (serials) => `Allocating ${serialsInWords(serials)}`,
       (serials, mapOrgId) => writes.post('/allocations', { serials, mapOrgId }),
+      ({ items }) => ofMeters(items),
     ),
     assign: changing(
       (meters) => `Assigning ${serialsInWords(meters)}`,
       (all, installerId) => inGroups(all, (meters) => writes.post('/assignments', { installerId, meters })),
+      ofMeters,
     ),
     saveCustomer: changing(
       (serial) => `Saving ${serial}`,
@@ -62,11 +81,13 @@ export function createCommands({ http, writes, cache }) {
       ({ serial }) => `Reviewing ${serial}`,
       ({ serial, version }, to, reason) =>
         writes.post(`/meters/${serial}/transitions`, { to, expectedVersion: version, reason }),
+      ofMeters,
     ),
     correct: changing(
       ({ kind, meters }) => `${STEP_WORDS[kind].action}, ${serialsInWords(meters)}`,
       ({ meters: all, ...correction }) =>
         inGroups(all, (meters) => writes.post('/corrections', { ...correction, meters })),
+      ofMeters,
     ),
     saveJob: changing(
       (id, { name }) => `Saving the job for ${name}`,
@@ -91,18 +112,22 @@ export function createCommands({ http, writes, cache }) {
     invite: changing(
       ({ email }) => `Inviting ${email}`,
       (person) => writes.post('/users', person),
+      ofPerson,
     ),
     changeUser: changing(
       () => 'Changing the account',
       (uid, change) => writes.patch(`/users/${uid}`, change),
+      ofPerson,
     ),
     cancelInvite: changing(
       () => 'Cancelling the invite',
       (uid) => writes.delete(`/users/${uid}`),
+      (done, uid) => ofPerson({ uid }),
     ),
     signOutEverywhere: changing(
       () => 'Signing out everywhere',
       (uid) => writes.post(`/users/${uid}/sign-out`),
+      (done, uid) => ofPerson({ uid }),
     ),
     changeOwnSettings: changing(
       () => 'Saving your settings',
@@ -111,6 +136,7 @@ export function createCommands({ http, writes, cache }) {
     markRead: changing(
       () => 'Marking as read',
       (id) => writes.post(`/notifications/${id}/read`),
+      (done, id) => [{ type: 'notification.read', id }],
     ),
     markAllRead: changing(
       () => 'Marking all as read',

@@ -79,14 +79,15 @@ test('a meter that comes and goes during one slow fetch does not stay on screen'
   const installer = await world.newInstaller();
   const held = resources.meters({ installerId: installer.uid });
   const phone = await watching(world.supervisor, held);
-  const { requests, delay } = world.backend.switchboard;
-  const fetches = () => requests.filter(({ line }) => line.includes(`installerId=${installer.uid}`)).length;
-  const before = fetches();
-  delay(/GET \/meters\?/, { ms: 600 });
+  const lengths = [];
+  phone.workspace().cache.store.subscribe(() => lengths.push(phone.shown(held).items.length));
+  const reply = world.backend.switchboard.hold(/GET \/meters\?.*serials=/);
   const meter = await world.meterIn('assigned', { installer });
-  await expect.poll(fetches).toBeGreaterThan(before);
-  await move(world.supervisor, meter, 'assigned', { installerId: world.colleague.uid });
-  await expect.poll(fetches).toBeGreaterThan(before + 1);
+  await reply.reached;
+  const { serial, version } = await move(world.supervisor, meter, 'assigned', { installerId: world.colleague.uid });
+  await expect.poll(() => phone.frames).toContainEqual(expect.objectContaining({ serial, version }));
+  reply.release();
+  await expect.poll(() => lengths).toContain(1);
   await expect.poll(() => phone.shown(held).items).toEqual([]);
 });
 

@@ -1,9 +1,7 @@
 import { LIMITS } from '@rules';
 
-const PAGE = 50;
-const SLACK = 20;
-// Keeps a URL under the 8 KB that proxies commonly allow.
-export const SERIALS_PER_REQUEST = 250;
+// Keeps a URL of serials or uids under the 8 KB that proxies commonly allow.
+const NAMES_PER_REQUEST = 200;
 
 export const inGroupsOf = (size, items) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
@@ -20,28 +18,11 @@ export async function fetchPages(http, path, params, count = Infinity) {
   return { items, nextCursor: cursor };
 }
 
-/**
- * A loader for a list that grows as it is scrolled; a row's `cursorField` is its cursor. A refetch ends, within
- * SLACK, at the same row as before and not at the same count: FlashList keeps the scroll position through a
- * large change only when the number of rows changes.
- */
-export const scrolledPages =
-  (path, cursorField, params = {}) =>
-  async ({ http, previous, more }) => {
-    const wanted = (previous?.wanted ?? PAGE) + (more ? PAGE : 0);
-    if (more) {
-      const next = await fetchPages(http, path, { ...params, cursor: previous.nextCursor }, PAGE);
-      return { ...next, wanted, items: [...previous.items, ...next.items] };
-    }
-    const page = await fetchPages(http, path, params, wanted + SLACK);
-    if (!page.nextCursor) return { ...page, wanted };
-    const known = new Set(previous?.items.map((item) => item[cursorField]));
-    const sameEnd = page.items.findLastIndex((item) => known.has(item[cursorField])) + 1;
-    const items = page.items.slice(0, Math.abs(sameEnd - wanted) < SLACK ? sameEnd : wanted);
-    return { items, wanted, nextCursor: items.at(-1)[cursorField] };
-  };
-
-export const allPages =
-  (path, params = {}) =>
-  ({ http }) =>
-    fetchPages(http, path, params);
+/** Those of a list's rows that have these names. `naming` turns a comma list of them into the route's filter. */
+export async function fetchNamed(http, { path, params, naming }, names) {
+  const groups = inGroupsOf(NAMES_PER_REQUEST, [...names]);
+  const pages = await Promise.all(
+    groups.map((group) => fetchPages(http, path, { ...params, ...naming(group.join()) })),
+  );
+  return pages.flatMap(({ items }) => items);
+}

@@ -1,10 +1,24 @@
 import { normaliseSerial } from '@rules';
-import { allPages, fetchPages, inGroupsOf, scrolledPages, SERIALS_PER_REQUEST } from './paging';
+import { holds, listOf, reaches } from './lists';
 
 // What a screen can show. A resource is `{ key, load, affectedBy(event, data) }`, and may be `pinned` (always on
 // the phone), `unsaved` (never on it) or `incidental` (its age is not worth a banner). The cache does the rest,
-// so a screen that uses one is live.
+// so a screen that uses one is live. To spend less, `rowOf(event)` names the one row that an event concerns,
+// `canWait(event)` marks minor news, and `lingers` says that events tell of every change that its screen shows.
 
+// Asked for by name, a withdrawn meter would be in any list.
+const metersAt = (path, params) => ({
+  path,
+  params,
+  field: 'serial',
+  naming: (serials) => ({ serials, withdrawn: Boolean(params.withdrawn) }),
+});
+const ANY_METERS = { path: '/meters', field: 'serial', naming: (serials) => ({ serials }) };
+const PEOPLE = { field: 'uid', naming: (uids) => ({ uids }) };
+const TIMELINE = { field: 'id', scrolled: true, newestFirst: true };
+
+const serialOf = ({ serial }) => serial;
+const personOf = ({ uid, installerId }) => uid ?? installerId;
 const isMeterEvent = ({ type }) => type.startsWith('meter.');
 const isNotificationEvent = ({ type }) => type.startsWith('notification.');
 const isAboutPeople = ({ type }) => type === 'installer.updated' || type === 'organisation.updated';
@@ -26,13 +40,13 @@ const touches =
   (event, data) => {
     if (undelivered && event.type === 'installer.updated') return event.uid === installerId;
     if (!isMeterEvent(event)) return false;
-    if (!data || data.items.some(({ serial }) => serial === event.serial)) return true;
+    if (!data || holds(ANY_METERS, data, event.serial)) return true;
     return (
       event.type === 'meter.updated' &&
       (!statuses || statuses.includes(event.status)) &&
       (!installerId || installerId === event.installerId) &&
       event.serial.includes(normaliseSerial(search)) &&
-      (!data.nextCursor || event.serial < data.nextCursor)
+      reaches(ANY_METERS, data, event.serial)
     );
   };
 
@@ -48,37 +62,39 @@ async function syncJobs({ http, previous }) {
   return { items: [...items.filter(({ serial }) => !replaced.has(serial)), ...changed], more, askedAt };
 }
 
-/** A map may hold thousands of pins, so only those that events named are fetched again. */
-const loadPins =
-  (params) =>
-  async ({ http, previous, changed }) => {
-    if (!previous || !changed || changed.size > SERIALS_PER_REQUEST) return fetchPages(http, '/pins', params);
-    const { items } = await fetchPages(http, '/pins', { ...params, serials: [...changed].join(',') });
-    return { items: [...previous.items.filter(({ serial }) => !changed.has(serial)), ...items] };
-  };
-
-async function loadChosen(http, serials) {
-  const groups = inGroupsOf(SERIALS_PER_REQUEST, serials);
-  const pages = await Promise.all(groups.map((group) => fetchPages(http, '/meters', { serials: group.join(',') })));
-  return { items: pages.flatMap(({ items }) => items) };
-}
-
 export const resources = {
   me: { key: 'me', incidental: true, pinned: true, load: one('/me'), affectedBy: ({ type }) => type === 'me.updated' },
   settings: { key: 'settings', incidental: true, load: one('/settings'), affectedBy: () => false },
   jobs: { key: 'jobs', pinned: true, load: syncJobs, isPartial: ({ more }) => more, affectedBy: isMeterEvent },
   dashboard: { key: 'dashboard', load: one('/dashboard'), affectedBy: isMeterEvent },
-  unread: { key: 'unread', incidental: true, load: one('/notifications/unread'), affectedBy: isNotificationEvent },
-  notifications: { key: 'notifications', load: scrolledPages('/notifications', 'id'), affectedBy: isNotificationEvent },
-  users: { key: 'users', load: allPages('/users'), affectedBy: isAboutPeople },
+  unread: {
+    key: 'unread',
+    incidental: true,
+    load: one('/notifications/unread'),
+    affectedBy: isNotificationEvent,
+    canWait: ({ type }) => type === 'notification.created',
+  },
+  notifications: {
+    key: 'notifications',
+    load: listOf({ ...TIMELINE, path: '/notifications', naming: (ids) => ({ ids }) }),
+    affectedBy: isNotificationEvent,
+    rowOf: ({ notification, id }) => notification?.id ?? id,
+  },
+  users: {
+    key: 'users',
+    lingers: true,
+    load: listOf({ ...PEOPLE, path: '/users' }),
+    affectedBy: isAboutPeople,
+    rowOf: personOf,
+  },
   organisations: {
     key: 'organisations',
-    load: allPages('/organisations'),
+    load: listOf({ path: '/organisations' }),
     affectedBy: ({ type }) => type === 'organisation.updated',
   },
   companyProgress: {
     key: 'company-progress',
-    load: allPages('/organisations'),
+    load: listOf({ path: '/organisations' }),
     affectedBy: (event) => isMeterEvent(event) || isAboutPeople(event),
   },
   somePins: { key: 'some-pins', load: one('/pins'), affectedBy: () => false },
@@ -86,7 +102,7 @@ export const resources = {
 
   waitingJobs: (cancelled = false) => ({
     key: `waiting-jobs ${cancelled}`,
-    load: scrolledPages('/jobs', 'id', { cancelled }),
+    load: listOf({ path: '/jobs', params: { cancelled }, field: 'id', scrolled: true }),
     affectedBy: ({ type }) => type === 'jobs.updated',
   }),
 
@@ -106,7 +122,8 @@ export const resources = {
   meters: (filter) => ({
     key: `meters ${JSON.stringify(asParams(filter))}`,
     unsaved: Boolean(filter.search),
-    load: scrolledPages('/meters', 'serial', asParams(filter)),
+    load: listOf({ ...metersAt('/meters', asParams(filter)), scrolled: true }),
+    rowOf: serialOf,
     affectedBy: touches(filter),
   }),
 
@@ -114,28 +131,34 @@ export const resources = {
   allMeters: (filter) => ({
     key: `all-meters ${JSON.stringify(asParams(filter))}`,
     unsaved: true,
-    load: allPages('/meters', asParams(filter)),
+    load: listOf(metersAt('/meters', asParams(filter))),
+    rowOf: serialOf,
     affectedBy: touches(filter),
   }),
 
   chosenMeters: (serials) => ({
     key: `chosen-meters ${serials}`,
     unsaved: true,
-    load: ({ http }) => loadChosen(http, serials),
+    load: listOf({ ...ANY_METERS, only: serials }),
+    rowOf: serialOf,
     affectedBy: ({ serial }) => serials.includes(serial),
   }),
 
   pins: (filter) => ({
     key: `pins ${JSON.stringify(asParams(filter))}`,
-    load: loadPins(asParams(filter)),
+    lingers: true,
+    load: listOf(metersAt('/pins', asParams(filter))),
+    rowOf: serialOf,
     affectedBy: touches(filter),
   }),
 
   roster: (mapOrgId) => ({
     key: `roster ${mapOrgId}`,
-    load: allPages('/installers', { mapOrgId }),
+    lingers: true,
+    load: listOf({ ...PEOPLE, path: '/installers', params: { mapOrgId } }),
+    rowOf: personOf,
     affectedBy: (event, roster) =>
-      isAboutPeople(event) || !roster || roster.items.some(({ uid }) => uid === event.installerId),
+      isAboutPeople(event) || !roster || Boolean(event.installerId && holds(PEOPLE, roster, event.installerId)),
   }),
 
   // The company's figures beside the installer's move with everybody's work.
@@ -144,11 +167,18 @@ export const resources = {
     load: one(`/installers/${encodeURIComponent(uid)}`, { days, mapOrgId }),
     affectedBy: (event) =>
       concerns(uid)(event) || ['installed', 'failed', 'verified', 'rejected'].includes(event.status),
+    canWait: (event) => !concerns(uid)(event),
   }),
 
   activity: (uid, mapOrgId) => ({
     key: ['activity', uid, mapOrgId].filter(Boolean).join(' '),
-    load: scrolledPages(`/installers/${encodeURIComponent(uid)}/activity`, 'id', { mapOrgId }),
+    load: listOf({
+      ...TIMELINE,
+      path: `/installers/${encodeURIComponent(uid)}/activity`,
+      params: { mapOrgId },
+      appendOnly: true,
+    }),
+    rowOf: ({ serial, version }) => `${serial} ${version}`,
     affectedBy: concerns(uid),
   }),
 

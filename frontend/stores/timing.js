@@ -11,6 +11,10 @@ export const TIMING = {
   saveCacheMs: SECOND,
   reportMs: SECOND,
   // Refetches caused by events: this many at once, and then this many a second.
-  refetchBurst: 8,
-  refetchesPerSecond: 3,
+  refetchBurst: 10,
+  refetchesPerSecond: 10,
+  // Between refetches for events that can wait.
+  restMs: SECOND,
+  // From this length a list is worth following while its screen is covered, and is saved less often.
+  longListRows: 100,
 };
