@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ROLE_LABELS } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
-import { matchesSearch } from '@/components/installers/rosterOrder';
+import { byName, matchesSearch } from '@/components/installers/rosterOrder';
 import LiveList from '@/components/live/LiveList';
 import Screen from '@/components/live/Screen';
 import Avatar from '@/components/people/Avatar';
@@ -70,9 +70,7 @@ export default function Users() {
     <Screen title="Users" subtitle="Accounts" toolbar={toolbar}>
       <LiveList
         live={users}
-        rows={users.data?.items
-          .filter((user) => matchesSearch(user, search))
-          .sort((a, b) => a.displayName.localeCompare(b.displayName))}
+        rows={users.data?.items.filter((user) => matchesSearch(user, search)).sort(byName)}
         view={search}
         keyOf={({ uid }) => uid}
         stampOf={(user) => JSON.stringify({ ...user, lastLocation: null })}

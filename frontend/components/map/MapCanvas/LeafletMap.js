@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLive } from '@/components/hooks/useLive';
 import { resources } from '@/stores/resources';
 import { palette, tones, typefaces } from '@/styles/tokens';
-import { useMarks } from '../geometry';
+import { useMarks } from '../marks';
 
 // Any larger, and a pin would take the taps meant for its neighbour.
 const MARK_SIZE = 28;

@@ -4,7 +4,7 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { AppText, Column, Icon, IconButton, LinkRow, Row } from '@/components/ui';
 import { palette, tones } from '@/styles/tokens';
-import { useMarks } from '../geometry';
+import { useMarks } from '../marks';
 import { openInMaps } from '../links';
 import styles from './styles';
 
