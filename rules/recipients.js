@@ -14,7 +14,7 @@ const NEWS = {
   recalled: ['corrected', 'recalled by the utility'],
   withdrawn: ['corrected', 'withdrawn'],
   removed: ['corrected', 'taken off your list'],
-  swapped: ['corrected', 'put on your job in place of another'],
+  swapped: ['corrected', 'put on your list by a change of meter'],
   edited: ['edited', 'given new details'],
 };
 

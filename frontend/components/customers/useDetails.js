@@ -47,6 +47,6 @@ export function useDetails(story, jobId, send) {
     clashes.ownSave(fieldsOf(await send(details)));
   }
 
-  const leaving = useLeaveGuard(form.isEdited);
+  const leaving = useLeaveGuard(form.isEdited, form.busy);
   return { form, pin, saved, clashes, accountQuestioned, leaving, save: () => form.submit(save) };
 }
