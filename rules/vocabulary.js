@@ -76,4 +76,6 @@ export const everyStatus = (counts) => Object.fromEntries(STATUSES.map((status) 
 
 export const plural = (count, one, many = `${one}s`) => `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
+export const photosOnPhoneInWords = (count) => `${plural(count, 'photo')} still on the phone`;
+
 export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { inputs, mayMove, parseInput } from '@rules';
+import { inputs, mayMove, parseInput, photosOnPhoneInWords } from '@rules';
 import { useCorrections } from '@/components/corrections/useCorrections';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
@@ -36,6 +36,14 @@ function RejectSheet({ meter, form, onReject, onClose }) {
   );
 }
 
+/** What a reviewer should know before verifying a record. */
+const doubtsAbout = ({ flags = [], awaitedPhotos = [] }) =>
+  [
+    flags.length && 'This record is flagged.',
+    awaitedPhotos.length &&
+      `${photosOnPhoneInWords(awaitedPhotos.length)}: the record will say that it was verified from previews.`,
+  ].filter(Boolean);
+
 /** A meter as staff see it, with Verify and Reject. With `reviewing`, a uid, it goes on to their next record. */
 export default function MeterReview({ navigation, route: { params } }) {
   const { commands } = useWorkspace();
@@ -50,7 +58,8 @@ export default function MeterReview({ navigation, route: { params } }) {
   const question = asking?.version === meter?.version && asking?.question;
   // The typed reason outlives its sheet, which closes when the installer corrects the record.
   const rejection = useForm({ reason: '' });
-  const flags = meter?.installations.at(-1)?.flags ?? [];
+  const record = meter?.installations.at(-1) ?? {};
+  const doubts = doubtsAbout(record);
   const pending = meter && mayMove(me, meter, 'verified');
 
   const { reviewing } = params;
@@ -84,7 +93,7 @@ export default function MeterReview({ navigation, route: { params } }) {
         label="Verify"
         busy={task.busy}
         meaning={meter?.version}
-        onPress={() => (flags.length ? ask('verify') : task.run(() => review('verified')))}
+        onPress={() => (doubts.length ? ask('verify') : task.run(() => review('verified')))}
       />
     </Row>
   );
@@ -117,12 +126,12 @@ export default function MeterReview({ navigation, route: { params } }) {
       {question === 'verify' && (
         <ConfirmSheet
           title={`Verify ${meter.serial}?`}
-          message="This record is flagged. Verifying is final."
-          action="Verify anyway"
+          message={[...doubts, 'Verifying is final.'].join(' ')}
+          action={doubts.length ? 'Verify anyway' : 'Verify'}
           onConfirm={() => review('verified')}
           onClose={() => setAsking(null)}
         >
-          <Flags flags={flags} />
+          <Flags flags={record.flags} />
         </ConfirmSheet>
       )}
       {question === 'reject' && (

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useLive } from '@/components/hooks/useLive';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
+import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import { AppText, Sheet, Tappable } from '@/components/ui';
 import { photoUri } from '@/services/photos';
 import { resources } from '@/stores/resources';
@@ -10,7 +10,7 @@ import { palette } from '@/styles/tokens';
 import styles from './styles';
 
 /** A thumbnail that opens full size. The bytes are shown from memory, and never reach the image cache on disk. */
-function Photo({ bytes, error, label, large }) {
+function Photo({ bytes, error, label, large, isPreview, onOpen }) {
   const frame = [styles.thumbnail, large && styles.large];
   const [open, setOpen] = useState(false);
   const source = useMemo(() => bytes && { uri: photoUri(bytes) }, [bytes]);
@@ -27,16 +27,25 @@ function Photo({ bytes, error, label, large }) {
       </View>
     );
   }
+  function enlarge() {
+    setOpen(true);
+    onOpen?.();
+  }
   const image = (contentFit) => (
     <Image source={source} cachePolicy="none" contentFit={contentFit} accessibilityLabel={label} style={styles.image} />
   );
   return (
     <>
-      <Tappable aria-label={`Enlarge ${label}`} onPress={() => setOpen(true)} style={frame}>
+      <Tappable aria-label={`Enlarge ${label}`} onPress={enlarge} style={frame}>
         {image('cover')}
+        {isPreview && (
+          <AppText kind="tag" centred style={styles.caption}>
+            Preview
+          </AppText>
+        )}
       </Tappable>
       {open && (
-        <Sheet title={label} scrolls={false} onClose={() => setOpen(false)}>
+        <Sheet title={label} subtitle={isPreview && 'Preview'} scrolls={false} onClose={() => setOpen(false)}>
           {image('contain')}
         </Sheet>
       )}
@@ -44,9 +53,13 @@ function Photo({ bytes, error, label, large }) {
   );
 }
 
-export function ServerPhoto({ url, label }) {
-  const { data, error } = useLive(resources.photo(url));
-  return <Photo large bytes={data} error={error} label={label} />;
+/** The preview stays up until the original has loaded. An installer's data is spent on an original only when asked. */
+export function ServerPhoto({ url, isAwaited, label }) {
+  const [wanted, setWanted] = useState(useMe().role !== 'installer');
+  const preview = resources.photo(`${url}?preview=true`);
+  const { data, error, key } = useLive(wanted && !isAwaited ? resources.photo(url) : preview, { hold: true });
+  const isPreview = key === preview.key;
+  return <Photo large bytes={data} error={error} label={label} isPreview={isPreview} onOpen={() => setWanted(true)} />;
 }
 
 export function StoredPhoto({ path, label }) {

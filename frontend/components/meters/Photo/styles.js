@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { corners, palette } from '@/styles/tokens';
+import { corners, gaps, palette } from '@/styles/tokens';
 
 export default StyleSheet.create({
   thumbnail: {
@@ -12,4 +12,5 @@ export default StyleSheet.create({
   },
   large: { width: 140, height: 184 },
   image: { flex: 1 },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: gaps.xs, backgroundColor: palette.scrim },
 });

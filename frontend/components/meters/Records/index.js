@@ -1,4 +1,4 @@
-import { metresBetween, wasSentLate } from '@rules';
+import { metresBetween, photosOnPhoneInWords, wasSentLate } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import PinMap from '@/components/map/PinMap';
 import { AppText, Card, Fact, Pill, Row, Section } from '@/components/ui';
@@ -44,7 +44,7 @@ function DetailsThen({ record, then, now }) {
 function Record({ record, story, withMap }) {
   const clock = useClock();
   // A page that was saved for offline use by an earlier release has only the meter's customer.
-  const { lat, lng, customer = story.customer } = record;
+  const { lat, lng, customer = story.customer, awaitedPhotos = [] } = record;
   const { approximate } = customer;
   const place = { lat: customer.lat, lng: customer.lng, approximate };
   const pins = [
@@ -60,9 +60,19 @@ function Record({ record, story, withMap }) {
       <Flags flags={record.flags} />
       <Row wrap>
         {record.photoUrls.map((url, index) => (
-          <ServerPhoto key={url} url={url} label={`Photo ${index + 1}`} />
+          <ServerPhoto key={url} url={url} isAwaited={awaitedPhotos.includes(index + 1)} label={`Photo ${index + 1}`} />
         ))}
       </Row>
+      {awaitedPhotos.length > 0 && (
+        <AppText kind="small" tone="warning">
+          {photosOnPhoneInWords(awaitedPhotos.length)}
+        </AppText>
+      )}
+      {record.verifiedWithoutOriginals && (
+        <AppText kind="small" tone="warning">
+          Verified from previews, before the full photos had arrived.
+        </AppText>
+      )}
       <Fact label="Initial reading">{valueInWords(record, 'reading')}</Fact>
       <Fact label="Seal number">{valueInWords(record, 'sealNo')}</Fact>
       <Fact label="Account number given">{valueInWords(record, 'accountNo')}</Fact>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isStuck, plural } from '@rules';
+import { isStuck, photosOnPhoneInWords, plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { openJobsOf } from '@/components/installers/presence';
 import { AppText, Card, Column, Divider, Figure, LinkRow, Ring, Row, Section } from '@/components/ui';
@@ -43,6 +43,11 @@ export default function Now({ installer }) {
             <AppText kind="small" tone={presence.unsent ? 'warning' : 'quiet'}>
               {unsentInWords(presence, clock)}
             </AppText>
+            {installer.photosOnPhone > 0 && (
+              <AppText kind="small" tone="warning">
+                {photosOnPhoneInWords(installer.photosOnPhone)}
+              </AppText>
+            )}
           </Column>
         </Row>
         {started.length > 0 && <Divider />}
