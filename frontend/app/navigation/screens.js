@@ -1,76 +1,57 @@
-import Account from '@/app/common/Account';
-import Installer from '@/app/common/Installer';
-import InstallerActivity from '@/app/common/InstallerActivity';
-import InstallerMeters from '@/app/common/InstallerMeters';
-import Notifications from '@/app/common/Notifications';
-import InstallForm from '@/app/installer/InstallForm';
-import JobDetail from '@/app/installer/JobDetail';
-import JobMap from '@/app/installer/JobMap';
-import Jobs from '@/app/installer/Jobs';
-import Outbox from '@/app/installer/Outbox';
-import AssignDetail from '@/app/provider/AssignDetail';
-import CompanyMap from '@/app/provider/CompanyMap';
-import Installers from '@/app/provider/Installers';
-import Stock from '@/app/provider/Stock';
-import WaitingJob from '@/app/provider/WaitingJob';
-import Companies from '@/app/staff/Companies';
-import Company from '@/app/staff/Company';
-import Dashboard from '@/app/staff/Dashboard';
-import MeterReview from '@/app/staff/MeterReview';
-import Meters from '@/app/staff/Meters';
-import RegisterBatch from '@/app/staff/RegisterBatch';
-import Users from '@/app/staff/Users';
-
-// A screen's code is run only when the screen is first opened.
+// A screen's code is run only when the screen is first opened. A default import would run it at the start.
 const tab = (getComponent, path, icon) => ({ getComponent, path, icon });
 const detail = (getComponent, path) => ({ getComponent, path });
 
 const EVERYONE = {
-  Notifications: tab(() => Notifications, 'notifications', 'notifications'),
-  Profile: tab(() => Account, 'profile', 'person-circle'),
+  Notifications: tab(() => require('@/app/common/Notifications').default, 'notifications', 'notifications'),
+  Profile: tab(() => require('@/app/common/Account').default, 'profile', 'person-circle'),
 };
 
 const OVERSEERS = {
-  Installer: detail(() => Installer, 'installers/:uid'),
-  InstallerMeters: detail(() => InstallerMeters, 'installers/:uid/meters'),
-  InstallerActivity: detail(() => InstallerActivity, 'installers/:uid/activity'),
+  Installer: detail(() => require('@/app/common/Installer').default, 'installers/:uid'),
+  InstallerMeters: detail(() => require('@/app/common/InstallerMeters').default, 'installers/:uid/meters'),
+  InstallerActivity: detail(() => require('@/app/common/InstallerActivity').default, 'installers/:uid/activity'),
 };
 
 /** Each role's tabs, and the screens that open over them. A meter has one address, whoever opens it. */
 export const SCREENS = {
   installer: {
-    tabs: { Jobs: tab(() => Jobs, 'jobs', 'clipboard'), Map: tab(() => JobMap, 'map', 'map'), ...EVERYONE },
+    tabs: {
+      Jobs: tab(() => require('@/app/installer/Jobs').default, 'jobs', 'clipboard'),
+      Map: tab(() => require('@/app/installer/JobMap').default, 'map', 'map'),
+      ...EVERYONE,
+    },
     details: {
-      Meter: detail(() => JobDetail, 'meters/:serial'),
-      Install: detail(() => InstallForm, 'meters/:serial/install'),
-      Outbox: detail(() => Outbox, 'outbox'),
+      Meter: detail(() => require('@/app/installer/JobDetail').default, 'meters/:serial'),
+      Install: detail(() => require('@/app/installer/InstallForm').default, 'meters/:serial/install'),
+      Outbox: detail(() => require('@/app/installer/Outbox').default, 'outbox'),
     },
   },
   map_user: {
     tabs: {
-      Stock: tab(() => Stock, 'stock', 'cube'),
-      Installers: tab(() => Installers, 'installers', 'people'),
-      Map: tab(() => CompanyMap, 'map', 'map'),
+      Stock: tab(() => require('@/app/provider/Stock').default, 'stock', 'cube'),
+      Installers: tab(() => require('@/app/provider/Installers').default, 'installers', 'people'),
+      Map: tab(() => require('@/app/provider/CompanyMap').default, 'map', 'map'),
       ...EVERYONE,
     },
     details: {
-      Meter: detail(() => AssignDetail, 'meters/:serial'),
-      Job: detail(() => WaitingJob, 'jobs/:id'),
+      Meter: detail(() => require('@/app/provider/AssignDetail').default, 'meters/:serial'),
+      Job: detail(() => require('@/app/provider/WaitingJob').default, 'jobs/:id'),
       ...OVERSEERS,
     },
   },
   staff: {
     tabs: {
-      Dashboard: tab(() => Dashboard, 'dashboard', 'grid'),
-      Meters: tab(() => Meters, 'meters', 'speedometer'),
-      Companies: tab(() => Companies, 'companies', 'business'),
+      Dashboard: tab(() => require('@/app/staff/Dashboard').default, 'dashboard', 'grid'),
+      Meters: tab(() => require('@/app/staff/Meters').default, 'meters', 'speedometer'),
+      Companies: tab(() => require('@/app/staff/Companies').default, 'companies', 'business'),
       ...EVERYONE,
     },
     details: {
-      Meter: detail(() => MeterReview, 'meters/:serial'),
-      RegisterBatch: detail(() => RegisterBatch, 'batches/new'),
-      Company: detail(() => Company, 'companies/:id'),
-      Users: detail(() => Users, 'users'),
+      Meter: detail(() => require('@/app/staff/MeterReview').default, 'meters/:serial'),
+      RegisterBatch: detail(() => require('@/app/staff/RegisterBatch').default, 'batches/new'),
+      Company: detail(() => require('@/app/staff/Company').default, 'companies/:id'),
+      Users: detail(() => require('@/app/staff/Users').default, 'users'),
       ...OVERSEERS,
     },
   },
