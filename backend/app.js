@@ -3,10 +3,11 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import { CLOSE_CODES, LIMITS, MINUTE, Refusal } from '#rules';
+import { addCompression } from '#platform/http/compression.js';
 import { answerError, refuseInput } from '#platform/http/errors.js';
 import { addGuard } from '#platform/http/guard.js';
+import { addSecurityHeaders } from '#platform/http/headers.js';
 import { addIdempotency } from '#platform/http/idempotency.js';
 import { addRateLimits } from '#platform/http/rates.js';
 import authRoutes from './features/auth/routes.js';
@@ -45,23 +46,6 @@ const FEATURES = [
   liveRoutes,
 ];
 
-function securityHeaders({ tileUrl, publicUrl }) {
-  const tiles = tileUrl ? [new URL(tileUrl.replace('{s}', '*')).origin] : [];
-  return {
-    // The sign-in popup must be able to reach the window that opened it.
-    crossOriginOpenerPolicy: false,
-    // Tile servers ask for the origin; no path or query ever leaves.
-    referrerPolicy: { policy: 'strict-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:', ...tiles],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        upgradeInsecureRequests: publicUrl?.startsWith('https:') ? [] : null,
-      },
-    },
-  };
-}
-
 /** Builds the HTTP app without listening. `extras` are further features, which run first. */
 export async function buildApp(platform, { https, extras = [] } = {}) {
   const { config, log } = platform;
@@ -82,9 +66,8 @@ export async function buildApp(platform, { https, extras = [] } = {}) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(new Refusal('not_found', 'There is no such route.')));
 
-  // Built once: Fastify's helmet plugin would build it again for every request.
-  const setSecurityHeaders = helmet(securityHeaders(config));
-  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
+  addSecurityHeaders(app, config);
+  await addCompression(app);
   await app.register(multipart);
   await app.register(websocket, {
     options: { maxPayload: LIMITS.frameBytes, closeTimeout: 1000 },

@@ -1,6 +1,13 @@
 import { once } from 'node:events';
 import net from 'node:net';
 
+/** Tests search the replies' bytes for leaks, so a request loses the header that would have its reply compressed. */
+function askingForPlainText(bytes) {
+  const at = bytes.toString('latin1').search(/(?<=\r\n)accept-encoding:/i);
+  if (at >= 0) bytes.write('X', at);
+  return bytes;
+}
+
 /** The network between one phone and the server at `url`. `received()` is all that the phone was ever sent. */
 export async function startSignal(url) {
   const { hostname, port } = new URL(url);
@@ -15,7 +22,7 @@ export async function startSignal(url) {
     links.add(link);
     phone.on('data', (bytes) => {
       link.isSocket ||= bytes.includes('GET /events');
-      if (!link.silent) server.write(bytes);
+      if (!link.silent) server.write(askingForPlainText(bytes));
     });
     server.on('data', (bytes) => link.silent || (chunks.push(bytes) && phone.write(bytes)));
     phone.on('error', () => {}).on('close', () => links.delete(link) && server.destroy());
@@ -49,7 +56,11 @@ export async function startSignal(url) {
     dropSockets: () => sockets().forEach(({ phone }) => phone.destroy()),
     /** The open sockets go silent, and neither end is told. */
     silenceSockets: () => sockets().forEach((link) => (link.silent = true)),
-    received: () => Buffer.concat(chunks).toString('latin1'),
+    received() {
+      const text = Buffer.concat(chunks).toString('latin1');
+      if (/\r\ncontent-encoding:/i.test(text)) throw new Error('A compressed reply cannot be searched.');
+      return text;
+    },
     close() {
       lose();
       for (const door of doors) door.close();
