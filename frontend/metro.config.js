@@ -9,4 +9,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The browser build brings a folder of fonts that have been cut down to the glyphs in use.
+const fonts = process.env.SUBSET_FONTS;
+if (fonts)
+  config.resolver.resolveRequest = (context, name, platform) =>
+    context.resolveRequest(context, name.endsWith('.ttf') ? path.join(fonts, path.basename(name)) : name, platform);
+
 module.exports = config;

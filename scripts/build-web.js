@@ -15,6 +15,7 @@ const SOURCES = [
 const SETTINGS = [
   'package-lock.json',
   'scripts/build-web.js',
+  'scripts/subset-fonts.js',
   ...['index.js', 'app.config.js', 'babel.config.js', 'metro.config.js'].map((name) => `frontend/${name}`),
 ];
 
@@ -25,20 +26,32 @@ const filesIn = (folder) =>
     .filter((file) => fs.statSync(file).isFile())
     .sort();
 
+const sources = SOURCES.flatMap((folder) => filesIn(path.join(root, folder))).filter(
+  (file) => !file.endsWith('.test.js'),
+);
+
 function fingerprint() {
-  const sources = SOURCES.flatMap((folder) => filesIn(path.join(root, folder))).filter(
-    (file) => !file.endsWith('.test.js'),
-  );
   const hash = createHash('sha256');
   for (const file of [...sources, ...SETTINGS.map((name) => path.join(root, name))]) hash.update(fs.readFileSync(file));
   return hash.digest('hex');
 }
 
 async function build(folder) {
+  const { subsetFonts } = await import('./subset-fonts.js');
+  const fonts = path.join(root, 'frontend/dist/fonts');
+  const code = sources.filter((file) => file.endsWith('.js')).map((file) => fs.readFileSync(file, 'utf8'));
+  await subsetFonts(code.join('\n'), fonts);
+
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder], {
     cwd: path.join(root, 'frontend'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      NODE_ENV: 'production',
+      SUBSET_FONTS: fonts,
+    },
     // Standard output may be carrying npm's own answer, as it does for `npm pack`.
     stdio: ['ignore', process.stderr, process.stderr],
   });
@@ -50,6 +63,8 @@ async function build(folder) {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico}'],
     globIgnores: [],
+    // These have a hash in their name, so the worker takes the copies that the page has just fetched.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 2 ** 24,
     navigateFallback: 'index.html',
     inlineWorkboxRuntime: true,
@@ -57,10 +72,10 @@ async function build(folder) {
     clientsClaim: true,
   });
 
-  for (const file of filesIn(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+  for (const file of filesIn(folder).filter((name) => /\.(html|js|css|ttf|ico)$/.test(name))) {
     const bytes = fs.readFileSync(file);
-    fs.writeFileSync(`${file}.gz`, gzipSync(bytes));
-    fs.writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } }));
+    fs.writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    fs.writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
   }
 }
 

@@ -46,7 +46,10 @@ export const statusLooks = {
 export const gaps = { xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 };
 export const corners = { sm: 10, md: 16, lg: 24, round: 999 };
 export const measures = { target: 48, column: 760, wide: 1240, desk: 1000 };
-export const typefaces = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', heavy: 'Inter_800ExtraBold' };
+
+// A browser's Inter has only Latin letters, and would borrow the rest from a serif face. A phone takes a single name.
+const inter = (weight) => `Inter_${weight}${process.env.EXPO_OS === 'web' ? ', system-ui, sans-serif' : ''}`;
+export const typefaces = { regular: inter('400Regular'), strong: inter('600SemiBold'), heavy: inter('800ExtraBold') };
 
 export const cardSurface = {
   backgroundColor: palette.translucent,

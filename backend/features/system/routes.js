@@ -15,7 +15,7 @@ const Settings = z.object({ tileUrl: z.string().nullable(), tileCredit: z.string
 
 /** Health, public settings, the API's description, and the files that browsers load. */
 export default async function systemRoutes(app, { config, db }) {
-  await app.register(serveFiles, { root: PAGES, serve: false });
+  await app.register(serveFiles, { root: PAGES, serve: false, preCompressed: true });
   const page = (url, handler) => app.get(url, { config: PUBLIC, schema: { hide: true } }, handler);
 
   app.get(
@@ -44,7 +44,7 @@ export default async function systemRoutes(app, { config, db }) {
 
   function sendApp(request, reply) {
     const file = request.params['*'] ?? '';
-    const options = { preCompressed: true, cacheControl: false };
+    const options = { cacheControl: false };
     // Built files carry a hash in their name. Any other path is a screen, which the app resolves itself.
     if (/^(_expo|assets)\//.test(file))
       return reply.header('cache-control', 'public, max-age=31536000, immutable').sendFile(file, WEB_APP, options);
