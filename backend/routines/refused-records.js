@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '#rules';
+import { OPEN_STATUSES, ROLES } from '#rules';
 import { defineRoutine, literal } from './define.js';
 
 const CONCERNED = 'table (serial text, map_org_id uuid, holder uuid, author uuid)';
@@ -28,25 +28,30 @@ export const noteRefusedRecord = defineRoutine({
       select e.serial, e.version, e.previous_installer_id, e.map_org_id, held.job_id, captured, arrived
       from status_events e join status_events held on held.serial = e.serial and held.version = e.version - 1
       where e.serial = wanted and e.version > seen_version and e.previous_installer_id = actor_uid()
-        and e.by_uid <> actor_uid() and e.from_status = any (${literal(OPEN_STATUSES)})
+        and (e.by_uid <> actor_uid() or e.to_status = 'failed') and e.from_status = any (${literal(OPEN_STATUSES)})
       order by e.version limit 1
       on conflict do nothing returning r.* into note;
       ${TOUCH_METERS}
     end`,
 });
 
-/** Clears such a note. Gives the meters concerned, and none if the caller may not see it. */
+/** Clears such a note. Its installer may, once their install has landed. Gives the meters concerned, if it was cleared. */
 export const checkRefusedRecord = defineRoutine({
   name: 'check_refused_record',
   takes: { wanted: 'uuid', moment: 'timestamptz' },
   returns: CONCERNED,
-  roles: ['staff', 'map_user'],
+  roles: ROLES,
   body: `
     declare
       note refused_records;
     begin
       update refused_records r set checked_at = moment
-      where r.id = wanted and (current_setting('role') = 'meter_staff' or r.map_org_id = actor_org()) returning r.* into note;
+      where r.id = wanted and (current_setting('role') = 'meter_staff' or r.map_org_id = actor_org())
+        and (current_setting('role') <> 'meter_installer' or r.installer_id = actor_uid() and exists (
+          select from meters m
+          where m.serial = r.serial and m.job_id = r.job_id and m.installer_id = r.installer_id and m.status = 'installed'
+        ))
+      returning r.* into note;
       ${TOUCH_METERS}
     end`,
 });

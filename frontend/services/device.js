@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { asUpload } from './files';
 import { baseUrl } from './host';
+import { previewOf } from './photos';
 import { systemAlerts } from './push/alerts';
 import { readSecret, removeSecret, writeSecret } from './storage/secrets';
 import { openShelves } from './storage/shelves';
 import { createVault } from './storage/vault';
+import { asUpload } from './upload-part';
 import { onWake } from './wake';
 
 /** All that the stores need of the platform. Tests in Node pass their own. */
@@ -15,6 +16,7 @@ export const device = {
   secrets: { read: readSecret, write: writeSecret, remove: removeSecret },
   openVault: async (uid) => createVault(await openShelves(uid)),
   asUpload,
+  previewOf,
   alerts: systemAlerts,
   onWake,
 };

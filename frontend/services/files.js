@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { SECOND } from '@rules';
@@ -8,7 +7,7 @@ const scratch = () => new Directory(Paths.cache, 'unsealed');
 // Where expo-camera and expo-image-manipulator write their pictures.
 const LIBRARY_FOLDERS = ['Camera', 'ImageManipulator'];
 
-/** Removes the plain files that an export, or an interrupted upload or photo, left behind. */
+/** Removes the plain files that an export, or an interrupted photo, left behind. */
 export function clearScratch() {
   for (const folder of [scratch(), ...LIBRARY_FOLDERS.map((name) => new Directory(Paths.cache, name))])
     if (folder.exists) folder.delete();
@@ -19,12 +18,6 @@ function temporaryFile(name, bytes) {
   const file = new File(scratch(), name);
   file.write(bytes);
   return file;
-}
-
-/** A photo as a form part. A phone uploads only from a file, so `release` deletes the plain copy. */
-export function asUpload(bytes) {
-  const file = temporaryFile(`upload-${randomUUID()}.jpg`, bytes);
-  return { part: { uri: file.uri, name: 'photo.jpg', type: 'image/jpeg' }, release: () => discardFile(file.uri) };
 }
 
 export function discardFile(uri) {

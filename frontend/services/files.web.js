@@ -1,7 +1,5 @@
 import { MINUTE } from '@rules';
 
-export const asUpload = (bytes) => ({ part: new Blob([bytes], { type: 'image/jpeg' }), release() {} });
-
 export const discardFile = (uri) => URL.revokeObjectURL(uri);
 
 export async function offerFile(name, type, bytes) {

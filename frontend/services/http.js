@@ -5,6 +5,7 @@ import { MINUTE, Refusal, SECOND } from '@rules';
 const TIMEOUT_MS = 15 * SECOND;
 const PROBE_TIMEOUT_MS = 5 * SECOND;
 const RENEW_AT = 0.7;
+const GATEWAY_FAULTS = [502, 504];
 
 /** A request that did not succeed. `status` is 0 when our server gave no answer. */
 export class RequestFailure extends Error {
@@ -14,21 +15,28 @@ export class RequestFailure extends Error {
   }
 }
 
-function failureOf({ status, data, headers }) {
+function failureOf({ status, data, headers, config }) {
+  const isJson = headers['content-type']?.includes('json');
   // A request for bytes is refused in bytes too.
-  const isBytes = typeof data?.byteLength === 'number' && headers['content-type']?.includes('json');
+  const isBytes = typeof data?.byteLength === 'number' && isJson;
   const body = isBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
-  if (body?.code) return new RequestFailure(status, body, Number(headers['retry-after']));
+  const retryAfter = Number(headers['retry-after']);
+  if (body?.code) return new RequestFailure(status, body, retryAfter);
+  if (config.method === 'head' && isJson && status >= 400 && !GATEWAY_FAULTS.includes(status))
+    return new RequestFailure(status, { message: `The server refused it, with status ${status}.` }, retryAfter);
   // Without a code it came from something in between, such as a proxy or a Wi-Fi sign-in page.
   return status === 413 ? new RequestFailure(status, new Refusal('too_large').toJSON()) : new RequestFailure(0);
 }
 
-/** One request, with no sign-in and no retry. */
-export async function send(baseURL, request) {
+const readBody = ({ data }) => (typeof data === 'object' ? data : undefined);
+
+/** One request, with no sign-in and no retry. `read(response)` gives the answer, or nothing if it is not our server's. */
+export async function send(baseURL, { read = readBody, ...request }) {
   const response = await axios.request({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, ...request }).catch(() => {
     throw new RequestFailure(0);
   });
-  if (response.status < 300 && typeof response.data === 'object') return response.data;
+  const answer = response.status < 300 ? read(response) : undefined;
+  if (answer !== undefined) return answer;
   throw failureOf(response);
 }
 
@@ -43,6 +51,7 @@ export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused
   let credentials = initial;
   let renewal = null;
   let closed = false;
+  const underWay = new Set();
 
   async function refresh() {
     try {
@@ -65,7 +74,7 @@ export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused
     return credentials.accessToken;
   }
 
-  async function request(config) {
+  async function signedIn(config) {
     const sendWith = (token) => {
       if (closed) throw new RequestFailure(401, new Refusal('not_signed_in').toJSON());
       return send(baseUrl, { ...config, headers: { ...config.headers, authorization: `Bearer ${token}` } });
@@ -82,6 +91,16 @@ export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused
     }
   }
 
+  function request(config) {
+    const sent = signedIn(config).finally(() => underWay.delete(sent));
+    underWay.add(sent);
+    return sent;
+  }
+
+  async function idle() {
+    while (underWay.size) await Promise.allSettled([...underWay]);
+  }
+
   const withBody =
     (method) =>
     (url, data = {}, options) =>
@@ -96,6 +115,9 @@ export function createHttp({ baseUrl, credentials: initial, onRenewed, onRefused
     put: withBody('put'),
     patch: withBody('patch'),
     delete: withBody('delete'),
+    idle,
+    /** A request that gives way: it waits until no other is out. */
+    whenIdle: (config) => idle().then(() => signedIn(config)),
     isReachable: () => send(baseUrl, { url: '/health', timeout: PROBE_TIMEOUT_MS }).then(Boolean, () => false),
     close: () => (closed = true),
   };

@@ -1,4 +1,9 @@
-/** Tells supervisors, through the server, what is waiting on this phone, which jobs it has stored and where it was. */
+import { isUnreportedFitting } from './queue/records';
+
+/**
+ * Tells supervisors, through the server, what is waiting on this phone, which jobs it has stored, where it was, and
+ * which meters were already fitted when their jobs were taken away.
+ */
 export function createReporter({ http, queue, timing }) {
   const reported = new Set();
   let stored = [];
@@ -7,12 +12,15 @@ export function createReporter({ http, queue, timing }) {
   let turn = Promise.resolve();
 
   async function report() {
-    const { actions, place } = queue.store.getState();
+    const { actions, finished, place } = queue.store.getState();
     const unsent = actions.length;
     const fresh = stored.filter((pair) => !reported.has(String(pair)));
-    if (unsent === lastUnsent && !fresh.length && !place) return;
+    const fittings = finished.filter(isUnreportedFitting);
+    if (unsent === lastUnsent && !fresh.length && !place && !fittings.length) return;
+    const fitted = fittings.map(({ serial, seenVersion, fitted: { at } }) => ({ serial, seenVersion, at }));
     try {
-      await http.post('/jobs/report', { unsent, stored: fresh, place });
+      await http.post('/jobs/report', { unsent, stored: fresh, place, fitted });
+      for (const { id } of fittings) await queue.fittedReported(id);
       if (place) await queue.placeReported(place);
       lastUnsent = unsent;
       for (const pair of fresh) reported.add(String(pair));
@@ -32,6 +40,8 @@ export function createReporter({ http, queue, timing }) {
   }
 
   const stopWatching = queue.store.subscribe(() => soon());
+  // The connection may have come up, and asked for a check-in, before the role was known.
+  soon();
 
   return {
     jobsStored(jobs) {

@@ -123,7 +123,8 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
       await queue.drain();
       await cache.reloadAll();
       await fieldWork?.reporter.reportNow();
-      await alerts.showMissed(me());
+      // Originals come last, because the system may end the task at any moment.
+      await alerts.showMissed(me()).finally(queue.sendOriginals);
     },
     /** Ends the sign-in. The queue and its photos stay for their owner; the read cache goes. */
     async leave() {

@@ -27,4 +27,4 @@ export function sharedField(settings) {
   return world;
 }
 
-export const sentEverything = (phone) => expect.poll(() => phone.ledger().actions).toEqual([]);
+export const sentEverything = (phone) => expect.poll(() => [...phone.ledger().actions, ...phone.uploads()]).toEqual([]);

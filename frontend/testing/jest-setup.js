@@ -7,7 +7,6 @@ global.WebSocket = require('ws');
 
 jest.mock('expo-crypto', () => ({
   ...require('./native-storage'),
-  CryptoDigestAlgorithm: {},
   CryptoEncoding: {},
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
   digestStringAsync: async (algorithm, text) =>

@@ -25,6 +25,10 @@ function cached(folder, bytes) {
   return file;
 }
 
+/** Both phones read a picture, or a part of a form, from a file or from a `data:` URI. */
+export const readUri = (uri) =>
+  uri.startsWith('data:') ? Buffer.from(uri.split(',')[1], 'base64') : fs.readFileSync(uri);
+
 export const camera = {
   Camera: {
     requestCameraPermissionsAsync: async () => ({ granted: phone.camera !== 'denied' }),
@@ -49,7 +53,7 @@ export const manipulator = {
   SaveFormat: {},
   ImageManipulator: {
     manipulate(source) {
-      const bytes = source.bytes ?? fs.readFileSync(source);
+      const bytes = source.bytes ?? readUri(source);
       const context = native({
         resize: (size) => Object.assign(phone, { resizedTo: size }) && context,
         async renderAsync() {

@@ -1,5 +1,5 @@
 // Stand-ins for expo-crypto, expo-file-system, expo-secure-store and expo-sqlite, over a real folder.
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -57,6 +57,10 @@ export class SQLiteStorage {
   getAllKeysAsync = async () => fs.readdirSync(this.#openFolder().uri).map(decodeURIComponent);
   clearAsync = async () => Promise.all((await this.getAllKeysAsync()).map(this.removeItemAsync));
 }
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+// The native function takes a typed array, and no bare ArrayBuffer.
+export const digest = async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
 
 const keyOf = (bytes) => ({ bytes, encoded: async (encoding) => bytes.toString(encoding) });
 export const AESEncryptionKey = {

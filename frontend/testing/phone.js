@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import sharp from 'sharp';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { pkcePair, caller } from '#testing/caller.js';
 import { CUSTOMER, newPhoto } from '#testing/rollout.js';
-import { asUpload } from '@/services/files.web';
 import { openShelves } from '@/services/storage/shelves';
 import { createVault } from '@/services/storage/vault';
+import { asUpload } from '@/services/upload-part.web';
 import { ownRecord, withOwnWork } from '@/stores/queue/ledger';
 import { resources } from '@/stores/resources';
 import { createSession } from '@/stores/session';
@@ -62,6 +63,7 @@ export async function startPhone(backend, timing) {
     },
     openVault: async (uid) => createVault(await openShelves(uid)),
     asUpload,
+    previewOf: (original) => sharp(original).resize(16).jpeg().toBuffer(),
     // The local PushChannel: a made-up token, and messages from the test's own server.
     alerts: {
       obtainToken: async () => pushToken,
@@ -88,6 +90,8 @@ export async function startPhone(backend, timing) {
     workspace,
     session: () => session,
     ledger: () => workspace().queue.store.getState(),
+    /** The sent records whose originals are still to go. */
+    uploads: () => phone.ledger().finished.filter(({ upload }) => upload),
     connection: () => workspace().connection.store.getState().state,
     shown: (resource) => workspace().cache.read(resource).data,
     jobs: () => phone.shown(resources.jobs)?.items.map((job) => withOwnWork(job, phone.ledger())) ?? [],
@@ -120,10 +124,12 @@ export async function startPhone(backend, timing) {
       const { reading, sealNo, accountNo } = ownRecord(phone.job(serial), phone.ledger());
       return workspace().queue.add('amend', phone.job(serial), { reading, sealNo, accountNo, ...change });
     },
-    async install(serial, { record, job = phone.job(serial) } = {}) {
-      const photo = await newPhoto();
+    /** Gives the first original's bytes. */
+    async install(serial, { record, job = phone.job(serial), photos } = {}) {
+      const originals = photos ?? [await newPhoto()];
       const { accountNo, lat, lng } = CUSTOMER;
-      await workspace().queue.addPhoto(serial, photo);
+      await workspace().queue.openDraft(job);
+      for (const photo of originals) await workspace().queue.addPhoto(serial, photo);
       await workspace().queue.add('install', job, {
         confirmedSerial: serial,
         reading: 3,
@@ -134,7 +140,7 @@ export async function startPhone(backend, timing) {
         accuracyM: 5,
         ...record,
       });
-      return photo;
+      return originals[0];
     },
 
     close() {

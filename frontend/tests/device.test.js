@@ -2,10 +2,13 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import * as Location from 'expo-location';
-import { asUpload, clearScratch } from '@/services/files';
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
+import { sha256Hex } from '@/services/digest';
+import { clearScratch } from '@/services/files';
 import { freshFix } from '@/services/location';
-import { shrinkPhoto } from '@/services/photos';
-import { phone } from '@/testing/native-modules';
+import { previewOf, shrinkPhoto } from '@/services/photos';
+import { asUpload } from '@/services/upload-part';
+import { phone, readUri } from '@/testing/native-modules';
 import { Paths } from '@/testing/native-storage';
 
 beforeEach(() => {
@@ -13,17 +16,26 @@ beforeEach(() => {
 });
 afterEach(() => fs.rmSync(Paths.cache, { recursive: true }));
 
-test('a photo is uploaded from a file, which is gone afterwards', () => {
-  const { part, release } = asUpload(Uint8Array.of(1, 2, 3));
-  expect([part.type, [...fs.readFileSync(part.uri)]]).toEqual(['image/jpeg', [1, 2, 3]]);
-  release();
-  expect(fs.existsSync(part.uri)).toBe(false);
+test('a photo is uploaded from memory, with no plain copy', () => {
+  const form = new PhoneFormData();
+  form.append('photos', asUpload(Uint8Array.of(1, 2, 3)));
+  const [{ uri, headers }] = form.getParts();
+  expect([headers['content-type'], [...readUri(uri)]]).toEqual(['image/jpeg', [1, 2, 3]]);
+  expect(fs.readdirSync(Paths.cache)).toEqual([]);
 });
 
-test('the plain copy of an interrupted upload is removed at the next start', () => {
-  asUpload(Uint8Array.of(1, 2, 3));
-  clearScratch();
-  expect(fs.readdirSync(Paths.cache)).toEqual([]);
+test('an original is announced by its SHA-256 in hex', async () => {
+  expect(await sha256Hex(new TextEncoder().encode('abc'))).toMatch(/^ba7816bf8f01cfea[0-9a-f]{48}$/);
+});
+
+test.each([
+  [5000, 320],
+  [5001, 120],
+])('a preview that stays at %i bytes ends %i pixels wide, and leaves nothing behind', async (bytes, width) => {
+  phone.reset();
+  await previewOf(new Uint8Array(bytes));
+  const left = fs.readdirSync(path.join(Paths.cache, 'ImageManipulator'));
+  expect([phone.resizedTo, phone.bitmaps.size, left]).toEqual([{ width }, 0, []]);
 });
 
 test('pictures that a killed app left in the libraries’ caches are removed at the next start', () => {

@@ -5,12 +5,16 @@ import { INSTALLERS } from '#platform/http/guard.js';
 import { DONE, Done, MeterDetail } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
 import { meterDetails } from '../meters/details.js';
-import { lastHeld } from '../meters/judge.js';
+import { lastHeld, noteFitted } from '../meters/judge.js';
 
 // Small enough for a weak signal; the phone asks again while there is more.
 export const JOBS_PER_REPLY = 100;
 
 const held = z.array(z.tuple([fields.serial, fields.version])).max(LIMITS.jobsOnPhone);
+
+const fittedMeters = z
+  .array(z.object({ serial: fields.serial, seenVersion: fields.version.nullish(), at: z.iso.datetime() }))
+  .max(LIMITS.metersPerRequest);
 
 // A job counts as delivered only in the revision that the phone holds, so an old copy proves nothing.
 const markDelivered = (stored, at) => sql`
@@ -37,6 +41,17 @@ async function savePlace(
   await reader.query(sql`
     update phones set location = ${cipher.seal('location', { lat, lng, accuracyM, at })}, located_at = ${at}
     where uid = ${account.uid} and ${at} >= coalesce(located_at, '-infinity')`);
+}
+
+async function saveFitted(platform, account, { serial, seenVersion, at }) {
+  const since = await lastHeld(platform.db.as(account), serial);
+  if (since)
+    await noteFitted(
+      platform,
+      account,
+      { serial, seenVersion: seenVersion ?? 0, capturedAt: at, since },
+      platform.now(),
+    );
 }
 
 /** What an installer's phone and the server tell each other. */
@@ -77,20 +92,22 @@ export default function syncRoutes(app, platform) {
       config: INSTALLERS,
       schema: {
         description:
-          'The number of unsent actions on the phone, the `[serial, revision]` pairs it has newly stored, and a GPS fix that came just after an action on a meter.',
+          'The number of unsent actions on the phone, the `[serial, revision]` pairs it has newly stored, a GPS fix that came just after an action on a meter, and the meters that were already fitted when their jobs were taken away.',
         body: z.object({
           unsent: z.int().min(0).max(100_000),
           stored: held,
           place: z.object({ serial: fields.serial, location: fields.location }).nullish(),
+          fitted: fittedMeters.default([]),
         }),
         response: { 200: Done },
       },
     },
-    async ({ account, body: { unsent, stored, place } }) => {
+    async ({ account, body: { unsent, stored, place, fitted } }) => {
       const { query } = db.as(account);
       if (stored.length) await query(markDelivered(stored, now()));
       await query(noteContact(account, unsent, now()));
       if (place?.location) await savePlace(platform, account, place);
+      for (const meter of fitted) await saveFitted(platform, account, meter);
       live.publish([installerUpdated(account.uid, account.orgId)]);
       return DONE;
     },

@@ -5,14 +5,19 @@ import { storedResult, untilUnraced } from '#platform/writes.js';
 import { JOBS, toJob } from '../jobs/rows.js';
 import { deliverNotices } from '../notifications/deliver.js';
 import { eventsFor } from './events.js';
-import { judge } from './judge.js';
+import { clearNotes, judge } from './judge.js';
 import { planChange } from './plan.js';
 import { METER_COLUMNS, toMeter } from './rows.js';
 import { jobAsSeen } from './seen.js';
 
+const OWN_NOTES = sql`, array(
+  select r.id::text from refused_records r
+  where r.serial = m.serial and r.installer_id = m.installer_id and r.checked_at is null
+) as own_notes`;
+
 /** What a step needs to know besides its meters. */
 function extraColumns({ role }, { step, installerId, mapOrgId }) {
-  if (role === 'installer') return sql`, held_since(m.serial) as assigned_at`;
+  if (role === 'installer') return sql`, held_since(m.serial) as assigned_at ${step === 'install' ? OWN_NOTES : empty}`;
   const isActive = (uid) =>
     sql`, exists (select from users where uid = ${uid} and role = 'installer' and status = 'active') as assignable`;
   const columns = {
@@ -77,6 +82,7 @@ async function attempt(platform, account, command, complete) {
   );
   live.publish(eventsFor(planned.changes));
   deliverNotices(platform, planned.notices, recipients, at);
+  if (row.own_notes) await clearNotes(platform, account, row.own_notes, at);
   return result;
 }
 

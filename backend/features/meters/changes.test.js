@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { CUSTOMER, install, installForm, move } from '#testing/rollout.js';
+import { correct, CUSTOMER, install, installForm, move } from '#testing/rollout.js';
 import { drain, refusalOf, sharedRollout, statusesOf } from '#testing/shared-rollout.js';
 
 const world = sharedRollout();
@@ -162,6 +162,39 @@ describe('a former holder', () => {
     expect(await start({ queuedInstallAt: new Date().toISOString() })).toMatchObject({ status: 409 });
     expect(await refusedFor(meter)).toHaveLength(1);
   });
+});
+
+describe('a holder whose version is stale', () => {
+  test('gets the meter with the 409 while the job is the same, and nothing is noted', async () => {
+    const meter = await world.meterIn('in_progress');
+    const { serial, version } = await assignTo(world.installer, await assignTo(world.colleague, meter));
+    // A restored server is behind the phone.
+    for (const seen of [meter, { ...meter, version: version + 3 }])
+      expect(await refusalOf(install(world.installer, seen))).toMatchObject({
+        status: 409,
+        meter: { serial, version, status: 'assigned', jobId: meter.jobId },
+      });
+    expect(await refusedFor(meter)).toEqual([]);
+  });
+
+  test('gets no meter once an exchange has given it another customer', async () => {
+    const [meter, other] = [await world.meterIn('in_progress'), await world.meterIn('in_progress')];
+    await correct(world.supervisor, 'change_meter', [meter], { replacement: other.serial });
+    const refusal = await refusalOf(install(world.installer, meter));
+    expect([refusal.status, refusal.meter, refusal.overtakenBy]).toEqual([409, undefined, 'change_meter']);
+  });
+});
+
+test('only someone who lost a job can report its meter as fitted, and it is noted once', async () => {
+  const meter = await world.meterIn('in_progress');
+  const fitted = [{ serial: meter.serial, seenVersion: meter.version, at: meter.updatedAt }];
+  const report = (user) => user.post('/jobs/report', { unsent: 0, stored: [], fitted });
+  await report(world.installer);
+  await assignTo(world.colleague, meter);
+  await Promise.all([world.colleague, world.rivalInstaller].map(report));
+  expect(await refusedFor(meter)).toEqual([]);
+  await Promise.all([world.installer, world.installer].map(report));
+  expect(await refusedFor(meter)).toMatchObject([{ capturedAt: meter.updatedAt }]);
 });
 
 describe('customer details', () => {

@@ -5,12 +5,13 @@ import {
   listInWords,
   objectionTo,
   objectionToReplacement,
+  OPEN_STATUSES,
   Refusal,
   REWORK_STATUSES,
   stepTo,
   timeIn,
 } from '#rules';
-import { heldSince, lastStepWhileHeld, noteRefusedRecord } from '#routines';
+import { checkRefusedRecord, heldSince, lastStepWhileHeld, noteRefusedRecord } from '#routines';
 import { refusedRecordEvents } from './events.js';
 import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 
@@ -34,17 +35,47 @@ export async function overtakingStep(reader, serial) {
   return !step || (step === 'assign' && last.isKept) ? null : step;
 }
 
-/** An installer who has lost the job learns only by which step, and their supervisors learn of the install. */
-async function refuseInstaller({ db, live }, account, { serial, expectedVersion }, { installCapturedAt }, at) {
-  const reader = db.as(account);
+/** Tells supervisors that a meter may be on a wall, if it was taken from this installer after `seenVersion`. */
+export async function noteFitted({ db, live }, account, { serial, seenVersion, capturedAt, since }, at) {
+  const captured = captureTime(capturedAt, since, at).at;
+  const note = noteRefusedRecord.call({ wanted: serial, seen_version: seenVersion, captured, arrived: at });
+  live.publish(refusedRecordEvents(await db.as(account).query(sql`select * from ${note}`)));
+}
+
+/** An install that has landed after all answers the notes that its refusal left. */
+export async function clearNotes({ db, live }, account, ids, at) {
+  for (const id of ids) {
+    const cleared = checkRefusedRecord.call({ wanted: id, moment: at });
+    live.publish(refusedRecordEvents(await db.as(account).query(sql`select * from ${cleared}`)));
+  }
+}
+
+/** An exchange can keep a meter's holder and change its job. A restored server may be behind the version seen. */
+async function hasSameJob(reader, { serial, version, jobId }, seenVersion) {
+  const [seen] = await reader.query(
+    sql`select job_id from status_events where serial = ${serial} and version = ${Math.min(seenVersion, version)}`,
+  );
+  return seen?.job_id === jobId;
+}
+
+/**
+ * An installer who still holds the same job gets the meter, to carry on from. One who has lost it learns only by
+ * which step. Supervisors learn of an install that cannot follow.
+ */
+async function refuseInstaller(platform, account, { serial, expectedVersion, meter }, { installCapturedAt }, at) {
+  const reader = platform.db.as(account);
   const since = await lastHeld(reader, serial);
   if (!since) return new Refusal('not_allowed', NOT_YOURS);
-  if (installCapturedAt) {
-    const captured = captureTime(installCapturedAt, since, at).at;
-    const note = noteRefusedRecord.call({ wanted: serial, seen_version: expectedVersion, captured, arrived: at });
-    live.publish(refusedRecordEvents(await reader.query(sql`select * from ${note}`)));
-  }
-  return new Refusal('version_changed', undefined, { overtakenBy: await overtakingStep(reader, serial) });
+  const isKept = meter && (await hasSameJob(reader, meter, expectedVersion));
+  if (installCapturedAt && !(isKept && OPEN_STATUSES.includes(meter.status)))
+    await noteFitted(
+      platform,
+      account,
+      { serial, seenVersion: expectedVersion, capturedAt: installCapturedAt, since },
+      at,
+    );
+  const overtakenBy = await overtakingStep(reader, serial);
+  return new Refusal('version_changed', undefined, { overtakenBy, ...(isKept && { meter }) });
 }
 
 /** Tells a supervisor or reviewer who got there first, and with what. */
@@ -85,7 +116,13 @@ export async function judge(platform, account, command, { meters, rows, at }) {
       .filter(({ refusal }) => refusal);
     if (!faults.length) continue;
     if (account.role === 'installer' && check !== checks.at(-1))
-      throw await refuseInstaller(platform, account, faults[0], command, at);
+      throw await refuseInstaller(
+        platform,
+        account,
+        { ...faults[0], meter: meters.get(faults[0].serial) },
+        command,
+        at,
+      );
     if (faults[0].refusal.code === 'version_changed')
       faults[0].refusal = await refuseOvertaken(platform, account, faults[0].serial, command.meters.length);
     throw refusalFor(faults, command.meters.length);

@@ -18,6 +18,8 @@ const DROPPED_WORK = {
   recall: 'This meter was recalled; your record was not saved.',
   withdraw: 'This meter was withdrawn; your record was not saved.',
   change_meter: 'This job was given another meter; your record was not saved.',
+  install: 'This job was already completed on another device; this record was not saved.',
+  fail: 'This job was already reported as failed on another device; this record was not saved.',
   other: 'This job changed before your record arrived; your record was not saved.',
 };
 

@@ -2,8 +2,9 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { FITTED_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
-import { isOtherJob, ownRecord, withOwnWork } from '@/stores/queue/ledger';
+import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
+import { isOtherJob, unfinishedForms } from '@/stores/queue/drafts';
+import { ownRecord, withOwnWork } from '@/stores/queue/ledger';
 import { resources } from '@/stores/resources';
 
 // A job that the first release saved on the phone lacks these.
@@ -46,6 +47,14 @@ export function useJob(serial) {
   if (hasOtherJob) return { job, loss: { overtakenBy: 'pair' }, live: fetched };
   const { onceHeld, overtakenBy } = fetched.gone ? fetched.error.details : {};
   return { job, loss: onceHeld ? { overtakenBy } : null, live: fetched };
+}
+
+export function useUnfinishedForms() {
+  const ledger = useLedger();
+  const isInstaller = useMe()?.role === 'installer';
+  const { data } = useLive(isInstaller && Object.keys(ledger.drafts).length ? resources.jobs : null);
+  // A job that is missing from part of the list has not been taken away.
+  return unfinishedForms(ledger, data?.more ? undefined : data?.items);
 }
 
 export const useOwnRecord = (job) => ownRecord(job, useLedger());

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { correct, move, newPhoto } from '#testing/rollout.js';
 import { dropInWords, lossInWords } from '@/components/jobs/lossWords';
 import { sentEverything, sharedField } from '@/testing/field';
-import { draftOf, ownRecord } from './ledger';
+import { draftOf } from './drafts';
+import { ownRecord } from './ledger';
 
 const world = sharedField();
 

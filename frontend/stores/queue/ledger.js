@@ -1,55 +1,58 @@
-import { ACTION_STATUS, NO_DETAILS, THRESHOLDS } from '@rules';
+import { ACTION_STATUS, AMENDABLE } from '@rules';
+import { UNTRIED } from './attempts';
+import { unfinishedForms, withDraftCleared } from './drafts';
+import { finish, isPartlyUnsent } from './records';
 
 // What the queue keeps on disk, as one record, and each change to it. Every function gives a new ledger.
-//   actions:  PendingActions in order: { id, kind, serial, payload, photos, expectedVersion, attempts, lastError, failed }
-//   finished: actions that were sent, dropped or discarded, kept with their photos for 7 days. A dropped one has
-//             `overtakenBy`, the step that got there first.
-//   drafts:   half-filled install forms, by serial: { fields, photos, seen }. `seen` is the job that it was filled in for.
+//   actions:  PendingActions in order:
+//             { id, kind, serial, jobId, customer, payload, photos, expectedVersion, attempts, lastError, failed, refused }
+//   finished: work that has left the queue: see records.js
+//   drafts:   half-filled install forms: see drafts.js
 //   place:    a GPS fix that came just after its action, until it is reported: { serial, location }
 export const EMPTY_LEDGER = { actions: [], finished: [], drafts: {} };
 
 const CARRY_VALUES = ['install', 'amend'];
 
-const finish = ({ id, kind, serial, payload, photos }, outcome, more) => ({
-  id,
-  kind,
-  serial,
-  payload,
-  photos,
-  outcome,
-  at: Date.now(),
-  ...more,
-});
+/** A record's payload with the values of the last correction in `chain`. */
+export function asCorrected({ kind, payload }, chain) {
+  const correction = CARRY_VALUES.includes(kind) && chain.findLast((action) => action.kind === 'amend');
+  if (!correction) return payload;
+  return { ...payload, ...Object.fromEntries(Object.keys(AMENDABLE).map((name) => [name, correction.payload[name]])) };
+}
 
-/** Removes a form that will not be submitted. Its photos are kept like those of discarded work. */
-function withDraftDiscarded(ledger, serial) {
-  const { [serial]: draft, ...drafts } = ledger.drafts;
-  const photos = draft?.photos ?? [];
-  const kept = photos.length ? [finish({ id: photos[0], kind: 'install', serial, photos }, 'discarded')] : [];
-  return { ...ledger, drafts, finished: [...ledger.finished, ...kept] };
+/** A record that the server refused is corrected in place, since nothing behind it would ever be sent. */
+function withRefusedMended(ledger, refused, correction) {
+  const actions = ledger.actions.filter((other) => other === refused || other.serial !== refused.serial);
+  return withChangedAction({ ...ledger, actions }, refused.id, {
+    ...UNTRIED,
+    payload: asCorrected(refused, [correction]),
+  });
 }
 
 /**
  * The first action on a meter carries the version the installer saw. A later one takes the version from its
- * predecessor's reply, which may have come since the installer saw it waiting (`seenPendingId`).
+ * predecessor's reply, which may have come since the installer saw it waiting in `job`.
  */
-export function withAction(ledger, { seenVersion, seenPendingId, ...action }) {
+export function withAction(ledger, action, job) {
   const { serial, kind } = action;
+  const first = ledger.actions.find((other) => other.serial === serial);
+  if (kind === 'amend' && first?.refused && CARRY_VALUES.includes(first.kind))
+    return withRefusedMended(ledger, first, action);
   const predecessor = ledger.actions.findLast((other) => other.serial === serial);
   // A double tap, or the same tap in a second tab, whether the first still waits or has just been sent.
-  const sentSince = (done) => done.serial === serial && done.awaitsSync && done.version > seenVersion;
+  const sentSince = (done) => done.serial === serial && done.awaitsSync && done.version > job.version;
   const latest = predecessor ?? ledger.finished.findLast(sentSince);
   if (!CARRY_VALUES.includes(kind) && latest?.kind === kind) return ledger;
-  const answered = ledger.finished.find(({ id }) => id === seenPendingId);
-  const expectedVersion = predecessor ? null : (answered?.version ?? seenVersion);
+  const answered = ledger.finished.find(({ id }) => id === job.pending?.at(-1).id);
+  const expectedVersion = predecessor ? null : (answered?.version ?? job.version);
   const { [serial]: submitted, ...otherDrafts } = ledger.drafts;
   const next = {
     ...ledger,
-    actions: [...ledger.actions, { ...action, expectedVersion, attempts: 0, lastError: null, failed: false }],
+    actions: [...ledger.actions, { ...action, expectedVersion, ...UNTRIED }],
     drafts: kind === 'install' ? otherDrafts : ledger.drafts,
   };
-  // A form belongs to one visit, and this one did not happen.
-  return kind === 'undo_start' ? withDraftDiscarded(next, serial) : next;
+  // A form belongs to one visit, and this one has ended without it.
+  return ['undo_start', 'fail'].includes(kind) ? withDraftCleared(next, job) : next;
 }
 
 export const withChangedAction = (ledger, id, change) => ({
@@ -57,12 +60,12 @@ export const withChangedAction = (ledger, id, change) => ({
   actions: ledger.actions.map((action) => (action.id === id ? { ...action, ...change } : action)),
 });
 
-export function afterSending(ledger, action, { status, version }) {
+export function afterSending(ledger, action, { meter: { status, version }, upload }, outcome = 'sent') {
   const actions = ledger.actions.filter(({ id }) => id !== action.id);
   const next = {
     ...ledger,
     actions,
-    finished: [...ledger.finished, finish(action, 'sent', { status, version, awaitsSync: true })],
+    finished: [...ledger.finished, finish(action, outcome, { status, version, upload, awaitsSync: true })],
   };
   return withChangedAction(next, actions.find(({ serial }) => serial === action.serial)?.id, {
     expectedVersion: version,
@@ -74,11 +77,9 @@ export function withoutChain(ledger, action, outcome, overtakenBy) {
   const position = ledger.actions.findIndex(({ id }) => id === action.id);
   if (position < 0) return ledger;
   const chain = ledger.actions.slice(position).filter(({ serial }) => serial === action.serial);
+  const main = chain.find(({ kind }) => kind === 'install') ?? chain.at(-1);
   const record = finish(
-    {
-      ...(chain.find(({ kind }) => kind === 'install') ?? chain.at(-1)),
-      photos: chain.flatMap(({ photos }) => photos),
-    },
+    { ...main, payload: asCorrected(main, chain), photos: chain.flatMap(({ photos }) => photos) },
     outcome,
     { dismissed: outcome !== 'dropped', overtakenBy },
   );
@@ -99,52 +100,9 @@ export function afterSync(ledger, askedAt) {
   };
 }
 
-export const withDismissed = (ledger, id) => ({
-  ...ledger,
-  finished: ledger.finished.map((done) => (done.id === id ? { ...done, dismissed: true } : done)),
-});
-
-export function withDraft(ledger, serial, change) {
-  const draft = { fields: {}, photos: [], ...ledger.drafts[serial] };
-  return { ...ledger, drafts: { ...ledger.drafts, [serial]: { ...draft, ...change(draft), at: Date.now() } } };
-}
-
-export const asSeen = ({ jobId, revision, customer, note, plannedDate }) => ({
-  jobId,
-  revision,
-  details: { ...NO_DETAILS, ...customer, note, plannedDate },
-});
-
-/** A meter can change jobs. What the first release stored names no job. */
-export const isOtherJob = (one, other) => Boolean(one?.jobId && other?.jobId && one.jobId !== other.jobId);
-
-export const draftOf = (job, { drafts }) =>
-  isOtherJob(drafts[job.serial]?.seen, job) ? undefined : drafts[job.serial];
-
-export const holdsWork = (draft) =>
-  Boolean(draft) && (draft.photos.length > 0 || Object.values(draft.fields).some(Boolean));
-
-/** Notes what a form is being filled in for. One that is blank, or was for the meter's earlier job, makes way. */
-export function withDraftOpened(ledger, job) {
-  const own = holdsWork(draftOf(job, ledger)) ? ledger : withDraftDiscarded(ledger, job.serial);
-  return withDraft(own, job.serial, ({ seen = asSeen(job) }) => ({ seen }));
-}
-
-export const isUnreadDrop = ({ outcome, dismissed }) => outcome === 'dropped' && !dismissed;
-
-/** Unsent work never expires. A message stays until it is dismissed, though its photos go. */
-export function withoutExpired(ledger, isHeld) {
-  const isRecent = ({ at }) => Date.now() - at < THRESHOLDS.keptPhotosMs;
-  return {
-    ...ledger,
-    finished: ledger.finished.flatMap((done) =>
-      isRecent(done) ? done : isUnreadDrop(done) ? { ...done, photos: [] } : [],
-    ),
-    drafts: Object.fromEntries(
-      Object.entries(ledger.drafts).filter(([serial, draft]) => isHeld(serial) || isRecent(draft)),
-    ),
-  };
-}
+/** How many things in the Outbox the server does not wholly have. */
+export const countUnsent = (ledger) =>
+  ledger.actions.length + ledger.finished.filter(isPartlyUnsent).length + unfinishedForms(ledger).length;
 
 export const photosIn = ({ actions, finished, drafts }) =>
   [...actions, ...finished, ...Object.values(drafts)].flatMap(({ photos }) => photos);

@@ -10,15 +10,15 @@ import Avatar from '@/components/people/Avatar';
 import PhoneSheet from '@/components/people/PhoneSheet';
 import { AppText, Button, Card, Column, ConfirmSheet, Fact, LinkRow, Problem, Row } from '@/components/ui';
 import { session } from '@/stores';
+import { countUnsent } from '@/stores/queue/ledger';
 import { gaps, palette } from '@/styles/tokens';
 
 export default function Account({ navigation }) {
   const { commands, queue } = useWorkspace();
   const me = useMe();
-  const { actions, drafts } = useStore(queue.store);
+  const unsent = useStore(queue.store, countUnsent);
   const task = useTask();
   const [sheet, setSheet] = useState(null);
-  const unsent = actions.length + Object.keys(drafts).length;
   const close = () => setSheet(null);
   return (
     <Screen title="Profile" subtitle={me.orgName}>
@@ -64,7 +64,7 @@ export default function Account({ navigation }) {
             <LinkRow
               icon="cloud-upload-outline"
               title="Outbox"
-              text="Unsent work and kept photos"
+              text="Unsent work and kept records"
               onPress={() => navigation.navigate('Outbox')}
             />
           )}

@@ -4,7 +4,7 @@ import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { partsInWords } from '@/components/jobs/story';
 import CustomerCard from '@/components/meters/CustomerCard';
 import { ConfirmSheet, Notice, Tappable } from '@/components/ui';
-import { asSeen } from '@/stores/queue/ledger';
+import { asSeen } from '@/stores/queue/drafts';
 
 /** Says that a job's details are no longer the ones `seen`, until the installer has read and taken the new ones. */
 export default function NewDetails({ job, seen }) {

@@ -32,11 +32,11 @@ function Form({ job, loss }) {
   const { serial } = job;
   const { jobs } = useJobs();
   const { fields, photos, seen } = useDraft(job);
-  const form = useForm({ ...BLANK, ...fields }, (values) => queue.saveDraft(serial, values));
+  const closed = !loss && job.status !== 'in_progress';
+  const form = useForm({ ...BLANK, ...fields }, (values) => closed || queue.saveDraft(serial, values));
   const gps = useFix(true);
   const camera = useCamera();
   const doubts = useDoubts(seen.details, form.values.accountNo, gps.fix);
-  const closed = !loss && job.status !== 'in_progress';
 
   async function readSerial(uri) {
     const found = findSerialOnFace(await readLines(uri), serial);
@@ -121,7 +121,7 @@ function Form({ job, loss }) {
         <RecordFields form={form} />
         <Section title={`Photos · ${photos.length} of ${LIMITS.photos}`}>
           <StoredPhotos paths={photos} onRemove={(path) => queue.removePhoto(serial, path)} />
-          {photos.length < LIMITS.photos && (
+          {!closed && photos.length < LIMITS.photos && (
             <Button harmless kind="plain" icon="camera-outline" label="Add photo" onPress={addPhoto} />
           )}
         </Section>

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
-import { asSeen, draftOf } from '@/stores/queue/ledger';
+import { asSeen, draftOf } from '@/stores/queue/drafts';
 
 /** A job's half-filled form: its `fields` and `photos`, and the job as it was `seen` when the form was begun. */
 export function useDraft(job) {

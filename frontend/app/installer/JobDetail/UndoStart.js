@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { STEP_WORDS } from '@rules';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Button, ConfirmSheet } from '@/components/ui';
-import { draftOf, holdsWork } from '@/stores/queue/ledger';
+import { draftOf, holdsWork } from '@/stores/queue/drafts';
 
 /** Asks first only when a half-filled form would go with the start. */
 export default function UndoStart({ job, task }) {

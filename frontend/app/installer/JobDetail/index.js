@@ -16,6 +16,7 @@ import History from '@/components/meters/History';
 import MeterCard from '@/components/meters/MeterCard';
 import OnAWall from '@/components/meters/OnAWall';
 import { Button, Problem, Row } from '@/components/ui';
+import KeptWork from './KeptWork';
 import { EarlierTrouble, OfficeChanges, Standing } from './notices';
 import OwnRecords from './OwnRecords';
 import UndoStart from './UndoStart';
@@ -24,6 +25,7 @@ function Story({ job }) {
   return (
     <>
       <Standing job={job} />
+      <KeptWork job={job} />
       <OnAWall meter={job} />
       <OfficeChanges job={job} />
       <MeterCard meter={job} />

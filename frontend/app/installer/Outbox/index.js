@@ -1,94 +1,95 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { plural, THRESHOLDS } from '@rules';
-import { useClock } from '@/components/hooks/useClock';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
-import StoredPhotos from '@/components/jobs/StoredPhotos';
+import AmendSheet from '@/components/jobs/AmendSheet';
+import { useJobs, useUnfinishedForms } from '@/components/jobs/useJobs';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { Blank, Button, Card, ConfirmSheet, LinkRow, Notice, Section } from '@/components/ui';
+import { Blank, Section } from '@/components/ui';
+import { asCorrected } from '@/stores/queue/ledger';
+import { awaitsAnswer, isPartlyUnsent } from '@/stores/queue/records';
+import Kept from './Kept';
+import { PendingAction, PendingPhotos } from './Pending';
+import Unfinished from './Unfinished';
+import WorkCard from './WorkCard';
 
-const KINDS = {
-  start: 'Start',
-  install: 'Installation',
-  fail: 'Failure report',
-  undo_start: 'Undo start',
-  amend: 'Correction',
-};
-const OUTCOMES = { sent: 'Sent', dropped: 'Not saved', discarded: 'Discarded' };
+const isWorthReading = ({ kind, outcome, photos }) =>
+  photos.length > 0 || (outcome !== 'sent' && ['install', 'fail', 'amend'].includes(kind));
 
-function Pending({ action, onDiscard }) {
-  const { queue } = useWorkspace();
-  const clock = useClock();
-  const { id, kind, serial, payload, photos, attempts, failed, lastError } = action;
-  const tried = attempts ? ` · tried ${attempts} of ${THRESHOLDS.sendAttempts} times` : '';
-  return (
-    <Card>
-      <LinkRow
-        icon="cloud-upload-outline"
-        tone={failed ? 'danger' : 'info'}
-        title={`${KINDS[kind]} · ${serial}`}
-        text={clock.when(payload.capturedAt) + (failed ? '' : tried)}
-      />
-      {photos.length > 0 && <StoredPhotos paths={photos} />}
-      {failed && (
-        <Notice tone="danger" title="Failed to send" text={lastError}>
-          <Button small label="Retry" onPress={() => queue.retry(id)} />
-          <Button small kind="plain" label="Discard" onPress={onDiscard} />
-        </Notice>
-      )}
-    </Card>
-  );
-}
-
-function Kept({ record: { serial, outcome, at, photos } }) {
-  const clock = useClock();
-  const [open, setOpen] = useState(outcome !== 'sent');
-  const text = `${OUTCOMES[outcome]} · ${plural(photos.length, 'photo')} kept until ${clock.dayOf(at + THRESHOLDS.keptPhotosMs)}`;
-  return (
-    <Card>
-      <LinkRow
-        icon="images-outline"
-        tone={outcome === 'sent' ? 'good' : 'warning'}
-        title={serial}
-        text={text}
-        onPress={open ? undefined : () => setOpen(true)}
-      />
-      {open && <StoredPhotos paths={photos} />}
-    </Card>
-  );
-}
+/** Enough of a job to correct its queued record by. The job itself may no longer be on the phone. */
+const jobBehind = ({ serial, jobId, customer }, pending) => ({
+  serial,
+  jobId,
+  customer,
+  pending,
+  version: pending[0].expectedVersion,
+  installations: [],
+});
 
 export default function Outbox() {
-  const { queue } = useWorkspace();
-  const { actions, finished } = useStore(queue.store);
-  const [discarding, setDiscarding] = useState(null);
-  const kept = finished.filter(({ photos }) => photos.length).reverse();
+  const { actions, finished } = useStore(useWorkspace().queue.store);
+  const { jobs } = useJobs();
+  const forms = useUnfinishedForms();
+  const [correcting, setCorrecting] = useState(null);
+  const jobOf = ({ serial }) => jobs?.find((job) => job.serial === serial);
+  const chainOf = ({ serial }) => actions.filter((action) => action.serial === serial);
+  const following = finished.filter(isPartlyUnsent);
+  const kept = finished
+    .filter((done) => isWorthReading(done) && !isPartlyUnsent(done) && !awaitsAnswer(done))
+    .reverse();
+  const pending = actions.length + following.length;
+
   return (
     <Screen title="Outbox" subtitle="Saved on this phone">
       <Page>
-        <Section title={`${actions.length} pending`}>
-          {!actions.length && <Blank icon="cloud-done-outline" title="Nothing is waiting to be sent" />}
-          {actions.map((action) => (
-            <Pending key={action.id} action={action} onDiscard={() => setDiscarding(action)} />
-          ))}
+        {forms.length > 0 && (
+          <Section title="Unfinished forms">
+            {forms.map((form) => (
+              <Unfinished key={form.id} form={form} />
+            ))}
+          </Section>
+        )}
+        <Section title={`${pending} pending`}>
+          {!pending && <Blank icon="cloud-done-outline" title="Nothing is waiting to be sent" />}
+          {actions.map((action) =>
+            action.kind === 'install' ? (
+              <PendingAction
+                key={action.id}
+                action={{ ...action, payload: asCorrected(action, chainOf(action)) }}
+                onCorrect={() => setCorrecting(jobBehind(action, chainOf(action)))}
+              />
+            ) : (
+              <PendingAction key={action.id} action={action} />
+            ),
+          )}
+          {following.map((record) =>
+            record.upload ? (
+              <PendingPhotos key={record.id} record={record} />
+            ) : (
+              <WorkCard
+                key={record.id}
+                work={record}
+                name="Already fitted"
+                icon="cloud-upload-outline"
+                tone="info"
+                text="Your supervisor is told when there is signal."
+              />
+            ),
+          )}
         </Section>
         {kept.length > 0 && (
-          <Section title="Photos kept for 7 days">
+          <Section title="Kept for 7 days">
             {kept.map((record) => (
-              <Kept key={record.id} record={record} />
+              <Kept key={record.id} record={record} job={jobOf(record)} />
             ))}
           </Section>
         )}
       </Page>
-      {discarding && (
-        <ConfirmSheet
-          title="Discard this work?"
-          message={`It will never be sent, nor will any later work on ${discarding.serial}. Photos are kept for 7 days.`}
-          action="Discard"
-          kind="danger"
-          onConfirm={() => queue.discard(discarding)}
-          onClose={() => setDiscarding(null)}
+      {correcting && (
+        <AmendSheet
+          job={jobOf(correcting) ?? correcting}
+          tooLate={!chainOf(correcting).length && jobOf(correcting)?.status !== 'installed'}
+          onClose={() => setCorrecting(null)}
         />
       )}
     </Screen>

@@ -12,7 +12,7 @@ export default function AmendSheet({ job, tooLate, onClose }) {
   const { reading = '', sealNo = '', accountNo = '', customer = job.customer } = useOwnRecord(job) ?? {};
   const given = { reading, sealNo, accountNo };
   const form = useForm({ ...given, reading: String(reading) });
-  const doubt = accountDoubt(form.values.accountNo, customer);
+  const doubt = customer && accountDoubt(form.values.accountNo, customer);
 
   async function save() {
     // An untouched reading stays a number: as text, 12.345 would be ambiguous.

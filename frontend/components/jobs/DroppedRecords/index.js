@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { Button, Notice } from '@/components/ui';
-import { isUnreadDrop } from '@/stores/queue/ledger';
+import { isUnreadDrop } from '@/stores/queue/records';
 import { dropInWords } from '../lossWords';
 
 /** The message for each record that came too late, one at a time, until it is dismissed. */

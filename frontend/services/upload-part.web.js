@@ -1,0 +1,1 @@
+export const asUpload = (bytes) => new Blob([bytes], { type: 'image/jpeg' });
