@@ -19,11 +19,25 @@ function answer(reply, status, headers) {
   return reply.code(status).headers(headers).send();
 }
 
+// A dead link would otherwise hold up the server's stop, and a live one resumes.
+function cutAtStop(app) {
+  const bodies = new Set();
+  app.addHook('onRequest', async ({ raw: body }, reply) => {
+    if (body.destroyed) return;
+    bodies.add(body);
+    reply.raw.once('close', () => bodies.delete(body));
+  });
+  app.addHook('preClose', async () => {
+    for (const body of bodies) if (!body.complete) body.destroy();
+  });
+}
+
 /** The core of tus 1.0, for the originals that a record has announced. It needs a scope of its own, to read raw bodies. */
 export function tusRoutes(app, platform, params) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (request, body, done) => done());
   app.addHook('onRequest', agreeOnVersion);
+  cutAtStop(app);
   const described = (description) => ({ schema: { params, description } });
 
   app.options(URL, { config: PUBLIC, ...described('The version of tus.') }, (request, reply) =>

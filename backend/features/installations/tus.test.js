@@ -4,14 +4,24 @@ import fc from 'fast-check';
 import { Upload } from 'tus-js-client';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { caller } from '#testing/caller.js';
+import { newInstallation } from '#testing/installation.js';
 import { announce, chunkHeaders, offsetOf, sendChunk, sendRest, uploadPath } from '#testing/originals.js';
-import { newPhoto } from '#testing/rollout.js';
+import { newPhoto, startRollout } from '#testing/rollout.js';
 import { sharedRollout, statusesOf } from '#testing/shared-rollout.js';
 import { onPostgres, startStandIn } from '#testing/stand-in.js';
 import { LEAST_PART_BYTES } from '../../routines/photos.js';
 
 const world = sharedRollout();
 const REAL_SIZE = [816, 612];
+
+/** A PATCH whose body the test writes. Without `length` it is chunked. */
+function openPatch({ url, accessToken }, path, offset, length) {
+  const headers = { ...chunkHeaders(offset), authorization: `Bearer ${accessToken}` };
+  if (length) headers['content-length'] = length;
+  const request = http.request(url + path, { method: 'PATCH', headers, agent: false });
+  onTestFinished(() => request.destroy());
+  return request.on('error', () => {});
+}
 
 async function newUpload(size = REAL_SIZE) {
   const { installer, staff, backend, meterIn } = world;
@@ -24,14 +34,7 @@ async function newUpload(size = REAL_SIZE) {
     path,
     parts,
     offset: () => offsetOf(installer, path),
-    /** A PATCH whose body the test writes. Without `length` it is chunked. */
-    open(offset, length) {
-      const headers = { ...chunkHeaders(offset), authorization: `Bearer ${installer.accessToken}` };
-      if (length) headers['content-length'] = length;
-      const request = http.request(backend.url + path, { method: 'PATCH', headers, agent: false });
-      onTestFinished(() => request.destroy());
-      return request.on('error', () => {});
-    },
+    open: (offset, length) => openPatch(installer, path, offset, length),
     async expectToFinish() {
       await sendRest(installer, path, photo);
       expect(photo.equals(await staff.get(record.photoUrls[0]))).toBe(true);
@@ -144,6 +147,21 @@ describe('an upload resumes from the byte it reached', () => {
     const [reply] = await once(paused.end(photo.subarray(100)), 'response');
     expect([reply.statusCode, reply.headers['upload-offset']]).toEqual([204, String(photo.length)]);
     await expectToFinish();
+  });
+
+  test('when the server is stopped in the middle of a body, which it does not wait for', async () => {
+    const installation = await newInstallation();
+    const server = await installation.start();
+    const { installer, meterIn } = await startRollout(server);
+    const photo = await newPhoto(...REAL_SIZE);
+    const record = await announce(installer, await meterIn('in_progress'), [photo]);
+    openPatch(installer, uploadPath(record), 0, photo.length).write(photo.subarray(0, 5000));
+    await expect.poll(() => offsetOf(installer, uploadPath(record))).toBe(5000);
+    expect(await server.stop()).toMatchObject({ code: 0 });
+
+    await installation.start();
+    await sendChunk(installer, uploadPath(record), 5000, photo.subarray(5000));
+    expect(photo.equals(await installer.get(record.photoUrls[0]))).toBe(true);
   });
 
   test('when copies of each chunk race, through two servers where there can be two', async () => {
