@@ -1,4 +1,5 @@
 import { fetchNamed, fetchPages } from './paging';
+import { keepUnchanged } from './unchanged';
 
 // A list is `{ path, params, field }`, where a row's `field` is its name, its order and its cursor. It may be
 // `newestFirst`, and `scrolled` if it is loaded a page at a time. A change costs only its own rows where the list has
@@ -9,7 +10,7 @@ const SLACK = 20;
 // Rows can commit out of order, so a few known ones are read again with the new.
 const OVERLAP = 5;
 
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const isSame = (a, b) => keepUnchanged(a, b) === a;
 const comesBefore = ({ newestFirst }, a, b) => (newestFirst ? Number(a) > Number(b) : a < b);
 
 /** The index at which the named row stands, or would. */

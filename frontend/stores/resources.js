@@ -1,5 +1,6 @@
 import { normaliseSerial } from '@rules';
 import { holds, listOf, reaches } from './lists';
+import { keepUnchanged } from './unchanged';
 
 // What a screen can show. A resource is `{ key, load, affectedBy(event, data) }`, and may be `pinned` (always on
 // the phone), `unsaved` (never on it) or `incidental` (its age is not worth a banner). The cache does the rest,
@@ -25,8 +26,8 @@ const isAboutPeople = ({ type }) => type === 'installer.updated' || type === 'or
 const concerns = (uid) => (event) => event.uid === uid || event.installerId === uid;
 const one =
   (path, params) =>
-  ({ http }) =>
-    http.get(path, params);
+  async ({ http, previous }) =>
+    keepUnchanged(previous, await http.get(path, params));
 
 export const asParams = ({ statuses, ...filter }) => ({
   ...filter,
