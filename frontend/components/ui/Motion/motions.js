@@ -6,7 +6,8 @@ const once = (milliseconds, keyframes) => ({
 const breathe = once(1800, { '50%': { opacity: 0.3 } });
 
 export const MOTIONS = {
-  breathe: { ...breathe, timing: { ...breathe.timing, animationIterationCount: 'infinite' } },
+  // An endless animation would keep the screen redrawing, and the battery draining, all day.
+  breathe: { ...breathe, timing: { ...breathe.timing, animationIterationCount: 3 } },
   pulse: once(500, { '30%': { transform: 'scale(1.15)' } }),
   slideDown: once(220, { '0%': { opacity: 0, transform: 'translateY(-40px)' } }),
   slideUp: once(180, { '0%': { transform: 'translateY(60px)' } }),
