@@ -81,8 +81,7 @@ export async function openWorkspace({ device, timing, credentials, onRenewed, on
     if (day === today) return;
     if (today) cache.outdateAll();
     today = day;
-    const jobs = cache.read(resources.jobs).data?.items;
-    queue.expire((serial) => !jobs || jobs.some((job) => job.serial === serial));
+    queue.expire();
   }
 
   await Promise.all([resources.me, resources.jobs].map(cache.restore));

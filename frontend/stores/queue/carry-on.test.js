@@ -1,10 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { DAY } from '@rules';
 import { correct, install, move, newPhoto, reread } from '#testing/rollout.js';
 import { dropInWords } from '@/components/jobs/lossWords';
 import { sentEverything, sharedField } from '@/testing/field';
 import { canResend } from './carry-on';
 import { draftOf, unfinishedForms } from './drafts';
-import { countUnsent } from './ledger';
+import { countUnsent, withoutExpired } from './ledger';
 
 const world = sharedField();
 
@@ -145,6 +146,10 @@ describe('a half-filled form', () => {
     const { phone, meter, serial, forms } = field;
     await TAKINGS[how](field);
     await expect.poll(forms).toMatchObject([{ outcome: 'stranded', payload: { sealNo: 'S-1' } }]);
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 30 * DAY });
+    const aMonthOn = withoutExpired(phone.ledger());
+    vi.useRealTimers();
+    expect(countUnsent(aMonthOn)).toBe(1);
     phone.signal.lose();
     await phone.workspace().queue.settleForm(forms()[0], { isFitted: true });
     await phone.restart();

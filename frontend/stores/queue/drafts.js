@@ -85,6 +85,10 @@ export function withFormSettled(ledger, { id, serial }, isFitted) {
   const isDraft = draftsIn(ledger).some((form) => form.id === id);
   const ended = isDraft ? withDraftEnded(ledger, serial, 'stranded') : ledger;
   return withRecord(ended, id, ({ fitted, filledAt }) =>
-    fitted ? {} : isFitted ? { fitted: { at: new Date(filledAt).toISOString() } } : { outcome: 'discarded' },
+    fitted
+      ? {}
+      : isFitted
+        ? { fitted: { at: new Date(filledAt).toISOString() } }
+        : { outcome: 'discarded', at: Date.now() },
   );
 }

@@ -3,10 +3,10 @@ import { Refusal } from '@rules';
 import { createActions } from './actions';
 import { withResent } from './carry-on';
 import { asSeen, withDraft, withDraftOpened, withFormSettled } from './drafts';
-import { afterSync, EMPTY_LEDGER, photosIn, withAction, withoutChain } from './ledger';
+import { afterSync, EMPTY_LEDGER, photosIn, withAction, withoutChain, withoutExpired } from './ledger';
 import { createOriginals } from './originals';
 import { createPhotos } from './photos';
-import { withDismissed, withFittedReported, withoutExpired, withUploadGivenUp } from './records';
+import { withDismissed, withFittedReported, withUploadGivenUp } from './records';
 
 const RECORD = 'queue';
 
@@ -88,7 +88,7 @@ export async function openQueue({ http, vault, device, timing, onAnswered }) {
     giveUpOriginals: (id) => change((ledger) => withUploadGivenUp(ledger, id)),
     dismiss: (id) => change((ledger) => withDismissed(ledger, id)),
     synced: (askedAt) => change((ledger) => afterSync(ledger, askedAt)),
-    expire: (isHeld) => change((ledger) => withoutExpired(ledger, isHeld)),
+    expire: () => change(withoutExpired),
 
     notePlace: (place) => change((ledger) => ({ ...ledger, place })),
     placeReported: ({ location }) =>

@@ -1,7 +1,7 @@
-import { ACTION_STATUS, AMENDABLE } from '@rules';
+import { ACTION_STATUS, AMENDABLE, THRESHOLDS } from '@rules';
 import { UNTRIED } from './attempts';
-import { unfinishedForms, withDraftCleared } from './drafts';
-import { finish, isPartlyUnsent } from './records';
+import { holdsWork, unfinishedForms, withDraftCleared } from './drafts';
+import { awaitsAnswer, finish, isPartlyUnsent, isUnreadDrop } from './records';
 
 // What the queue keeps on disk, as one record, and each change to it. Every function gives a new ledger.
 //   actions:  PendingActions in order:
@@ -97,6 +97,21 @@ export function afterSync(ledger, askedAt) {
   return {
     ...ledger,
     finished: ledger.finished.map((done) => (isCovered(done) ? { ...done, awaitsSync: false } : done)),
+  };
+}
+
+/** Unsent work never expires, nor does a form until it is answered for. A message stays, though its photos go. */
+export function withoutExpired(ledger) {
+  const isRecent = ({ at }) => Date.now() - at < THRESHOLDS.keptPhotosMs;
+  const staysWhole = (done) => isRecent(done) || isPartlyUnsent(done) || awaitsAnswer(done);
+  return {
+    ...ledger,
+    finished: ledger.finished.flatMap((done) =>
+      staysWhole(done) ? done : isUnreadDrop(done) ? { ...done, photos: [] } : [],
+    ),
+    drafts: Object.fromEntries(
+      Object.entries(ledger.drafts).filter(([, draft]) => holdsWork(draft) || isRecent(draft)),
+    ),
   };
 }
 

@@ -39,7 +39,6 @@ test('the status lands before the originals, which follow a restart and a reject
   const { phone, serial, photos } = await landedWithPreviews();
   expect((await world.staff.get((await recordOf(serial)).photoUrls[0])).length).toBeLessThan(5000);
   await move(world.staff, await world.staff.get(`/meters/${serial}`), 'rejected', {
-    note: 'Blurred.',
     reason: 'Blurred.',
   });
   await phone.restart(world.backend.switchboard.clear);
@@ -133,7 +132,7 @@ test('unsent originals count as unsent and never expire; the 7 days start with t
   const { queue } = phone.workspace();
   const filesAfter = async (days) => {
     vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + days * DAY });
-    await queue.expire(() => false);
+    await queue.expire();
     vi.useRealTimers();
     return fs.readdirSync(path.join(Paths.document, 'photos', installer.uid)).length;
   };

@@ -169,7 +169,7 @@ test('photos of a dropped record last 7 days; unsent ones never expire', async (
   const { queue } = phone.workspace();
   const readableAfter = async (days) => {
     vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + days * DAY });
-    await queue.expire(() => false);
+    await queue.expire();
     vi.useRealTimers();
     return (await Promise.allSettled([dropped, unsent].map(queue.readPhoto))).map(
       ({ status }) => status === 'fulfilled',

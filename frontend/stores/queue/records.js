@@ -1,5 +1,3 @@
-import { THRESHOLDS } from '@rules';
-
 // The ledger's `finished` records: work that has left the queue, kept with its photos for 7 days.
 //   outcome: `sent`, `needless` (done on another device), `dropped`, `discarded`, or `stranded` (a form whose job went)
 //   overtakenBy: on a dropped one, the step that got there first
@@ -58,18 +56,4 @@ export function uploadProgress(records, underWay) {
   );
   const sum = (part) => originals.reduce((total, original) => total + original[part], 0);
   return { photos: sum('isAwaited'), percent: Math.floor((100 * sum('sent')) / (sum('size') || 1)) };
-}
-
-/** Unsent work never expires. A message stays until it is dismissed, though its photos go. */
-export function withoutExpired(ledger, isHeld) {
-  const isRecent = ({ at }) => Date.now() - at < THRESHOLDS.keptPhotosMs;
-  return {
-    ...ledger,
-    finished: ledger.finished.flatMap((done) =>
-      isRecent(done) || isPartlyUnsent(done) ? done : isUnreadDrop(done) ? { ...done, photos: [] } : [],
-    ),
-    drafts: Object.fromEntries(
-      Object.entries(ledger.drafts).filter(([serial, draft]) => isHeld(serial) || isRecent(draft)),
-    ),
-  };
 }
