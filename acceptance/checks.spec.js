@@ -144,7 +144,7 @@ for (const [start, status] of [
       installerId: rollout.colleague.uid,
       installations: [],
     });
-    await installer.tap('See photos');
+    await installer.tap('See the record');
     await expect(installer.page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
 
     const supervisor = await open(rollout.supervisor, `/installers/${rollout.installer.uid}`);

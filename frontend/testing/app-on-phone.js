@@ -4,9 +4,18 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
 import Constants from 'expo-constants';
-import { phone } from './native-modules';
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
+import { asMultipart, phone } from './native-modules';
 import { Paths } from './native-storage';
+
+global.FormData = PhoneFormData;
+axios.interceptors.request.use((request) => {
+  if (!(request.data instanceof PhoneFormData)) return request;
+  request.headers.setContentType('multipart/form-data; boundary=between-parts');
+  return { ...request, data: asMultipart(request.data, 'between-parts') };
+});
 
 /** The whole app against the real backend, for a test file. The object fills before the first test. */
 export function appOnPhone() {

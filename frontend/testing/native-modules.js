@@ -29,6 +29,16 @@ function cached(folder, bytes) {
 export const readUri = (uri) =>
   uri.startsWith('data:') ? Buffer.from(uri.split(',')[1], 'base64') : fs.readFileSync(uri);
 
+/** What the phones' network modules make of React Native's own FormData. */
+export function asMultipart(form, boundary) {
+  const parts = form.getParts().flatMap(({ headers, string, uri }) => {
+    if (uri && !headers['content-type']) throw new Error('Binary FormData part needs a content-type header.');
+    const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    return [`--${boundary}\r\n`, ...lines, '\r\n', string ?? readUri(uri), '\r\n'];
+  });
+  return Buffer.concat([...parts, `--${boundary}--\r\n`].map((part) => Buffer.from(part)));
+}
+
 export const camera = {
   Camera: {
     requestCameraPermissionsAsync: async () => ({ granted: phone.camera !== 'denied' }),

@@ -5,13 +5,15 @@ import AmendSheet from '@/components/jobs/AmendSheet';
 import { useJobs, useUnfinishedForms } from '@/components/jobs/useJobs';
 import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
-import { Blank, Section } from '@/components/ui';
+import { AppText, Blank, Section } from '@/components/ui';
 import { asCorrected } from '@/stores/queue/ledger';
 import { awaitsAnswer, isPartlyUnsent } from '@/stores/queue/records';
 import Kept from './Kept';
 import { PendingAction, PendingPhotos } from './Pending';
 import Unfinished from './Unfinished';
 import WorkCard from './WorkCard';
+
+const NOTHING_WAITS = 'Nothing is waiting to be sent';
 
 const isWorthReading = ({ kind, outcome, photos }) =>
   photos.length > 0 || (outcome !== 'sent' && ['install', 'fail', 'amend'].includes(kind));
@@ -50,7 +52,12 @@ export default function Outbox() {
           </Section>
         )}
         <Section title={`${pending} pending`}>
-          {!pending && <Blank icon="cloud-done-outline" title="Nothing is waiting to be sent" />}
+          {!pending &&
+            (forms.length + kept.length ? (
+              <AppText tone="quiet">{NOTHING_WAITS}</AppText>
+            ) : (
+              <Blank icon="cloud-done-outline" title={NOTHING_WAITS} />
+            ))}
           {actions.map((action) =>
             action.kind === 'install' ? (
               <PendingAction

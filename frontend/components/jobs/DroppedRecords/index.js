@@ -21,7 +21,7 @@ export default function DroppedRecords() {
       text={dropInWords(first)}
     >
       {photos.length > 0 && !inOutbox && (
-        <Button small harmless kind="plain" label="See photos" onPress={() => navigation.navigate('Outbox')} />
+        <Button small harmless kind="plain" label="See the record" onPress={() => navigation.navigate('Outbox')} />
       )}
       <Button small kind="plain" label="Dismiss" onPress={() => queue.dismiss(id)} />
     </Notice>
