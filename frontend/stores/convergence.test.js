@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import fc from 'fast-check';
 import { beforeAll, expect, test, vi } from 'vitest';
@@ -9,7 +10,7 @@ import { EVERY_STEP, openScene, play, schedules } from '@/testing/schedules';
 
 const RUNS = Number(process.env.SCHEDULES ?? 12);
 const PATIENCE_MS = 60_000;
-const SEED = Number(process.env.SEED ?? 1);
+const SEED = process.env.SEED === 'fresh' ? randomInt(2 ** 31) : Number(process.env.SEED ?? 1);
 
 const world = sharedRollout({ SIGN_INS_PER_HOUR: '1000000' });
 withPhoneDisk();
@@ -35,7 +36,9 @@ const truthOf = (path, { api }) =>
 async function expectQuiet({ phone }) {
   expect(phone.session().store.getState().phase).toBe('signed_in');
   for (const { id } of phone.ledger().actions.filter(({ failed }) => failed)) await phone.workspace().queue.retry(id);
-  expect([phone.connection(), phone.ledger().actions]).toEqual(['live', []]);
+  for (const { id } of phone.uploads().filter(({ upload }) => upload.failed))
+    await phone.workspace().queue.retryOriginals(id);
+  expect([phone.connection(), phone.ledger().actions, phone.uploads()]).toEqual(['live', [], []]);
 }
 
 async function expectEqualToServer(actor) {
@@ -98,6 +101,15 @@ function expectOnlyTypedChanges({ typed }, { edits }) {
   }
 }
 
+async function expectOriginalsWhole({ originalsBySeal }, { installations }) {
+  for (const { sealNo, photoUrls, awaitedPhotos } of installations) {
+    const arrived = await Promise.all(photoUrls.map((path) => world.staff.get(path)));
+    const asText = (photos) => photos.map((bytes) => bytes.toString('base64'));
+    expect([awaitedPhotos, asText(arrived)]).toEqual([[], asText(originalsBySeal.get(sealNo.toLowerCase()))]);
+    tally('originals', arrived.length);
+  }
+}
+
 const totals = {};
 const tally = (name, count = 1) => (totals[name] = (totals[name] ?? 0) + count);
 
@@ -115,12 +127,14 @@ const everyoneAgrees = ({ alter, timeout = PATIENCE_MS } = {}) =>
         for (const actor of scene.actors) expectNothingLeaked(scene, actor, meter, meters);
         expectExactlyOnce(scene, meter);
         expectOnlyTypedChanges(scene, meter);
+        await expectOriginalsWhole(scene, meter);
         for (const event of meter.history.filter(wasDrawn)) tally(stepOf(event));
         tally('edit', meter.edits.filter(wasDrawn).length);
       }
       const { kept, recounted } = await runningTotals(world.backend);
       expect(kept).toEqual(recounted);
       tally('schedules');
+      for (const { phone } of scene.installers) tally('uploadsCut', phone.signal.uploadsCut());
       for (const { phone } of scene.installers)
         tally('dropped', phone.ledger().finished.filter(({ outcome }) => outcome === 'dropped').length);
     } finally {
@@ -132,9 +146,10 @@ test(
   'after any schedule of work and faults, every client equals the server',
   { timeout: 120_000 + RUNS * 20_000 },
   async () => {
+    console.log(`SEED=${SEED}`);
     await fc.assert(everyoneAgrees(), { seed: SEED, numRuns: RUNS + 1, examples: [[EVERY_STEP]], endOnFailure: true });
     console.log(JSON.stringify(totals));
-    expect([...Object.keys(STEPS), 'edit'].filter((step) => !totals[step])).toEqual([]);
+    expect([...Object.keys(STEPS), 'edit', 'originals', 'uploadsCut'].filter((step) => !totals[step])).toEqual([]);
   },
 );
 

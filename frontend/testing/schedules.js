@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { OPEN_STATUSES } from '@rules';
 import { caller, signIn } from '#testing/caller.js';
-import { CUSTOMER } from '#testing/rollout.js';
+import { CUSTOMER, newPhoto } from '#testing/rollout.js';
 import { tokenLasting } from '#testing/tokens.js';
 import { resources } from '@/stores/resources';
 import { startPhone } from './phone';
@@ -14,6 +15,7 @@ const ROUTES = [
   /POST \/assignments/,
   /auth\/refresh/,
   /jobs\/sync/,
+  /PATCH .*originals/,
   /GET \/(meters|dashboard|installers|pins)/,
 ];
 // Nine phones share one process with the server, and must not swamp it.
@@ -56,6 +58,17 @@ async function layOutWork(supervisor, installers, [, withdrawn, unassigned, ...a
     await supervisor.post('/assignments', { installerId: pick(installers, index).uid, meters: asAllocated(serial) });
 }
 
+/** Has the phone's installs bring one to three originals of 15 to 25 KB, which take several chunks, and keeps them. */
+function withLargePhotos({ phone }, originalsBySeal) {
+  const { install } = phone;
+  phone.install = async (serial) => {
+    const widths = [220, 290, 360].slice(originalsBySeal.size % 3);
+    const [sealNo, photos] = [randomUUID(), await Promise.all(widths.map((width) => newPhoto(width, 100)))];
+    originalsBySeal.set(sealNo, photos);
+    return install(serial, { photos, record: { sealNo } });
+  };
+}
+
 /** A new company with its people and meters, a phone for each person, and outsiders who must hear nothing of it. */
 export async function openScene({ backend, staff, register, secondStaff }, alter) {
   const [company, rival] = await Promise.all(
@@ -92,7 +105,9 @@ export async function openScene({ backend, staff, register, secondStaff }, alter
     openedAt: backend.now(),
     accepted: [],
     typed: [],
+    originalsBySeal: new Map(),
   };
+  for (const installer of installers) withLargePhotos(installer, scene.originalsBySeal);
   for (const actor of actors) {
     actor.screens = screensOf(actor, scene);
     actor.open = () => {
@@ -123,6 +138,8 @@ const FAULTS = {
   regainSignal: ({ actors }, who) => actors.forEach(({ phone }) => phone.signal.regain() && who % 2 && phone.wake()),
   dropSocket: onPhone(({ signal }) => signal.dropSockets()),
   halfOpenSocket: onPhone(({ signal }) => signal.silenceSockets()),
+  cutUpload: ({ installers }, who, what) =>
+    pick(installers, who).phone.signal.cutUploadsAfter(1 + 400 * what, 1 + 900 * who),
   delayReply: onServer('delay'),
   loseReply: onServer('loseReply'),
   failRequest: onServer('fail'),
@@ -138,12 +155,26 @@ const FAULTS = {
   restartServer: ({ backend }, who) => who % 3 === 0 && backend.restart(),
 };
 
+/** Finishes a job, and as soon as part of an original has gone, restarts the app or the server. */
+async function interruptUpload(scene, who, what) {
+  const actor = pick(scene.installers, who);
+  const { phone } = actor;
+  const job = phone.jobs().find(({ status }) => status === 'in_progress');
+  if (!job) return;
+  const cuts = phone.signal.uploadsCut();
+  phone.signal.cutUploadsAfter(9000 + 50 * what);
+  await phone.install(job.serial);
+  // The phone may have no signal, or have lost the job.
+  for (let waits = 0; waits < 100 && phone.signal.uploadsCut() === cuts; waits += 1) await sleep(3);
+  await (what % 4 ? relaunch(actor) : scene.backend.restart());
+}
+
 const weighted = (names, weight) => ({ arbitrary: fc.constantFrom(...names), weight });
 const stepName = fc.oneof(
   weighted(['fieldWork'], 5),
   weighted([...Object.keys(DAILY_WORK), 'review', 'edit'], 7),
   weighted(Object.keys(CORRECTING_WORK), 3),
-  weighted(Object.keys(FAULTS), 4),
+  weighted([...Object.keys(FAULTS), 'interruptUpload'], 5),
 );
 export const schedules = fc.array(fc.tuple(stepName, fc.nat(17), fc.nat(59)), { minLength: 30, maxLength: 50 });
 
@@ -156,9 +187,10 @@ const byInstaller = (who, whats) => whats.flatMap((what) => calmly(who, ['fieldW
 const bySupervisor = (name) => calmly(3, [name, 0, 0]);
 const byStaff = (name, what = 0) => calmly(8, [name, 0, what]);
 
-/** Takes every step once, with no fault and no race, whatever chance draws in the other schedules. */
+/** Takes every step once, with no race and no fault but cut uploads, whatever chance draws in the other schedules. */
 export const EVERY_STEP = [
   bySupervisor('edit'),
+  [['cutUpload', 2, 30]],
   // Start, undo, start, install and amend, for a record to verify. Then one to reject, and a failed visit.
   byInstaller(2, [0, 3, 0, 0, 0]),
   byStaff('review', 1),
@@ -167,11 +199,12 @@ export const EVERY_STEP = [
   byInstaller(1, [0, 1]),
   ...['release', 'pair', 'changeMeter', 'assign', 'unassign'].map(bySupervisor),
   ...['recall', 'allocate', 'withdraw', 'reinstate'].map((name) => byStaff(name)),
+  ...[0, 1].map((who) => [...byInstaller(who, [1]), ...calmly(who, ['interruptUpload', who, who])]),
 ].flat();
 
 export async function play(scene, schedule) {
   for (const [name, who, what] of schedule)
-    await { ...DAILY_WORK, ...CORRECTING_WORK, ...FAULTS, settle }[name](scene, who, what);
+    await { ...DAILY_WORK, ...CORRECTING_WORK, ...FAULTS, interruptUpload, settle }[name](scene, who, what);
   scene.backend.switchboard.clear();
   for (const { phone } of scene.actors) phone.signal.regain();
   await answers(scene);

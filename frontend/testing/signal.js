@@ -14,7 +14,22 @@ export async function startSignal(url) {
   const links = new Set();
   const chunks = [];
   const doors = [];
+  const uploadAllowances = [];
+  let uploadsCut = 0;
   let isUp = true;
+
+  /** If the next cut falls in this part of a chunk's body, passes on what comes before it and ends the link. */
+  function cutsUpload(link, bytes) {
+    const method = /^([A-Z]+) \/\S* HTTP/.exec(bytes.toString('latin1', 0, 2000))?.[1];
+    if (method) link.isUpload = method === 'PATCH' && bytes.includes('/originals/');
+    if (!link.isUpload || !uploadAllowances.length) return false;
+    uploadAllowances[0] -= bytes.length - (method ? bytes.indexOf('\r\n\r\n') + 4 : 0);
+    if (uploadAllowances[0] >= 0) return false;
+    link.silent = true;
+    link.server.write(bytes.subarray(0, uploadAllowances.shift()), () => link.phone.destroy());
+    uploadsCut += 1;
+    return true;
+  }
 
   function relay(phone) {
     const server = net.connect(Number(port), hostname);
@@ -22,7 +37,7 @@ export async function startSignal(url) {
     links.add(link);
     phone.on('data', (bytes) => {
       link.isSocket ||= bytes.includes('GET /events');
-      if (!link.silent) server.write(askingForPlainText(bytes));
+      if (!link.silent && !cutsUpload(link, bytes)) server.write(askingForPlainText(bytes));
     });
     server.on('data', (bytes) => link.silent || (chunks.push(bytes) && phone.write(bytes)));
     phone.on('error', () => {}).on('close', () => links.delete(link) && server.destroy());
@@ -53,6 +68,9 @@ export async function startSignal(url) {
     },
     lose,
     regain: () => (isUp = true),
+    /** Cuts the upload of an original in mid-body after each of these numbers of further bytes. */
+    cutUploadsAfter: (...sizes) => uploadAllowances.push(...sizes),
+    uploadsCut: () => uploadsCut,
     dropSockets: () => sockets().forEach(({ phone }) => phone.destroy()),
     /** The open sockets go silent, and neither end is told. */
     silenceSockets: () => sockets().forEach((link) => (link.silent = true)),
