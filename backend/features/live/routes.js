@@ -5,8 +5,10 @@ import { serveConnection } from './connection.js';
 // Each sweep visits a slice of the sockets, so that pings never hold up events for long.
 const SWEEP_MS = 20;
 const ROUND_MS = 2000;
+// The app pings after a beat. Waiting a little longer for that spares it a second exchange.
+const PING_AFTER_MS = LIVE_TIMING.heartbeatMs + 2000;
 
-/** Pings the sockets that have been quiet for a beat, and drops those that stay quiet for another. */
+/** Pings the sockets that have been quiet for over a beat, and drops those that stay quiet for two. */
 function startHeartbeat({ members }) {
   let round = members.values();
   return setInterval(() => {
@@ -19,7 +21,7 @@ function startHeartbeat({ members }) {
       }
       const quiet = now - member.heardAt;
       if (quiet > 2 * LIVE_TIMING.heartbeatMs) member.socket.terminate();
-      else if (quiet > LIVE_TIMING.heartbeatMs) member.socket.ping();
+      else if (quiet > PING_AFTER_MS) member.socket.ping();
     }
   }, SWEEP_MS);
 }
