@@ -11,4 +11,7 @@ export const findChromium = () =>
     (file) => file && fs.existsSync(file),
   );
 
-export const launchOptions = () => ({ executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] });
+export const launchOptions = (flags = []) => ({
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', ...flags],
+});
