@@ -174,6 +174,7 @@ export const inputs = {
       meters: seenMeters,
       replacement: serial.nullish(),
       replacementVersion: version.optional(),
+      replacementJobId: id.nullish(),
       jobId: id.nullish(),
       cancelJob: z.boolean().default(false),
       ...fromTheField,

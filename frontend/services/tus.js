@@ -11,6 +11,11 @@ export const sendChunk = (http, url, bytes, offset, size) =>
     url,
     // A copy, because axios sends the whole buffer behind a view.
     data: bytes.slice(offset, offset + size),
-    headers: { ...TUS, 'upload-offset': String(offset), 'content-type': 'application/offset+octet-stream' },
+    headers: {
+      ...TUS,
+      'upload-overlap': 'skip',
+      'upload-offset': String(offset),
+      'content-type': 'application/offset+octet-stream',
+    },
     read,
   });

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { Refusal } from '#rules';
 import { finishUpload, partsOfUpload, savePart, uploadState } from '#routines';
 import { untilUnraced } from '#platform/writes.js';
-import { refusedRecordEvents as noteEvents } from '../meters/events.js';
+import { noteEvents } from '../meters/events.js';
 import { contentHash, digestHash, readPhoto, sha256Of } from './photos.js';
 import { piecesOf, tooLong } from './pieces.js';
 
@@ -51,14 +51,21 @@ export function uploadOf({ db, cipher, live, photos }, account, { id, position }
     live.publish(noteEvents(await untilUnraced(() => run(finishUpload, photo))));
   }
 
-  /** Adds the stream `body` at `from`, and gives the offset reached. `size` is its length, where that is known. */
-  async function append(from, body, size) {
+  /**
+   * Adds the stream `body` at `from`, and gives the offset reached. `size` is its length, where that is known. With
+   * `mayOverlap` it may begin among the bytes that are already here, which are passed over.
+   */
+  async function append(from, body, { size, mayOverlap }) {
     let seen = await state();
-    let offset = from;
+    let offset = mayOverlap ? Math.max(from, seen.offset) : from;
+    let overlap = offset - from;
     if (seen.offset !== offset) throw await overtaken();
-    if (size > seen.length - offset) throw tooLong();
-    for await (const piece of piecesOf(body, size ?? seen.length - offset)) {
-      if (offset > from) seen = await state();
+    if (size > seen.length - from) throw tooLong();
+    for await (const received of piecesOf(body, size ?? seen.length - from)) {
+      const piece = received.subarray(overlap);
+      overlap -= received.length - piece.length;
+      if (!piece.length) continue;
+      if (offset > seen.offset) seen = await state();
       if (seen.offset !== offset) throw await overtaken();
       offset += piece.length;
       await (offset === seen.length ? finish : add)(seen, piece);

@@ -54,7 +54,9 @@ export function tusRoutes(app, platform, params) {
     if (type !== MEDIA_TYPE) throw new Refusal('wrong_media_type', `Send the bytes as ${MEDIA_TYPE}.`);
     if (!/^\d+$/.test(from)) throw new Refusal('bad_request', 'Upload-Offset must be a whole number of bytes.');
     const upload = uploadOf(platform, request.account, request.params);
-    const offset = await upload.append(Number(from), request.raw, size && Number(size));
+    // Browsers send a cut request again by themselves. By tus alone, all of that repeat would be wasted.
+    const mayOverlap = request.headers['upload-overlap'] === 'skip';
+    const offset = await upload.append(Number(from), request.raw, { size: size && Number(size), mayOverlap });
     return answer(reply, 204, { 'upload-offset': offset });
   });
 }

@@ -102,6 +102,25 @@ describe('the protocol', () => {
     expect(repeat).toMatchObject({ status: 409, body: { offset: photo.length } });
   });
 
+  test('passes over the bytes that it has, when a chunk says that it may overlap them', async () => {
+    const { photo, path, offset, expectToFinish } = await newUpload([200, 150]);
+    const send = (from, to) =>
+      world.installer.call('PATCH', path, photo.subarray(from, to), {
+        ...chunkHeaders(from),
+        'upload-overlap': 'skip',
+      });
+    for (const [from, to, status, reached] of [
+      [0, 500, 204, 500],
+      [100, 900, 204, 900],
+      [100, 300, 204, 900],
+      [901, 999, 409, 900],
+      [0, photo.length, 204, photo.length],
+      [0, photo.length, 204, photo.length],
+    ])
+      expect([(await send(from, to)).status, await offset()]).toEqual([status, reached]);
+    await expectToFinish();
+  });
+
   test('takes several megabytes in one body', async () => {
     const { photo, expectToFinish } = await newUpload([2400, 1800]);
     expect(photo.length).toBeGreaterThan(2 * 2 ** 20);

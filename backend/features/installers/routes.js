@@ -7,7 +7,7 @@ import { OVERSEERS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done } from '#platform/http/records.js';
 import { writeOnce } from '#platform/writes.js';
-import { refusedRecordEvents } from '../meters/events.js';
+import { noteEvents } from '../meters/events.js';
 import { activityOf, ActivityRow } from './activity.js';
 import { exportWork } from './export.js';
 import { installerProfile, requireInstaller } from './profile.js';
@@ -75,7 +75,7 @@ export default function installerRoutes(app, platform) {
           sql`select * from ${checkRefusedRecord.call({ wanted: id, moment: platform.now() })}`,
         );
         if (!concerned.length) throw new Refusal('not_found', 'That record was not found.');
-        return { result: DONE, events: refusedRecordEvents(concerned) };
+        return { result: DONE, events: noteEvents(concerned) };
       }),
   );
 }

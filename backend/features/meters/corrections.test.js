@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, test } from 'vitest';
-import { asSeen, correct, edit, move, reread } from '#testing/rollout.js';
+import { asSeen, correct, CUSTOMER, edit, move, reread } from '#testing/rollout.js';
 import { drain, everyPage, refusalOf, sharedRollout, statusesOf } from '#testing/shared-rollout.js';
 
 const world = sharedRollout();
@@ -235,4 +235,15 @@ test.each([
 ])('%s is refused in %s with %j', async (field, kind, more) => {
   const refusal = await refusalOf(correct(world.staff, kind, await world.meterIn('allocated'), more));
   expect([refusal.status, Object.keys(refusal.fields)]).toEqual([422, [field]]);
+});
+
+test('a spare that a colleague has just given a customer is not exchanged unseen', async () => {
+  const { staff, supervisor, company } = world;
+  const { serial, version } = await world.meterIn('assigned');
+  const [replacement] = await world.register(1);
+  await staff.post('/allocations', { serials: [replacement], mapOrgId: company.id });
+  await supervisor.put(`/meters/${replacement}/customer`, CUSTOMER);
+  const change = { kind: 'change_meter', reason: 'Faulty', meters: [{ serial, expectedVersion: version }] };
+  const refusal = await refusalOf(supervisor.post('/corrections', { ...change, replacement, replacementJobId: null }));
+  expect(refusal).toMatchObject({ status: 409, message: expect.stringContaining('given a job meanwhile') });
 });

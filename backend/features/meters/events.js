@@ -26,7 +26,7 @@ export function eventsFor(changes) {
 }
 
 /** The live events for a refused record that was noted or cleared, from its routine's rows. */
-export const refusedRecordEvents = (rows) =>
+export const noteEvents = (rows) =>
   rows.flatMap(({ serial, map_org_id: mapOrgId, holder, author }) => [
     { to: watchersOf({ mapOrgId, installerId: holder }), frame: { type: 'meter.noted', serial } },
     installerUpdated(author, mapOrgId),

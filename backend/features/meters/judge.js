@@ -12,7 +12,7 @@ import {
   timeIn,
 } from '#rules';
 import { checkRefusedRecord, heldSince, lastStepWhileHeld, noteRefusedRecord } from '#routines';
-import { refusedRecordEvents } from './events.js';
+import { noteEvents } from './events.js';
 import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 
 export const NOT_YOURS = 'That is not one of your meters.';
@@ -39,14 +39,14 @@ export async function overtakingStep(reader, serial) {
 export async function noteFitted({ db, live }, account, { serial, seenVersion, capturedAt, since }, at) {
   const captured = captureTime(capturedAt, since, at).at;
   const note = noteRefusedRecord.call({ wanted: serial, seen_version: seenVersion, captured, arrived: at });
-  live.publish(refusedRecordEvents(await db.as(account).query(sql`select * from ${note}`)));
+  live.publish(noteEvents(await db.as(account).query(sql`select * from ${note}`)));
 }
 
 /** An install that has landed after all answers the notes that its refusal left. */
 export async function clearNotes({ db, live }, account, ids, at) {
   for (const id of ids) {
     const cleared = checkRefusedRecord.call({ wanted: id, moment: at });
-    live.publish(refusedRecordEvents(await db.as(account).query(sql`select * from ${cleared}`)));
+    live.publish(noteEvents(await db.as(account).query(sql`select * from ${cleared}`)));
   }
 }
 
@@ -87,11 +87,14 @@ async function refuseOvertaken({ db, cipher }, account, serial, requested) {
   return new Refusal('version_changed', news && (requested > 1 ? news : `${news} Your change was not made.`));
 }
 
-function targetFault({ step }, [meter, replacement], { assignable, allocatable }) {
+function targetFault({ step, replacementJobId }, [meter, replacement], { assignable, allocatable }) {
   if (step === 'assign' && !assignable)
     return Refusal.ofField('installerId', 'Choose an active installer of your company.');
   if (step === 'allocate' && !allocatable) return Refusal.ofField('mapOrgId', 'Choose an active provider company.');
   if (step !== 'change_meter') return null;
+  // A spare keeps its version when it is given a customer.
+  if (replacementJobId !== undefined && replacementJobId !== replacement.jobId)
+    return new Refusal('version_changed', `${replacement.serial} has been given a job meanwhile. Nothing was changed.`);
   if (REWORK_STATUSES.includes(meter.status) && !assignable)
     return new Refusal('not_allowed', 'Its installer can no longer take this job. Assign it to another first.');
   return objectionToReplacement(meter, replacement);

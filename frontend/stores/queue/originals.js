@@ -13,8 +13,8 @@ const FIRST_CHUNK = 8 * KB;
 const SMALLEST_CHUNK = 4 * KB;
 // Still arrives before its timeout if the link has just fallen to 64 kbit/s.
 const LARGEST_CHUNK = 64 * KB;
-// About a second of the link, and the wait for the reply. An action never has more than one chunk ahead of it.
-const CHUNK_MS = 1400;
+// With the wait for its reply. An action never has more than one chunk ahead of it, and must land within 2 s.
+const CHUNK_MS = 1900;
 
 /** The size of the next chunk, when one of `size` took `tookMs`. */
 export const nextChunkSize = (size, tookMs) =>

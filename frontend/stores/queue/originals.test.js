@@ -178,10 +178,10 @@ test.for([
   [64, 300],
   [64, 600],
   [256, 100],
-])('at %i kbit/s, chunks settle at about a second of the link', ([kbits, roundTripMs]) => {
+])('at %i kbit/s, chunks settle at about a second and a half of the link', ([kbits, roundTripMs]) => {
   const bytesPerMs = kbits / 8;
   for (let size of [4096, 65_536]) {
     for (let sent = 0; sent < 4; sent += 1) size = nextChunkSize(size, roundTripMs + size / bytesPerMs);
-    expect(Math.abs(size / bytesPerMs - 1000)).toBeLessThan(350);
+    expect(Math.abs(size / bytesPerMs - 1500)).toBeLessThan(350);
   }
 });

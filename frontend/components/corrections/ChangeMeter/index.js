@@ -27,8 +27,15 @@ function Confirmation({ meter: liveMeter, picked, fault, hasUnsaved, onDone, onC
     [meter, replacement].every((one) => mayTake(me, one, KIND)) && !objectionToReplacement(meter, replacement);
 
   async function change(seen, reason) {
-    const { serial, version: replacementVersion, customer } = replacement;
-    await commands.correct({ kind: KIND, meters: [meter], replacement: serial, replacementVersion, reason });
+    const { serial, version: replacementVersion, jobId: replacementJobId, customer } = replacement;
+    await commands.correct({
+      kind: KIND,
+      meters: [meter],
+      replacement: serial,
+      replacementVersion,
+      replacementJobId,
+      reason,
+    });
     const outcome = [`The job for ${meter.customer.name} now has meter ${serial}.`];
     if (form.values.withdraws && !customer) {
       const spare = { serial: meter.serial, version: meter.version + 1 };

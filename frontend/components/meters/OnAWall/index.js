@@ -5,7 +5,7 @@ import { Button, Notice, Problem } from '@/components/ui';
 
 export const lateRecordInWords = ({ serial, capturedAt, arrivedAt }, clock) => ({
   title: `${serial} may already be on a wall`,
-  text: `Its record was captured ${clock.when(capturedAt)} and arrived ${clock.when(arrivedAt)}, after the job had been moved, so it was not saved.`,
+  text: `An installer’s phone recorded it as fitted ${clock.when(capturedAt)}. That arrived ${clock.when(arrivedAt)}, after the job had been moved, so no record was saved.`,
 });
 
 export function MarkChecked({ id }) {
