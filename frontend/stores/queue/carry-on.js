@@ -1,6 +1,6 @@
 import { ACTION_STATUS, OPEN_STATUSES, STEPS } from '@rules';
 import { UNTRIED } from './attempts';
-import { isForJob, isOtherJob, withDraftCleared } from './drafts';
+import { eventsSince, isForJob, isOtherJob, withDraftCleared } from './drafts';
 import { afterSending, withAction, withChangedAction, withoutChain } from './ledger';
 
 const ENDS_A_VISIT = ['install', 'fail'];
@@ -34,11 +34,18 @@ export function afterConflict(ledger, action, { meter, overtakenBy }, newId) {
   return { ...ledger, actions: ledger.actions.flatMap(behindStart) };
 }
 
+/** A visit is recorded once. Only an install still matters after a failure report, since its meter is on the wall. */
+const isSuperseded = ({ kind, seenVersion, payload }, job) =>
+  eventsSince(job, { version: seenVersion, at: Date.parse(payload.capturedAt) }).some(({ to }) =>
+    [ACTION_STATUS[kind], ACTION_STATUS.install].includes(to),
+  );
+
 /** Whether a dropped record's job has come back. `job` is its meter as the installer sees it now, if they hold it. */
-export const canResend = ({ outcome, kind, jobId, payload, photos }, job) =>
+export const canResend = ({ outcome, kind, jobId, seenVersion, payload, photos }, job) =>
   outcome === 'dropped' &&
   (kind === 'fail' || (kind === 'install' && photos.length > 0)) &&
   OPEN_STATUSES.includes(job?.status) &&
+  !isSuperseded({ kind, seenVersion, payload }, job) &&
   isForJob(job, { jobId, at: Date.parse(payload.capturedAt) });
 
 /** Puts a dropped record back in the queue, as it was captured. */

@@ -93,6 +93,26 @@ test('a dropped record keeps its corrected values, goes once when its job return
   );
 });
 
+const ENDINGS = {
+  'a failure report': ({ installer, meter }) => reportFailure(installer, meter),
+  async 'a rejected install'({ installer, meter }) {
+    await install(installer, meter);
+    await move(world.staff, await current(meter), 'rejected', { reason: 'Blurred.' });
+  },
+};
+
+test.for([
+  ['fail', 'a failure report', false],
+  ['fail', 'a rejected install', false],
+  ['install', 'a rejected install', false],
+  ['install', 'a failure report', true],
+])('a dropped %s is offered again after %s from a second device: %s', async ([step, ending, isOffered]) => {
+  const { phone, installer, meter, serial } = await overtaken(['in_progress'], [step], ENDINGS[ending]);
+  const { version } = await assignTo(installer, meter);
+  await expect.poll(() => phone.job(serial)?.version).toBe(version);
+  expect(canResend(phone.ledger().finished[0], phone.job(serial))).toBe(isOffered);
+});
+
 test('a record that the server refused is sent once it has been corrected', async () => {
   const { phone, meter, serial } = await world.inTheField(['in_progress']);
   await phone.install(serial, { record: { reading: -1 } });

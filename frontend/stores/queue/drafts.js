@@ -14,7 +14,7 @@ export const asSeen = ({ jobId, version, revision, customer, note, plannedDate }
 /** A meter can change jobs. What the first release stored names no job. */
 export const isOtherJob = (one, other) => Boolean(one?.jobId && other?.jobId && one.jobId !== other.jobId);
 
-const eventsSince = ({ history = [] }, { version, at }) =>
+export const eventsSince = ({ history = [] }, { version, at }) =>
   history.filter((event) => (version ? event.version > version : Date.parse(event.at) > at));
 
 /** Whether work that was done at the time `at`, for `jobId` if that is known, was for `job`. */

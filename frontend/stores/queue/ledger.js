@@ -81,7 +81,7 @@ export function withoutChain(ledger, action, outcome, overtakenBy) {
   const record = finish(
     { ...main, payload: asCorrected(main, chain), photos: chain.flatMap(({ photos }) => photos) },
     outcome,
-    { dismissed: outcome !== 'dropped', overtakenBy },
+    { dismissed: outcome !== 'dropped', overtakenBy, seenVersion: action.expectedVersion },
   );
   return {
     ...ledger,

@@ -1,6 +1,7 @@
 // The ledger's `finished` records: work that has left the queue, kept with its photos for 7 days.
 //   outcome: `sent`, `needless` (done on another device), `dropped`, `discarded`, or `stranded` (a form whose job went)
 //   overtakenBy: on a dropped one, the step that got there first
+//   seenVersion: on one that was not sent, the meter's version that the work began from
 //   upload: on a sent one whose originals are still to go: { installationId, sizes, awaited, attempts, failed, … }
 //   fitted: on a stranded one whose meter is on the wall: { at, isReported }
 
