@@ -97,6 +97,31 @@ test('a dropped record stays readable, and one tap sends it when its job returns
   await expect(app.text(/not saved|on a wall/)).toHaveCount(0);
 });
 
+test('a dropped record’s message leads to it past other work, and says when its job is back', async ({
+  rollout,
+  open,
+}) => {
+  const next = await rollout.meterIn('in_progress');
+  const { app, meter, serial } = await openJob({ rollout, open });
+  await app.tap('Back');
+  await app.item(`job-${next.serial}`).click();
+  await app.fillInstallation(next.serial);
+  await app.tap('Back');
+  await app.tap('Back');
+  await goOffline(app);
+  await app.item(`job-${serial}`).click();
+  await app.submitInstallation(serial);
+  await app.tap('Back');
+  await assignTo(rollout, rollout.colleague, meter);
+  await goOnline(app);
+  await app.tap('See the record');
+  await expect(app.text(`SEAL-${serial}`)).toBeInViewport({ ratio: 1 });
+
+  await app.tap('Back');
+  await assignTo(rollout, rollout.installer, meter);
+  await expect(app.text(/yours again, so you can still send it/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a form ends with a failure report, and sign-out does not warn of it', async ({ rollout, open }) => {
   const { app, meter, serial } = await openJob({ rollout, open });
   await app.fillInstallation(serial);

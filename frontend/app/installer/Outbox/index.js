@@ -7,7 +7,7 @@ import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import { AppText, Blank, Section } from '@/components/ui';
 import { asCorrected } from '@/stores/queue/ledger';
-import { awaitsAnswer, isPartlyUnsent } from '@/stores/queue/records';
+import { awaitsAnswer, isPartlyUnsent, isUnreadDrop } from '@/stores/queue/records';
 import Kept from './Kept';
 import { PendingAction, PendingPhotos } from './Pending';
 import Unfinished from './Unfinished';
@@ -28,6 +28,17 @@ const jobBehind = ({ serial, jobId, customer }, pending) => ({
   installations: [],
 });
 
+function KeptSection({ title, records, jobOf }) {
+  if (!records.length) return null;
+  return (
+    <Section title={title}>
+      {records.map((record) => (
+        <Kept key={record.id} record={record} job={jobOf(record)} />
+      ))}
+    </Section>
+  );
+}
+
 export default function Outbox() {
   const { actions, finished } = useStore(useWorkspace().queue.store);
   const { jobs } = useJobs();
@@ -36,14 +47,14 @@ export default function Outbox() {
   const jobOf = ({ serial }) => jobs?.find((job) => job.serial === serial);
   const chainOf = ({ serial }) => actions.filter((action) => action.serial === serial);
   const following = finished.filter(isPartlyUnsent);
-  const kept = finished
-    .filter((done) => isWorthReading(done) && !isPartlyUnsent(done) && !awaitsAnswer(done))
-    .reverse();
+  const readable = finished.filter((done) => isWorthReading(done) && !isPartlyUnsent(done) && !awaitsAnswer(done));
+  const kept = readable.filter((done) => !isUnreadDrop(done)).reverse();
   const pending = actions.length + following.length;
 
   return (
     <Screen title="Outbox" subtitle="Saved on this phone">
       <Page>
+        <KeptSection title="Arrived too late" records={readable.filter(isUnreadDrop)} jobOf={jobOf} />
         {forms.length > 0 && (
           <Section title="Unfinished forms">
             {forms.map((form) => (
@@ -53,7 +64,7 @@ export default function Outbox() {
         )}
         <Section title={`${pending} pending`}>
           {!pending &&
-            (forms.length + kept.length ? (
+            (forms.length + readable.length ? (
               <AppText tone="quiet">{NOTHING_WAITS}</AppText>
             ) : (
               <Blank icon="cloud-done-outline" title={NOTHING_WAITS} />
@@ -84,13 +95,7 @@ export default function Outbox() {
             ),
           )}
         </Section>
-        {kept.length > 0 && (
-          <Section title="Kept for 7 days">
-            {kept.map((record) => (
-              <Kept key={record.id} record={record} job={jobOf(record)} />
-            ))}
-          </Section>
-        )}
+        <KeptSection title="Kept for 7 days" records={kept} jobOf={jobOf} />
       </Page>
       {correcting && (
         <AmendSheet
