@@ -14,7 +14,7 @@ const TYPED = [
   range(0x20, 0x17f),
   // Yoruba's tone marks stand over dotted letters, which Unicode can only write as combining marks.
   '\u0300\u0301\u0302\u0303\u0304\u0307\u0308\u030c\u0323\u0329',
-  'ẸẹỌọṢṣǸǹḾḿ ỊịỤụṄṅ ƁɓƊɗƘƙƳƴʼ',
+  'ẸẹỌọṢṣǸǹḾḿ ỊịỤụṄṅ ƁɓƊɗƘƙƳƴʼ ƐɛƆɔƎǝ',
   '₦€–—‘’“”•…−\u202f',
 ].join('');
 // What browsers apply unasked, and tabular figures. Inter's many alternative letters are left out.
