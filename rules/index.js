@@ -11,6 +11,7 @@ export * from './people.js';
 export * from './reading.js';
 export * from './recipients.js';
 export * from './refusals.js';
+export * from './remedies.js';
 export * from './serials.js';
 export * from './sign-in.js';
 export * from './steps.js';
