@@ -1,5 +1,6 @@
 import { listInWords } from './batches.js';
 import { dayIn, shiftDay, timeIn } from './days.js';
+import { durationInWords, standingOf } from './installer-state.js';
 import { DAY, HOUR, MINUTE, THRESHOLDS } from './limits.js';
 import { inviteHasExpired } from './people.js';
 import { countOf, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from './vocabulary.js';
@@ -24,39 +25,90 @@ function silenceInWords(lastContactAt, now, timeZone) {
   return `No contact for ${plural((Date.parse(today) - Date.parse(day)) / DAY, 'day')}`;
 }
 
-/** Why an installer needs their supervisor, most urgent first: `{ kind, rank, urgent, text }`. */
-export function attentionFor(installer, now, timeZone) {
-  const { status, counts, presence, workload } = installer;
-  const held = countOf(counts, UNFINISHED_STATUSES);
-  if (status === 'disabled' && !held && !workload.refused) return [];
-  const away = status === 'active' && !presence.online;
-  const silent = !presence.lastContactAt || now - Date.parse(presence.lastContactAt) > THRESHOLDS.silentMs;
-  const reasons = [
-    ['disabled', true, status === 'disabled' && held, () => `Disabled, holds ${plural(held, 'meter')}`],
-    ['refused', true, workload.refused, () => plural(workload.refused, 'refused record')],
-    [
-      'stuck',
-      true,
-      isStuck(workload.longestStartedAt, now),
-      () => `On one job for ${spanInWords(now - Date.parse(workload.longestStartedAt))}`,
-    ],
-    [
-      'silent',
-      true,
-      away && silent && countOf(counts, OPEN_STATUSES),
-      () => silenceInWords(presence.lastContactAt, now, timeZone),
-    ],
-    ['overdue', false, workload.overdue, () => `${workload.overdue} overdue`],
-    ['rejected', false, counts.rejected, () => `${counts.rejected} rejected`],
-    ['failed', false, counts.failed, () => `${counts.failed} failed`],
-    ['undelivered', false, away && workload.undelivered, () => `${workload.undelivered} not on the phone yet`],
-    ['invite', false, inviteHasExpired(installer, now), () => 'Invite expired'],
-    ['mail', false, ['failed', 'refused'].includes(installer.inviteMail), () => 'Invite not mailed'],
-  ];
-  return reasons.flatMap(([kind, urgent, applies, text], rank) =>
-    applies ? { kind, rank, urgent, text: text() } : [],
-  );
+/** How many of today's jobs, beyond those in hand, they will not reach at their usual pace. */
+function shortfallOf({ counts, workload: { leftToday, usualVisits } }, { opens, closes }, now) {
+  if (!usualVisits) return 0;
+  const reachable = Math.ceil((usualVisits * (closes - now)) / (closes - opens));
+  return Math.max(0, leftToday - (counts.in_progress ?? 0) - reachable);
 }
+
+/** Most urgent first. */
+export const REASON_KINDS = [
+  ...['disabled', 'refused', 'handover', 'stuck', 'silent'],
+  ...['idle', 'late', 'no_work', 'behind', 'overdue', 'undelivered', 'invite', 'mail'],
+];
+const LAST_URGENT = REASON_KINDS.indexOf('silent');
+
+/** By kind: how bad it is (nothing, if it does not apply), its words, and when this spell of it began. */
+function weigh(installer, now, timeZone) {
+  const { status, counts, presence, workload } = installer;
+  const { shift, off, onDuty, silentMs, isKnown, visits, toDo, idleMs } = standingOf(installer, now, timeZone);
+  const { longestStartedAt, lastVisitAt, lastAssignedAt } = workload;
+  const silent = silentMs > THRESHOLDS.silentMs;
+  const justAssigned = now - Date.parse(lastAssignedAt) < THRESHOLDS.settingOffMs;
+  const couldStart = onDuty && !longestStartedAt && !justAssigned && !silent;
+  // A page saved by the first release does not say what is left.
+  const hasNoWork = onDuty && !toDo && 'leftToday' in workload;
+  return {
+    disabled: [
+      status === 'disabled' && countOf(counts, UNFINISHED_STATUSES),
+      (held) => `Disabled, holds ${plural(held, 'meter')}`,
+    ],
+    refused: [workload.refused, (count) => `${plural(count, 'meter')} may be on a wall`],
+    handover: [status === 'active' && off && workload.leftWhileOff, (count) => `${plural(count, 'job')} to hand over`],
+    stuck: [
+      status === 'active' && !off && isStuck(longestStartedAt, now) && counts.in_progress,
+      () => `On one job for ${spanInWords(now - Date.parse(longestStartedAt))}`,
+      longestStartedAt,
+    ],
+    silent: [silent && toDo, () => silenceInWords(presence.lastContactAt, now, timeZone), presence.lastContactAt],
+    idle: [
+      couldStart && visits && isKnown && idleMs > THRESHOLDS.idleMs && toDo,
+      (count) => `Idle with ${plural(count, 'job')} to do`,
+      lastVisitAt,
+    ],
+    late: [
+      couldStart && !visits && !presence.unsent && idleMs > THRESHOLDS.lateMs && toDo,
+      () => (isKnown ? `${durationInWords(idleMs)} late to start` : 'No start reported'),
+    ],
+    no_work: [
+      hasNoWork && shift.closes - now > THRESHOLDS.worthAssigningMs,
+      () => (visits ? 'Out of work' : 'No work today'),
+      lastVisitAt,
+    ],
+    behind: [
+      onDuty && isKnown && shortfallOf(installer, shift, now),
+      (count) => `Unlikely to finish ${plural(count, 'job')}`,
+    ],
+    overdue: [onDuty && workload.overdue, (count) => `${count.toLocaleString('en')} overdue`],
+    undelivered: [
+      onDuty && toDo && !presence.online && !justAssigned && workload.undelivered,
+      (count) => `${count.toLocaleString('en')} not on the phone yet`,
+    ],
+    invite: [inviteHasExpired(installer, now), () => 'Invite expired'],
+    mail: [['failed', 'refused'].includes(installer.inviteMail), () => 'Invite not mailed'],
+  };
+}
+
+/**
+ * Every reason that applies, most urgent first: `{ kind, rank, urgent, level, text, handled }`. A supervisor's mark,
+ * `handled`, holds until its time, unless the level has risen or a new spell has begun.
+ */
+export function reasonsFor(installer, now, timeZone) {
+  const weighed = weigh(installer, now, timeZone);
+  return REASON_KINDS.flatMap((kind, rank) => {
+    const [weight, inWords, since] = weighed[kind];
+    if (!weight) return [];
+    const level = Number(weight);
+    const holds = (mark) => now < Date.parse(mark.until) && level <= mark.level && !(since > mark.at);
+    const handled = installer.handled?.find((mark) => mark.kind === kind && holds(mark)) ?? null;
+    return { kind, rank, urgent: rank <= LAST_URGENT, level, text: inWords(level), handled };
+  });
+}
+
+/** Why an installer needs their supervisor now. */
+export const attentionFor = (installer, now, timeZone) =>
+  reasonsFor(installer, now, timeZone).filter(({ handled }) => !handled);
 
 /** What a supervisor should know before taking meters from their holders. `holdings` are `[holder, meters]` pairs. */
 export function handoverWarnings(holdings) {

@@ -1,4 +1,4 @@
-import { GIVEN, ROLES, VERDICTS } from '#rules';
+import { GIVEN, ROLES, VERDICTS, VISIT_OUTCOMES } from '#rules';
 import { CALLER_SEES, defineRoutine } from './define.js';
 import { RECIPIENTS } from './notices.js';
 import { claimPhotos } from './photos.js';
@@ -45,6 +45,7 @@ const PLAN = {
 const gives = (field) => stepIs(({ sets }) => sets?.[field] === GIVEN);
 const IS_EXCHANGE = stepIs(({ toByOther }) => toByOther);
 const IS_REVIEW = stepIs(({ to }) => VERDICTS.includes(to));
+const ENDS_VISIT = stepIs(({ to, corrects }) => VISIT_OUTCOMES.includes(to) && !corrects);
 const IS_FIELD_WORK = stepIs(({ by }) => by.includes('installer'));
 
 const CHECK_REQUEST = `
@@ -154,12 +155,15 @@ const RECORD_EVENTS = `
 
 const NOTE_CONTACT = `
   if ${IS_FIELD_WORK} then
-    insert into phones as p (uid, org_id, last_contact_at, location, located_at)
-    values (actor_uid(), actor_org(), moment, sealed_location, located)
+    insert into phones as p (uid, org_id, last_contact_at, location, located_at, visited_at, visited_job_id)
+    values (actor_uid(), actor_org(), moment, sealed_location, located,
+      case when ${ENDS_VISIT} then least(captured, moment) end, meter.job_id)
     on conflict (uid) do update set
       last_contact_at = greatest(p.last_contact_at, moment),
       location = case when located >= coalesce(p.located_at, '-infinity') then sealed_location else p.location end,
-      located_at = greatest(p.located_at, located);
+      located_at = greatest(p.located_at, located),
+      visited_job_id = case when excluded.visited_at >= coalesce(p.visited_at, '-infinity') then meter.job_id else p.visited_job_id end,
+      visited_at = greatest(p.visited_at, excluded.visited_at);
   end if;`;
 
 /**

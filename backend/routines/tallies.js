@@ -4,6 +4,7 @@ import { defineTrigger, literal } from './define.js';
 // Every upsert is sorted, and the tables are always written in the same order: otherwise two changes could deadlock.
 
 const IS_WORK = `to_status = any (${literal([...VISIT_OUTCOMES, ...VERDICTS])}) and correction is null`;
+const STARTED = `sum(case status when 'in_progress' then step else 0 end)`;
 
 export const countMeters = defineTrigger(
   'count_meters',
@@ -27,11 +28,12 @@ begin
   on conflict (installer_id, map_org_id, status, slot) do update set count = c.count + excluded.count;
 
   insert into open_job_counts as c
-  select map_org_id, installer_id, coalesce(planned_date, 'infinity'), delivered_at is not null, sum(step)
+  select map_org_id, installer_id, coalesce(planned_date, 'infinity'), delivered_at is not null, sum(step), ${STARTED}
   from (select *, 1 as step from unnest(added) union all select *, -1 from unnest(removed)) m
   where status = any (${literal(OPEN_STATUSES)})
-  group by 1, 2, 3, 4 having sum(step) <> 0 order by 1, 2, 3, 4
-  on conflict (map_org_id, installer_id, planned_date, delivered) do update set count = c.count + excluded.count;
+  group by 1, 2, 3, 4 having sum(step) <> 0 or ${STARTED} <> 0 order by 1, 2, 3, 4
+  on conflict (map_org_id, installer_id, planned_date, delivered)
+    do update set count = c.count + excluded.count, started = c.started + excluded.started;
   return null;
 end `,
 );

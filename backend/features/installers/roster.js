@@ -1,6 +1,8 @@
 import sql, { empty } from 'sql-template-tag';
-import { dayIn, everyStatus } from '#rules';
-import { PROFILE_COLUMNS, profileTables, toProfile } from '../users/profiles.js';
+import { dayIn, everyStatus, isOff, momentAt, shiftDay, THRESHOLDS, USUAL_HOURS, VISIT_OUTCOMES } from '#rules';
+import { openDetails } from '../jobs/rows.js';
+import { nameIn, personOf, PROFILE_COLUMNS, profileTables, toProfile } from '../users/profiles.js';
+import { countLeftOn } from './left-today.js';
 
 const OWN = sql`map_org_id = u.org_id and installer_id = u.uid`;
 
@@ -9,26 +11,83 @@ const CURRENT = sql`(select *, false as former from users where role = 'installe
 // Where the reader can still see the person, the name and status are today's.
 const FORMER = sql`(
   select uid, f.org_id, coalesce(now.role, 'installer') as role, coalesce(now.status, 'active') as status,
-    coalesce(now.person, f.person) as person, false as notify_enabled, left_at as invited_at, null as invite_mail, true as former
+    coalesce(now.person, f.person) as person, false as notify_enabled, left_at as invited_at, null as invite_mail,
+    null::date as off_until, true as former
   from former_members f left join users now using (uid) where was_installer)`;
 
-const selectWhere = (people, condition, today) => sql`
-  select ${PROFILE_COLUMNS}, u.former, p.last_contact_at, p.unsent, p.unsent_reported_at, jobs.*,
+const PACE_DAYS = 14;
+
+// Only running totals and single index probes, so that a row costs the same however much its installer holds.
+const selectWhere = (people, condition, { now, today, dawn }) => sql`
+  select ${PROFILE_COLUMNS}, u.former, o.working_hours, p.last_contact_at, p.unsent, p.unsent_reported_at, p.visited_at,
+    jobs.*, visits.*, in_hand.started_at as latest_started_at,
     exists (select from connected_phones c where c.uid = u.uid) as online,
     (select json_object_agg(status, count) from meter_counts where ${OWN}) as counts,
-    (select count from work_tallies where ${OWN} and measure = 'installed' and day = ${today}) as done_today,
     (select min(started_at) from meters where ${OWN} and status = 'in_progress') as longest_started_at,
-    (select count(*) from refused_records where ${OWN} and checked_at is null) as refused
-  from ${profileTables(people)}, lateral (
-    select sum(count) filter (where planned_date < ${today}) as overdue, sum(count) filter (where planned_date = ${today}) as due_today,
+    (select max(at) from status_events where ${OWN} and to_status = 'assigned') as last_assigned_at,
+    (select count(*) from refused_records where ${OWN} and checked_at is null) as refused,
+    (select details from job_revisions
+      where job_id = coalesce(in_hand.job_id, case when p.visited_at >= ${dawn} then p.visited_job_id end)
+      order by revision desc limit 1) as details,
+    (select json_agg(json_build_object('kind', kind, 'level', level, 'until', until, 'at', at,
+        'by', encode(${personOf('h.by_uid')}, 'hex')) order by kind)
+      from handled_reasons h where ${OWN} and until > ${now}) as handled
+  from ${profileTables(people)} left join lateral (
+    select started_at, job_id from meters where ${OWN} and status = 'in_progress' order by started_at desc limit 1
+  ) in_hand on true, lateral (
+    select ${countLeftOn(today)} as left_today, ${countLeftOn(sql`u.off_until`)} as left_while_off,
+      sum(count) filter (where planned_date < ${today}) as overdue,
+      sum(count - started) filter (where planned_date = 'infinity') as undated,
       sum(count) filter (where not delivered) as undelivered
-    from open_job_counts where ${OWN}
-  ) jobs
+    from open_job_counts where ${OWN} and count > 0
+  ) jobs, lateral (
+    select sum(count) filter (where day = ${today} and measure = 'installed') as done_today,
+      sum(count) filter (where day = ${today} and measure = 'failed') as failed_today,
+      sum(count) filter (where day < ${today}) as earlier_visits,
+      count(distinct day) filter (where day < ${today}) as earlier_days
+    from work_tallies
+    where ${OWN} and measure = any (${VISIT_OUTCOMES}) and day between ${shiftDay(today, -PACE_DAYS)} and ${today}
+  ) visits
   where ${condition}`;
 
-const toInstaller = (cipher, row) => ({
+/** A job's area, or else what follows the street in its address. */
+function placeOf({ area, address }) {
+  const parts = address?.split(/\s*[,\n]\s*/).filter((part) => /\p{L}{3}/u.test(part)) ?? [];
+  return area || parts.slice(1).find((part) => !/\d/.test(part)) || parts[0] || null;
+}
+
+function toWorkload(cipher, row, today) {
+  const [doneToday, failedToday, leftToday] = [row.done_today ?? 0, row.failed_today ?? 0, row.left_today ?? 0];
+  return {
+    doneToday,
+    failedToday,
+    leftToday,
+    plannedToday: doneToday + failedToday + leftToday,
+    undated: row.undated ?? 0,
+    leftWhileOff: isOff({ offUntil: row.off_until }, today) ? (row.left_while_off ?? 0) : 0,
+    overdue: row.overdue ?? 0,
+    undelivered: row.undelivered ?? 0,
+    refused: row.refused,
+    longestStartedAt: row.longest_started_at,
+    latestStartedAt: row.latest_started_at,
+    lastVisitAt: row.visited_at,
+    lastAssignedAt: row.last_assigned_at,
+    place: placeOf(openDetails(cipher, row)),
+    usualVisits: row.earlier_days >= THRESHOLDS.leastSample ? row.earlier_visits / row.earlier_days : null,
+  };
+}
+
+const toMark = (cipher, { by, until, at, ...mark }) => ({
+  ...mark,
+  until: new Date(until).toISOString(),
+  at: new Date(at).toISOString(),
+  byName: nameIn(cipher, by && Buffer.from(by, 'hex')),
+});
+
+const toInstaller = (cipher, row, today) => ({
   ...toProfile(cipher, row),
   former: row.former,
+  workingHours: row.working_hours ?? USUAL_HOURS,
   counts: everyStatus(row.counts),
   presence: {
     online: row.online && !row.former,
@@ -36,19 +95,16 @@ const toInstaller = (cipher, row) => ({
     unsent: row.unsent ?? 0,
     unsentReportedAt: row.unsent_reported_at,
   },
-  workload: {
-    doneToday: row.done_today ?? 0,
-    plannedToday: (row.done_today ?? 0) + (row.due_today ?? 0),
-    overdue: row.overdue ?? 0,
-    undelivered: row.undelivered ?? 0,
-    refused: row.refused,
-    longestStartedAt: row.longest_started_at,
-  },
+  workload: toWorkload(cipher, row, today),
+  handled: (row.handled ?? []).map((mark) => toMark(cipher, mark)),
 });
 
-async function select({ db, cipher, now }, account, people, condition) {
-  const rows = await db.as(account).query(selectWhere(people, condition, dayIn(now(), account.timeZone)));
-  return rows.map((row) => toInstaller(cipher, row));
+async function select(platform, account, people, condition) {
+  const now = platform.now();
+  const today = dayIn(now, account.timeZone);
+  const dawn = new Date(momentAt(today, '00:00', account.timeZone));
+  const rows = await platform.db.as(account).query(selectWhere(people, condition, { now, today, dawn }));
+  return rows.map((row) => toInstaller(platform.cipher, row, today));
 }
 
 export function listInstallers(platform, account, { mapOrgId, uids, cursor, limit }) {

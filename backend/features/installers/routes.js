@@ -1,18 +1,20 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { fields, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
+import { fields, inputs, REASON_KINDS, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
 import { checkRefusedRecord } from '#routines';
 import { commaList } from '#platform/http/comma-list.js';
-import { OVERSEERS } from '#platform/http/guard.js';
+import { OVERSEERS, SUPERVISORS } from '#platform/http/guard.js';
 import { FIRST_ID, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done } from '#platform/http/records.js';
 import { writeOnce } from '#platform/writes.js';
 import { noteEvents } from '../meters/events.js';
 import { activityOf, ActivityRow } from './activity.js';
 import { exportWork } from './export.js';
+import { markHandled, unmarkHandled } from './handled.js';
+import { Installer } from './installer-schema.js';
 import { installerProfile, requireInstaller } from './profile.js';
 import { listInstallers } from './roster.js';
-import { Installer, InstallerProfile } from './schemas.js';
+import { InstallerProfile } from './schemas.js';
 
 const params = z.object({ uid: fields.id });
 // For staff, the company at which to see someone who has worked for several.
@@ -65,6 +67,19 @@ export default function installerRoutes(app, platform) {
     const workbook = await exportWork(platform, request.account, request.params.uid, request.query);
     return reply.type(XLSX_TYPE).header('content-disposition', 'attachment; filename="work.xlsx"').send(workbook);
   });
+
+  const ofReason = (schema) => ({
+    config: SUPERVISORS,
+    schema: { params: params.extend({ kind: z.enum(REASON_KINDS) }), response: { 200: Done }, ...schema },
+  });
+
+  app.put('/installers/:uid/handled/:kind', ofReason({ body: inputs.handled }), (request) =>
+    markHandled(platform, request.account, request.params, request.body),
+  );
+
+  app.delete('/installers/:uid/handled/:kind', ofReason(), (request) =>
+    unmarkHandled(platform, request.account, request.params),
+  );
 
   app.post(
     '/refused-records/:id/checked',

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { audience, everyStatus, foldText, Refusal } from '#rules';
+import { audience, everyStatus, foldText, overseersOf, Refusal, USUAL_HOURS } from '#rules';
 import { toPage } from '#platform/http/paging.js';
 import { writeOnce } from '#platform/writes.js';
 import { endSessions } from '../auth/sessions.js';
@@ -19,7 +19,7 @@ export const companyCounts = (condition = sql`true`) => sql`(
     select status, sum(count) as count from meter_counts where installer_id = nobody() and ${condition} group by 1
   ) totals)`;
 
-const organisationUpdated = (id) => ({ to: [audience.staff], frame: { type: 'organisation.updated', id } });
+const organisationUpdated = (id, to = [audience.staff]) => ({ to, frame: { type: 'organisation.updated', id } });
 
 export async function listOrganisations({ db, cipher }, account, { cursor, limit }) {
   const rows = await db.as(account).query(
@@ -32,6 +32,7 @@ export async function listOrganisations({ db, cipher }, account, { cursor, limit
     ...toOrganisation(cipher, row),
     counts: everyStatus(row.counts),
     installers: row.installers,
+    workingHours: row.working_hours ?? USUAL_HOURS,
   });
   return toPage(rows, limit, ({ id }) => id, withProgress);
 }
@@ -72,4 +73,12 @@ export const changeCompany = (platform, account, id, { name, active }) =>
       result: toOrganisation(cipher, row),
       events: [...uids.map((uid) => ({ account: uid })), organisationUpdated(id)],
     };
+  });
+
+export const setWorkingHours = (platform, account, id, hours) =>
+  writeOnce(platform, account, async (tx) => {
+    const changed = await tx.query(sql`
+      update organisations set working_hours = ${JSON.stringify(hours)} where id = ${id} and type = 'map' returning id`);
+    if (!changed.length) throw new Refusal('not_found', 'That company was not found.');
+    return { result: hours, events: [organisationUpdated(id, overseersOf(id))] };
   });

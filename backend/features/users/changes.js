@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { mayCorrect, mayManage, plural, Refusal, UNFINISHED_STATUSES } from '#rules';
+import { dayIn, mayCorrect, mayManage, plural, Refusal, shiftDay, UNFINISHED_STATUSES } from '#rules';
 import { DONE } from '#platform/http/records.js';
 import { installerUpdated } from '#platform/live/presence.js';
 import { writeOnce } from '#platform/writes.js';
@@ -8,6 +8,7 @@ import { ADDRESS_TAKEN, checkRoleFits, mailInvite, renewInvite, requireActive } 
 import { findProfile, sealPerson } from './profiles.js';
 
 const UNIQUE_VIOLATION = '23505';
+const MOST_DAYS_OFF = 366;
 
 async function lockManaged(platform, tx, account, uid) {
   // Staff are locked too, so that the last two cannot disable each other at once.
@@ -43,9 +44,11 @@ async function move({ now }, tx, user, { role, orgId }) {
   if (count)
     throw Refusal.ofField(field, `${user.displayName} holds ${plural(count, 'unfinished job')}. Reassign them first.`);
   await tx.query(rememberMember(user.uid, now()));
-  await tx.service.query(sql`update users set role = ${role}, org_id = ${orgId} where uid = ${user.uid}`);
+  await tx.service.query(
+    sql`update users set role = ${role}, org_id = ${orgId}, off_until = null where uid = ${user.uid}`,
+  );
   await tx.service.query(sql`
-    update phones set org_id = ${orgId}, location = null, located_at = null where uid = ${user.uid}`);
+    update phones set org_id = ${orgId}, location = null, located_at = null, visited_at = null where uid = ${user.uid}`);
 }
 
 const savePerson = ({ cipher }, tx, person) =>
@@ -62,6 +65,14 @@ const enable = (uid, at) => sql`
   update users set status = case when activated_at is null then 'invited' else 'active' end, invited_at = ${at}
   where uid = ${uid}`;
 
+function setOff({ now }, tx, account, { uid, role, offUntil }) {
+  const today = dayIn(now(), account.timeZone);
+  if (offUntil && role !== 'installer') throw Refusal.ofField('offUntil', 'Only an installer can be marked as off.');
+  if (offUntil && (offUntil < today || offUntil > shiftDay(today, MOST_DAYS_OFF)))
+    throw Refusal.ofField('offUntil', 'The last day off is today, or within a year from now.');
+  return tx.service.query(sql`update users set off_until = ${offUntil} where uid = ${uid}`);
+}
+
 export const changeUser = (platform, account, uid, change, appUrl) =>
   writeOnce(platform, account, async (tx) => {
     const user = await lockManaged(platform, tx, account, uid);
@@ -76,6 +87,7 @@ export const changeUser = (platform, account, uid, change, appUrl) =>
 
     if (changes('role', 'orgId')) await move(platform, tx, user, wanted);
     if (changes('displayName', 'email', 'phone')) await savePerson(platform, tx, wanted);
+    if (changes('offUntil')) await setOff(platform, tx, account, wanted);
     if (change.status === 'active' && user.status === 'disabled') await tx.query(enable(uid, platform.now()));
     if (change.status === 'disabled') {
       await keepLastStaff(tx, user, 'status', 'disabled');

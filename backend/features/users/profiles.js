@@ -2,7 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 import { inviteExpiry, Refusal } from '#rules';
 
 export const PROFILE_COLUMNS = sql`u.uid, u.org_id, u.role, u.status, u.person, u.notify_enabled, u.invited_at,
-  u.invite_mail, o.name as org_name, p.location`;
+  u.invite_mail, u.off_until, o.name as org_name, p.location`;
 
 export const profileTables = (users = sql`users`) =>
   sql`${users} u join organisations o on o.id = u.org_id left join phones p on (p.uid, p.org_id) = (u.uid, u.org_id)`;
@@ -23,6 +23,7 @@ export const toProfile = (cipher, row) => ({
   status: row.status,
   inviteExpiresAt: row.status === 'invited' ? inviteExpiry(row.invited_at) : null,
   inviteMail: row.status === 'invited' ? row.invite_mail : null,
+  offUntil: row.off_until,
   pushToken: null,
   notifyEnabled: row.notify_enabled,
   lastLocation: cipher.open('location', row.location),
