@@ -62,6 +62,10 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
     'GET /organisations': [OVERSEERS, { query: page }],
     'POST /organisations': [STAFF, { body: { name: 'New' } }],
     'PATCH /organisations/:id': [STAFF, { params: { id: company.id }, body: { name: 'Renamed' } }],
+    'PUT /organisations/:id/working-hours': [
+      OVERSEERS,
+      { params: { id: company.id }, body: { days: [1, 6], from: '07:00', to: '15:00' } },
+    ],
     'GET /batches': [STAFF, { query: page }],
     'POST /batches': [STAFF, { body: { manufacturer: 'V', reference: '1', model: 'V', serials: ['NEW0001'] } }],
     'POST /batches/check': [STAFF, { body: { serials: ['NEW0001'] } }],
@@ -139,6 +143,11 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
     'GET /installers/:uid': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
     'GET /installers/:uid/activity': [OVERSEERS, { params: { uid }, query: page }],
     'GET /installers/:uid/work.xlsx': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
+    'PUT /installers/:uid/handled/:kind': [
+      SUPERVISORS,
+      { params: { uid, kind: 'idle' }, body: { level: 1, until: new Date(Date.now() + 3_600_000).toISOString() } },
+    ],
+    'DELETE /installers/:uid/handled/:kind': [SUPERVISORS, { params: { uid, kind: 'idle' } }],
     'POST /refused-records/:id/checked': [OVERSEERS, { params: { id: refusedId } }],
     'GET /dashboard': [OVERSEERS],
     'GET /notifications': [EVERYONE, { query: page }],

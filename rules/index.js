@@ -3,6 +3,7 @@ export * from './batches.js';
 export * from './capture.js';
 export * from './days.js';
 export * from './evidence.js';
+export * from './installer-state.js';
 export * from './jobs.js';
 export * from './limits.js';
 export * from './live.js';
@@ -20,6 +21,7 @@ export * from './track-record.js';
 export * from './transitions.js';
 export * from './visibility.js';
 export * from './vocabulary.js';
+export * from './working-time.js';
 
 // Named, so that the app loads the libraries behind these only when it first needs one.
 export { fields, inputs, parseInput, refusalOf } from './inputs.js';

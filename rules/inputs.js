@@ -69,6 +69,7 @@ const location = z
   .transform((fix) => (isNowhere(fix) ? null : fix))
   .nullish();
 const day = z.iso.date('Choose a real date.').regex(/^2\d{3}/, 'Choose a date from the year 2000 on.');
+const timeOfDay = z.string('Choose a time.').regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Give the time as in 08:30.');
 
 const reading = z
   .union([z.number(), z.string().max(40)], 'Enter the reading, even if it is 0.')
@@ -149,7 +150,19 @@ export const inputs = {
     displayName: text('name').optional(),
     email: newEmail.optional(),
     orgId: id.optional(),
+    offUntil: day.nullish(),
   }),
+  workingHours: z
+    .object({
+      days: z
+        .array(z.literal([1, 2, 3, 4, 5, 6, 7], 'Days run from 1, Monday, to 7.'), 'Choose the working days.')
+        .min(1, 'Choose at least one day.')
+        .overwrite((days) => [...new Set(days)].sort()),
+      from: timeOfDay,
+      to: timeOfDay,
+    })
+    .refine(({ from, to }) => from < to, { path: ['to'], error: 'Work must end after it starts, on the same day.' }),
+  handled: z.object({ until: moment, level: z.int32().min(1) }),
   ownSettings: z.object({
     notifyEnabled: z.boolean().optional(),
     pushToken: text('push token', 1024).nullish(),

@@ -109,6 +109,20 @@ export function createCommands({ http, writes, cache }) {
       () => 'Changing the company',
       (id, change) => writes.patch(`/organisations/${id}`, change),
     ),
+    setWorkingHours: changing(
+      () => 'Saving the working hours',
+      (id, hours) => writes.put(`/organisations/${id}/working-hours`, hours),
+    ),
+    markHandled: changing(
+      () => 'Marking as handled',
+      (uid, { kind, level }, until) => writes.put(`/installers/${uid}/handled/${kind}`, { level, until }),
+      (done, uid) => ofPerson({ uid }),
+    ),
+    unmarkHandled: changing(
+      () => 'Undoing “Handled”',
+      (uid, { kind }) => writes.delete(`/installers/${uid}/handled/${kind}`),
+      (done, uid) => ofPerson({ uid }),
+    ),
     invite: changing(
       ({ email }) => `Inviting ${email}`,
       (person) => writes.post('/users', person),

@@ -167,7 +167,9 @@ export const resources = {
     key: ['installer', uid, days, mapOrgId].filter(Boolean).join(' '),
     load: one(`/installers/${encodeURIComponent(uid)}`, { days, mapOrgId }),
     affectedBy: (event) =>
-      concerns(uid)(event) || ['installed', 'failed', 'verified', 'rejected'].includes(event.status),
+      concerns(uid)(event) ||
+      event.type === 'organisation.updated' ||
+      ['installed', 'failed', 'verified', 'rejected'].includes(event.status),
     canWait: (event) => !concerns(uid)(event),
   }),
 

@@ -92,6 +92,8 @@ async function play(history, name) {
       const timed = start.trusted && believed && claimed >= start.captured;
       const minutes = timed ? (claimed - start.captured) / MINUTE : null;
       note((await install(holder, meter, { ...fix, capturedAt })).meter, { fix, first, minutes });
+      // An install that lands answers its installer's earlier ones that came too late.
+      refused.splice(0, Infinity, ...refused.filter((late) => late.serial !== serial || late.by !== holder));
     } else if (status === 'installed') {
       const review = step.choice < 2 ? 'verified' : 'rejected';
       having(log, { serial }).at(-1).review = review;
@@ -135,6 +137,8 @@ function recountRow({ meters, log, refused, now }, by) {
   const visits = having(log, { by }).filter(({ fix }) => fix);
   const newest = visits.toSorted((a, b) => a.captured - b.captured).at(-1);
   const doneToday = having(visits, { to: 'installed', day: today }).length;
+  const failedToday = having(log, { by, to: 'failed', day: today }).length;
+  const leftToday = open.filter((job) => job.status === 'in_progress' || job.plannedDate <= today).length;
   return {
     uid: by.uid,
     counts: countsOf(held),
@@ -142,7 +146,9 @@ function recountRow({ meters, log, refused, now }, by) {
     presence: { online: false, lastContactAt: newest ? iso(visits.at(-1).at) : null },
     workload: {
       doneToday,
-      plannedToday: doneToday + having(open, { plannedDate: today }).length,
+      failedToday,
+      leftToday,
+      plannedToday: doneToday + failedToday + leftToday,
       overdue: open.filter(({ plannedDate }) => plannedDate && plannedDate < today).length,
       undelivered: having(open, { delivered: false }).length,
       refused: having(refused, { by, status: 409 }).length,

@@ -1,28 +1,10 @@
 import * as z from 'zod';
-import { Counts, DayCount, Flags, Meter, RefusedRecord, UserProfile } from '#platform/http/records.js';
+import { DayCount, Flags, Meter, RefusedRecord } from '#platform/http/records.js';
 import { ActivityRow } from './activity.js';
+import { Installer } from './installer-schema.js';
 
 const text = z.string();
 const number = z.number();
-
-export const Installer = UserProfile.extend({
-  former: z.boolean().describe('They no longer install for this company.'),
-  counts: Counts,
-  presence: z.object({
-    online: z.boolean(),
-    lastContactAt: text.nullable(),
-    unsent: number,
-    unsentReportedAt: text.nullable(),
-  }),
-  workload: z.object({
-    doneToday: number,
-    plannedToday: number,
-    overdue: number,
-    undelivered: number,
-    refused: number,
-    longestStartedAt: text.nullable(),
-  }),
-});
 
 const TrackRecord = z.object({
   installs: number,

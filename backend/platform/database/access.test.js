@@ -40,6 +40,7 @@ const VISIBLE = {
   meter_counts: ['true', COMPANY, 'installer_id = :uid'],
   open_job_counts: ['true', COMPANY, 'false'],
   work_tallies: ['true', COMPANY, 'false'],
+  handled_reasons: ['true', COMPANY, 'false'],
   notifications: Array(3).fill('to_uid = :uid'),
   idempotency_keys: Array(3).fill('uid = :uid'),
 };
@@ -57,6 +58,8 @@ beforeAll(async () => {
     const start = { to: 'in_progress', expectedVersion: version };
     await crew.installer.post(`/meters/${serial}/transitions`, start, { 'idempotency-key': serial });
     await crew.installer.listen();
+    const mark = { level: 1, until: new Date(Date.now() + 3_600_000).toISOString() };
+    await (crew.supervisor ?? supervisor).put(`/installers/${crew.installer.uid}/handled/idle`, mark);
   }
   const mover = await world.join('Mo Mover', 'installer', world.rival.id);
   await world.staff.patch(`/users/${mover.uid}`, { orgId: world.company.id });

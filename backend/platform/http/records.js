@@ -20,6 +20,8 @@ export const Organisation = z.object({
   createdAt: text,
 });
 
+export const WorkingHours = z.object({ days: z.array(number).describe('1 is Monday.'), from: text, to: text });
+
 export const UserProfile = z.object({
   uid: text,
   orgId: text,
@@ -31,6 +33,7 @@ export const UserProfile = z.object({
   status: z.enum(['invited', 'active', 'disabled']),
   inviteExpiresAt: maybeText,
   inviteMail: z.enum(['sent', 'failed', 'refused']).nullable().describe('Null while it is not known.'),
+  offUntil: maybeText.optional().describe('An installer’s last day off, which may have passed.'),
   pushToken: maybeText.describe('That of the device which asks. Shown only to its owner.'),
   notifyEnabled: z.boolean(),
   lastLocation: z.object({ lat: number, lng: number, accuracyM: number.nullable(), at: text }).nullable(),
