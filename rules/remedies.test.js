@@ -12,3 +12,7 @@ test.each([
 ])('the remedy for a %s job with the reason %s is %s', (status, reason, label) => {
   expect(remedyFor({ status, reason })?.label).toBe(label);
 });
+
+test('an address that has been corrected only needs assigning again', () => {
+  expect(remedyFor({ status: 'failed', reason: 'address_not_found', placeChanged: true }).kind).toBe('assign_again');
+});

@@ -64,3 +64,34 @@ export const evidenceSeen = defineRoutine({
       from meters m join jobs j on j.id = m.job_id where m.serial = wanted and ${CALLER_SEES};
     end`,
 });
+
+/**
+ * The sealed person whose van a reassigned meter was last known to be in: whoever last worked on it, or else took it
+ * from Stock. Null once that is its holder, or if they left it on a wall. A start that was undone proves nothing.
+ */
+export const carrierOf = defineRoutine({
+  name: 'carrier_of',
+  takes: { wanted: 'text' },
+  returns: 'bytea',
+  roles: ROLES,
+  settings: 'stable',
+  body: `
+    begin
+      return (
+        select coalesce(
+          (select person from users where uid = had.installer_id and org_id = m.map_org_id),
+          (select person from former_members where uid = had.installer_id and org_id = m.map_org_id)
+        )
+        from meters m, lateral (
+          select e.installer_id, e.to_status from status_events e
+          where e.serial = wanted and (e.previous_installer_id is null or e.by_uid = e.installer_id and not exists (
+            select from status_events undo
+            where undo.serial = wanted and undo.version in (e.version, e.version + 1) and undo.correction = 'undo_start'
+          ))
+          order by e.version desc limit 1
+        ) had
+        where m.serial = wanted and m.status = 'assigned' and ${CALLER_SEES}
+          and had.installer_id <> m.installer_id and had.to_status <> 'installed'
+      );
+    end`,
+});

@@ -60,23 +60,22 @@ function merge(account, input, base, revisions) {
   return { details: merged, isNew: Object.keys(changesBetween(current, merged)).length > 0 };
 }
 
+export const meterAfterEdit = ({ meter, jobId, details }, at) => ({
+  ...meter,
+  ...shownDetails(details),
+  jobId,
+  deliveredAt: null,
+  updatedAt: at,
+  revision: meter.revision + 1,
+});
+
 /**
  * Writes a revision for each of `edits`: `{ jobId, revision, details }`, with `meter` as it was read where the job has
- * one. Gives those `meters` as they now are, and `afterwards`, which tells their holders.
+ * one. Gives those `meters` as they now are, and `afterwards`, which tells their holders unless it `isQuiet`.
  */
-export async function writeRevisions(platform, tx, edits) {
+export async function writeRevisions(platform, tx, edits, { at = platform.now(), isQuiet } = {}) {
   const { cipher } = platform;
-  const at = platform.now();
-  const meters = edits
-    .filter(({ meter }) => meter)
-    .map(({ meter, jobId, details }) => ({
-      ...meter,
-      ...shownDetails(details),
-      jobId,
-      deliveredAt: null,
-      updatedAt: at,
-      revision: meter.revision + 1,
-    }));
+  const meters = edits.filter(({ meter }) => meter).map((edit) => meterAfterEdit(edit, at));
   const rows = edits.map(({ jobId, revision, details, meter }) => ({
     job_id: jobId,
     revision,
@@ -86,20 +85,25 @@ export async function writeRevisions(platform, tx, edits) {
     planned_date: details.plannedDate,
     account_hash: accountHash(cipher, details.accountNo),
   }));
-  const notices = noticesForEdits(meters);
+  const notices = noticesForEdits(isQuiet ? [] : meters);
   const recipients = await tx.query(
     sql`select * from ${saveJobs.call({ edits: asEdits(rows), moment: at, notices: asNotices(notices) })}`,
   );
   return { meters, afterwards: () => deliverNotices(platform, notices, recipients, at) };
 }
 
+export const JOB_MOVED = 'This meter’s job has been moved or released since you loaded it.';
+
+export const lockedDetails = ({ withdrawn, status }) =>
+  new Refusal(
+    'not_allowed',
+    `The customer’s details are locked while the meter is ${withdrawn ? 'withdrawn' : status}.`,
+  );
+
 /** What an editor who saw the meter at `expectedRevision` started from. */
 function baseOf(row, revisions, expectedRevision = row.revision) {
   if (expectedRevision >= row.job_since) return revisionAt(revisions, row, expectedRevision)?.values ?? NO_DETAILS;
-  throw new Refusal(
-    'version_changed',
-    'This meter’s job has been moved or released since you loaded it. Nothing was saved.',
-  );
+  throw new Refusal('version_changed', `${JOB_MOVED} Nothing was saved.`);
 }
 
 /** Leaves `version` alone: a corrected typo must not discard an install that waits on a phone. */
@@ -109,11 +113,7 @@ export const saveCustomer = (platform, account, serial, input) =>
     const [row] = await tx.query(sql`select ${METER_COLUMNS} from meters m where serial = ${serial}`);
     if (!row) throw new Refusal('not_allowed', NOT_YOURS);
     const meter = toMeter(cipher, row);
-    if (!mayEditCustomer(account, meter))
-      throw new Refusal(
-        'not_allowed',
-        `The customer’s details are locked while the meter is ${row.withdrawn ? 'withdrawn' : row.status}.`,
-      );
+    if (!mayEditCustomer(account, meter)) throw lockedDetails(meter);
     const revisions = row.job_id ? (await revisionsOf(cipher, tx, [row.job_id])).slice(0, row.job_revision) : [];
     const { details, isNew } = merge(account, input, baseOf(row, revisions, input.expectedRevision), revisions);
     if (row.installer_id && details.lat === null)

@@ -46,6 +46,15 @@ async function waitingJob({ db, cipher }, account, id) {
   return toJob(cipher, row);
 }
 
+function write(writer, statement, alongside) {
+  if (!alongside) return writer.query(statement);
+  return writer.transaction(async (tx) => {
+    const recipients = await tx.query(statement);
+    await alongside(tx);
+    return recipients;
+  });
+}
+
 async function attempt(platform, account, command, complete) {
   const { db, cipher, live, now } = platform;
   const { query } = db.as(account);
@@ -66,20 +75,19 @@ async function attempt(platform, account, command, complete) {
     ? await jobAsSeen(platform, account, { row, meter, seenRevision, capturedAt: captured.at })
     : step === 'pair' && (await waitingJob(platform, account, command.jobId));
   const planned = planChange(cipher, account, command, { meters, row, at, captured, job });
-  const { result, plan } = await complete(planned);
+  const { result, plan, alongside } = await complete({ ...planned, rows });
   const replay = account.write && {
     replay_key: account.write.key,
     replay_request: request,
     sealed_result: cipher.seal('result', result),
   };
 
-  const recipients = await query(sql`select * from ${applyStep.call({ ...planned.plan, ...plan, ...replay })}`).catch(
-    (error) => {
-      // With the connection gone, the commit may have happened all the same.
-      if (!(error instanceof Refusal) && error.severity !== 'ERROR') live.publish([{ gap: true }]);
-      throw error;
-    },
-  );
+  const statement = sql`select * from ${applyStep.call({ ...planned.plan, ...plan, ...replay })}`;
+  const recipients = await write(db.as(account), statement, alongside).catch((error) => {
+    // With the connection gone, the commit may have happened all the same.
+    if (!(error instanceof Refusal) && error.severity !== 'ERROR') live.publish([{ gap: true }]);
+    throw error;
+  });
   live.publish(eventsFor(planned.changes));
   deliverNotices(platform, planned.notices, recipients, at);
   if (row.own_notes) await clearNotes(platform, account, row.own_notes, at);
@@ -91,7 +99,7 @@ async function attempt(platform, account, command, complete) {
  * If the meters change between the read and the write, it starts again and judges what is there now.
  *
  * `command` is `{ step, meters: [{ serial, expectedVersion }], … }`. `complete(planned)` gives `{ result }`, the
- * reply, and may add `plan` entries.
+ * reply, and may add `plan` entries, and `alongside(tx)`: a further write that commits with the step or not at all.
  */
 export const changeStatus = (platform, account, command, complete) =>
   untilUnraced(() => attempt(platform, account, command, complete));

@@ -1,4 +1,6 @@
 import { Refusal, stepTo } from '#rules';
+import { planDate } from '../jobs/dates.js';
+import { writeRevisions } from '../jobs/edits.js';
 import { changeStatus } from './change-status.js';
 
 export function transition(platform, account, serial, { to, expectedVersion, queuedInstallAt, ...input }) {
@@ -18,8 +20,18 @@ const changeAll = (platform, account, command) =>
 export const allocate = (platform, account, { serials, mapOrgId }) =>
   changeAll(platform, account, { step: 'allocate', mapOrgId, meters: serials.map((serial) => ({ serial })) });
 
-export const assign = (platform, account, { installerId, meters }) =>
-  changeAll(platform, account, { step: 'assign', installerId, meters });
+export function assign(platform, account, { installerId, meters, plannedDate }) {
+  const command = { step: 'assign', installerId, meters };
+  if (plannedDate === undefined) return changeAll(platform, account, command);
+  return changeStatus(platform, account, command, ({ meters: assigned, rows, plan: { moment: at } }) => {
+    const { edits, meters: items } = planDate(assigned, rows, plannedDate, at);
+    return {
+      result: { items, nextCursor: null },
+      // The news of the assignment is enough.
+      alongside: (tx) => writeRevisions(platform, tx, edits, { at, isQuiet: true }),
+    };
+  });
+}
 
 export function correct(
   platform,

@@ -18,7 +18,7 @@ import { EVENT_COLUMNS, toStatusEvent } from './rows.js';
 export const NOT_YOURS = 'That is not one of your meters.';
 
 /** One refusal for a whole request: the first fault, with every serial that shares it. */
-function refusalFor(faults, requested) {
+export function refusalFor(faults, requested) {
   const { code, message, details } = faults[0].refusal;
   const serials = [...new Set(faults.filter(({ refusal }) => refusal.code === code).map(({ serial }) => serial))];
   const atFault = requested > 1 ? ` Nothing was changed. At fault: ${listInWords(serials, 5)}.` : '';

@@ -27,12 +27,16 @@ async function narrow(db, search, isShortList) {
   return { pattern, ...found };
 }
 
-const conditionsOf = ({ installerId, mapOrgId, plannedBefore, undelivered, serials, withdrawn, spare }, pattern) =>
+const conditionsOf = (
+  { installerId, mapOrgId, plannedBefore, plannedOn, undelivered, serials, withdrawn, spare },
+  pattern,
+) =>
   [
     IN_STRETCH,
     installerId && sql`installer_id = ${installerId}`,
     mapOrgId && sql`map_org_id = ${mapOrgId}`,
     plannedBefore && sql`planned_date < ${plannedBefore}`,
+    plannedOn && sql`planned_date = ${plannedOn}`,
     serials && sql`serial = any (${serials})`,
     pattern && sql`serial like ${pattern}`,
     undelivered && sql`delivered_at is null`,
@@ -59,7 +63,7 @@ export async function selectMeters(db, account, filter, columns = NAMED_METER_CO
       select found.* from (${stretchesAfter(cursor, stretches ?? EVERYWHERE)}) stretches, lateral (${found} ${firstPage}) found
       order by position, serial limit ${limit}
     ) m order by serial`,
-    // Only the date itself tells whether few meters or most are planned before it.
-    { planAnew: Boolean(filter.plannedBefore) },
+    // Only the date itself tells whether few meters or most are planned on or before it.
+    { planAnew: Boolean(filter.plannedBefore ?? filter.plannedOn) },
   );
 }

@@ -1,16 +1,18 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { fields, inputs, normaliseSerial, Refusal, STATUSES } from '#rules';
+import { fields, inputs, normaliseSerial, Refusal, REWORK_STATUSES, STATUSES } from '#rules';
 import { commaList } from '#platform/http/comma-list.js';
-import { STAFF, SUPERVISORS } from '#platform/http/guard.js';
+import { OVERSEERS, STAFF, SUPERVISORS } from '#platform/http/guard.js';
 import { pageOf, pageQuery, toPage } from '#platform/http/paging.js';
 import { Meter, MeterDetail, NamedMeter } from '#platform/http/records.js';
+import { setPlannedDate } from '../jobs/dates.js';
 import { saveCustomer } from '../jobs/edits.js';
 import { customerIn } from '../jobs/rows.js';
 import { allocate, assign, correct, transition } from './commands.js';
 import { meterDetails } from './details.js';
 import { lastHeld, overtakingStep } from './judge.js';
 import { selectMeters } from './list.js';
+import { ReworkMeter, withSetbacks } from './rework.js';
 import { METER_COLUMNS, toNamedMeter } from './rows.js';
 
 const filters = {
@@ -20,6 +22,7 @@ const filters = {
   installerId: fields.id.optional(),
   mapOrgId: fields.id.optional(),
   plannedBefore: fields.day.optional(),
+  plannedOn: fields.day.optional(),
   withdrawn: z.stringbool().optional(),
   spare: z.stringbool().optional(),
   undelivered: z.stringbool().optional(),
@@ -63,6 +66,27 @@ export default function meterRoutes(app, platform) {
   };
   list('/pins', Pin, toPin, METER_COLUMNS);
 
+  app.get(
+    '/rework',
+    {
+      config: OVERSEERS,
+      schema: {
+        description: 'The failed and rejected meters, each with its reason.',
+        querystring: pageQuery(fields.serial, filters).omit({ status: true }),
+        response: { 200: pageOf(ReworkMeter) },
+      },
+    },
+    async ({ account, query }) => {
+      const rows = await selectMeters(db, account, { ...query, status: REWORK_STATUSES, limit: query.limit + 1 });
+      return toPage(
+        await withSetbacks(platform, account, rows),
+        query.limit,
+        ({ serial }) => serial,
+        (meter) => meter,
+      );
+    },
+  );
+
   app.get('/meters/:serial', { schema: { params, response: { 200: MeterDetail } } }, async (request) => {
     const { account, params } = request;
     const [meter] = await meterDetails(platform, account, [params.serial]);
@@ -100,5 +124,11 @@ export default function meterRoutes(app, platform) {
     '/assignments',
     { config: SUPERVISORS, schema: { body: inputs.assignment, response: { 200: Changed } } },
     ({ account, body }) => assign(platform, account, body),
+  );
+
+  app.post(
+    '/planned-dates',
+    { config: SUPERVISORS, schema: { body: inputs.plannedDates, response: { 200: Changed } } },
+    ({ account, body }) => setPlannedDate(platform, account, body),
   );
 }

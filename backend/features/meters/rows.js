@@ -5,7 +5,10 @@ import { nameIn, personOf } from '../users/profiles.js';
 /** What `toMeter` needs of the meter `m`. */
 export const METER_COLUMNS = sql`m.*, ${detailsAt('m.job_id', 'm.job_revision')} as details`;
 
-export const NAMED_METER_COLUMNS = sql`${METER_COLUMNS}, ${personOf('m.installer_id')} as installer,
+// Registered, allocated and assigned: until a later version, a meter cannot have changed hands.
+const CARRIER = sql`case when m.status = 'assigned' and m.version > 3 then carrier_of(m.serial) end`;
+
+export const NAMED_METER_COLUMNS = sql`${METER_COLUMNS}, ${personOf('m.installer_id')} as installer, ${CARRIER} as carrier,
   (select name from organisations where id = m.map_org_id) as company,
   (select active from organisations where id = m.map_org_id) as company_active`;
 
@@ -30,6 +33,7 @@ export const toMeter = (cipher, row) => ({
 export const toNamedMeter = (cipher, row) => ({
   ...toMeter(cipher, row),
   installerName: nameIn(cipher, row.installer),
+  carrierName: nameIn(cipher, row.carrier),
   companyName: cipher.open('organisation', row.company),
 });
 
