@@ -74,6 +74,11 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
       SUPERVISORS,
       { body: { installerId: world.rivalInstaller.uid, meters: [{ serial, expectedVersion }] } },
     ],
+    'POST /planned-dates': [
+      SUPERVISORS,
+      { body: { plannedDate: '2031-01-02', meters: [{ serial, expectedRevision: meter.revision }] } },
+    ],
+    'GET /rework': [OVERSEERS, { query: { ...page, mapOrgId: company.id, plannedOn: '2031-01-01' } }],
     'GET /meters': [EVERYONE, { query: filtered }],
     'GET /pins': [EVERYONE, { query: { ...page, plannedBefore: '2099-01-01', undelivered: false } }],
     'GET /meters/:serial': [EVERYONE, { params: { serial } }],

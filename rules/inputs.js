@@ -179,7 +179,11 @@ export const inputs = {
   }),
   serialCheck: z.object({ serials: bulk(serial) }),
   allocation: z.object({ serials: bulk(serial), mapOrgId: id }),
-  assignment: z.object({ installerId: id, meters: seenMeters }),
+  assignment: z.object({ installerId: id, meters: seenMeters, plannedDate: day.nullish() }),
+  plannedDates: z.object({
+    plannedDate: day.nullable(),
+    meters: bulk(z.object({ serial, expectedRevision: version.optional() })),
+  }),
   correction: z
     .object({
       kind: z.enum(CORRECTIONS, 'That is not a kind of correction.'),

@@ -1,6 +1,6 @@
 import { applyStep } from './apply-step.js';
 import { jobsOnAccount, saveJobs } from './jobs.js';
-import { batchOrigin, evidenceSeen, heldSince, lastStepWhileHeld } from './lookups.js';
+import { batchOrigin, carrierOf, evidenceSeen, heldSince, lastStepWhileHeld } from './lookups.js';
 import { recordNotices } from './notices.js';
 import { finishUpload, partsOfUpload, savePart, uploadState } from './photos.js';
 import { checkRefusedRecord, noteRefusedRecord } from './refused-records.js';
@@ -11,6 +11,7 @@ export { asNotices } from './notices.js';
 export {
   applyStep,
   batchOrigin,
+  carrierOf,
   checkRefusedRecord,
   evidenceSeen,
   finishUpload,
@@ -35,6 +36,7 @@ export const ROUTINES_SQL = [
   heldSince,
   lastStepWhileHeld,
   batchOrigin,
+  carrierOf,
   evidenceSeen,
   noteRefusedRecord,
   checkRefusedRecord,

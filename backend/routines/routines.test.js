@@ -209,6 +209,12 @@ const CHECKS = {
     expect(Object.keys(await answersTo(check))).toEqual(['staff', 'supervisor']);
   },
 
+  async carrier_of() {
+    const { serial } = await takenMeter();
+    const answers = await answersTo(call(routines.carrierOf, { wanted: serial }));
+    expect(Object.keys(answers)).toEqual(['staff', 'supervisor', 'colleague']);
+  },
+
   async held_since() {
     const { serial } = await takenMeter();
     expect(Object.keys(await answersTo(call(routines.heldSince, { wanted: serial })))).toEqual([

@@ -9,16 +9,17 @@ const serialsInWords = (meters) =>
     2,
   );
 
+const atVersion = ({ serial, version }) => ({ serial, expectedVersion: version });
+const atRevision = ({ serial, revision }) => ({ serial, expectedRevision: revision });
+
 const ofMeters = (meters) =>
-  [meters]
-    .flat()
-    .map(({ serial, status, version, installerId }) => ({
-      type: 'meter.updated',
-      serial,
-      status,
-      version,
-      installerId,
-    }));
+  [meters].flat().map(({ serial, status, version, installerId }) => ({
+    type: 'meter.updated',
+    serial,
+    status,
+    version,
+    installerId,
+  }));
 const ofPerson = ({ uid }) => [{ type: 'installer.updated', uid }];
 
 /** The changes that need the server there and then. An installer's work goes through the queue instead. */
@@ -41,18 +42,20 @@ export function createCommands({ http, writes, cache }) {
       }
     };
 
-  /** The server takes 500 meters at a time; each such group moves whole or not at all. */
-  async function inGroups(meters, send) {
+  /** Sends `bodies` in turn. The server takes 500 of a body's meters at a time, and moves them whole or not at all. */
+  async function inGroups(path, bodies, asSeen = atVersion) {
+    const total = bodies.reduce((sum, { meters }) => sum + meters.length, 0);
+    const groups = bodies.flatMap((body) =>
+      inGroupsOf(LIMITS.metersPerRequest, body.meters.map(asSeen)).map((meters) => ({ ...body, meters })),
+    );
     const changed = [];
-    for (const group of inGroupsOf(LIMITS.metersPerRequest, meters)) {
+    for (const group of groups) {
       const done = changed.length;
-      const { items } = await send(group.map(({ serial, version }) => ({ serial, expectedVersion: version }))).catch(
-        (failure) => {
-          if (!done) throw failure;
-          const [moved, left] = [done, meters.length - done].map((count) => plural(count, 'meter'));
-          throw new Error(`${moved} went through. For the other ${left}: ${failure.message}`);
-        },
-      );
+      const { items } = await writes.post(path, group).catch((failure) => {
+        if (!done) throw failure;
+        const [moved, left] = [done, total - done].map((count) => plural(count, 'meter'));
+        throw new Error(`${moved} went through. For the other ${left}: ${failure.message}`);
+      });
       changed.push(...items);
     }
     return changed;
@@ -70,7 +73,17 @@ export function createCommands({ http, writes, cache }) {
     ),
     assign: changing(
       (meters) => `Assigning ${serialsInWords(meters)}`,
-      (all, installerId) => inGroups(all, (meters) => writes.post('/assignments', { installerId, meters })),
+      (meters, installerId, plannedDate) => inGroups('/assignments', [{ installerId, plannedDate, meters }]),
+      ofMeters,
+    ),
+    handOver: changing(
+      () => 'Handing over',
+      (shares) => inGroups('/assignments', shares),
+      ofMeters,
+    ),
+    setPlannedDate: changing(
+      (meters) => `Setting the date of ${serialsInWords(meters)}`,
+      (meters, plannedDate) => inGroups('/planned-dates', [{ plannedDate, meters }], atRevision),
       ofMeters,
     ),
     saveCustomer: changing(
@@ -85,8 +98,7 @@ export function createCommands({ http, writes, cache }) {
     ),
     correct: changing(
       ({ kind, meters }) => `${STEP_WORDS[kind].action}, ${serialsInWords(meters)}`,
-      ({ meters: all, ...correction }) =>
-        inGroups(all, (meters) => writes.post('/corrections', { ...correction, meters })),
+      (correction) => inGroups('/corrections', [correction]),
       ofMeters,
     ),
     saveJob: changing(

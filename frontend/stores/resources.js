@@ -1,4 +1,4 @@
-import { normaliseSerial } from '@rules';
+import { normaliseSerial, REWORK_STATUSES } from '@rules';
 import { holds, listOf, reaches } from './lists';
 import { keepUnchanged } from './unchanged';
 
@@ -135,6 +135,13 @@ export const resources = {
     load: listOf(metersAt('/meters', asParams(filter))),
     rowOf: serialOf,
     affectedBy: touches(filter),
+  }),
+
+  rework: (filter) => ({
+    key: `rework ${JSON.stringify(filter)}`,
+    load: listOf({ ...metersAt('/rework', filter), scrolled: true }),
+    rowOf: serialOf,
+    affectedBy: touches({ ...filter, statuses: REWORK_STATUSES }),
   }),
 
   chosenMeters: (serials) => ({

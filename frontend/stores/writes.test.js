@@ -31,6 +31,11 @@ const WRITES = {
   registerBatch: ['staff', async () => [{ manufacturer: 'V', reference: '1', model: 'V', serials: ['LOST001'] }]],
   allocate: ['staff', async () => [await world.register(2), world.company.id]],
   assign: ['supervisor', async () => [[await world.meterIn('allocated')], world.installer.uid]],
+  handOver: [
+    'supervisor',
+    async () => [[{ installerId: world.colleague.uid, meters: [await world.meterIn('assigned')] }]],
+  ],
+  setPlannedDate: ['supervisor', async () => [[await world.meterIn('assigned')], '2031-02-03']],
   saveCustomer: ['supervisor', async () => [(await world.meterIn('allocated')).serial, CUSTOMER]],
   review: ['staff', async () => [await world.meterIn('installed'), 'verified']],
   correct: [
@@ -100,6 +105,16 @@ test('a move that stops part-way says how far it got', async () => {
   await expect(commands.assign(all, installer.uid)).rejects.toThrow(
     /^500 meters went through. For the other 20 meters: /,
   );
+});
+
+test('a handover that stops at one taker says how far it got', async () => {
+  const { meterIn, colleague, rivalInstaller } = world;
+  const { commands } = (await officeOf('supervisor')).workspace();
+  const shares = [
+    { installerId: colleague.uid, meters: [await meterIn('assigned')] },
+    { installerId: rivalInstaller.uid, meters: [await meterIn('assigned'), await meterIn('assigned')] },
+  ];
+  await expect(commands.handOver(shares)).rejects.toThrow(/^1 meter went through. For the other 2 meters: /);
 });
 
 test('“offline since” is the last contact, also after the app is reopened', async () => {

@@ -71,6 +71,7 @@ export const Meter = z.object({
 });
 export const NamedMeter = Meter.extend({
   installerName: maybeText,
+  carrierName: maybeText.describe('Whose van a reassigned meter was last in, until its holder starts.'),
   companyName: maybeText,
   companyActive: z.boolean().nullable(),
 });
