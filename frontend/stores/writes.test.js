@@ -47,6 +47,12 @@ const WRITES = {
   markChecked: ['supervisor', async () => [await refusedRecord()]],
   addCompany: ['staff', async () => [{ name: randomUUID() }]],
   changeCompany: ['staff', async () => [world.rival.id, { name: randomUUID() }]],
+  setWorkingHours: ['supervisor', async () => [world.company.id, { days: [1, 2], from: '07:00', to: '15:00' }]],
+  markHandled: [
+    'supervisor',
+    async () => [world.installer.uid, { kind: 'idle', level: 1 }, new Date(Date.now() + 3_600_000).toISOString()],
+  ],
+  unmarkHandled: ['supervisor', async () => [world.installer.uid, { kind: 'idle' }]],
   invite: ['supervisor', async () => [person()]],
   changeUser: ['staff', async () => [(await world.newInstaller()).uid, { role: 'map_user' }]],
   cancelInvite: ['supervisor', async () => [(await world.supervisor.post('/users', person())).uid]],

@@ -14,7 +14,7 @@ import WhileInFront from './WhileInFront';
 /**
  * The list for something from `useLive`. A row whose `stampOf` changes is highlighted; nothing moves while a
  * finger is down, and the rows in view stay put when others come or go above them. `view` names the local
- * filter or sort, if there is one.
+ * filter or sort, if there is one. With `flush` the rows touch, as in a table.
  */
 export default function LiveList({
   live,
@@ -27,6 +27,7 @@ export default function LiveList({
   header,
   footer,
   empty,
+  flush,
 }) {
   const finger = useFinger();
   const shown = useFrozen(rows, finger.isDown);
@@ -47,9 +48,9 @@ export default function LiveList({
   const anchorOf = (row, index) => `${listKey} ${index ? `${keyOf(row)} ${stampOf(row)}` : 'top'}`;
 
   const renderItem = ({ item, index }) => (
-    <View style={styles.row}>
+    <View style={!flush && styles.row}>
       {renderRow(item, index)}
-      <Highlight stamp={changed.get(keyOf(item))} style={styles.highlight} />
+      <Highlight stamp={changed.get(keyOf(item))} style={!flush && styles.highlight} />
     </View>
   );
 
