@@ -6,6 +6,7 @@ import { StatusEvent } from '#platform/http/records.js';
 import { openDetails } from '../jobs/rows.js';
 import { EVENT_COLUMNS, toStatusEvent } from '../meters/rows.js';
 import { personOf } from '../users/profiles.js';
+import { readTogether } from './together.js';
 
 const SERIALS_NAMED = 3;
 
@@ -74,13 +75,21 @@ function toEditRow(cipher, row) {
   return { ...toActivityRow(cipher, row), customer: null, changes };
 }
 
-/** What happened to an installer's meters and jobs, newest arrival first, including the moves that took one away. */
-export async function activityOf({ db, cipher }, account, installer, { cursor = NEWEST, limit }) {
-  const pages = [page, editsPage].map((select) => db.as(account).query(select(installer, cursor, limit + 1)));
-  return toPage(
-    (await Promise.all(pages)).flat().sort((a, b) => b.id - a.id),
+/** `rows` is one more than the page holds. */
+export const activitySelects = (installer, cursor, rows) => ({
+  events: page(installer, cursor, rows),
+  edits: editsPage(installer, cursor, rows),
+});
+
+export const toActivity = (cipher, { events, edits }, limit) =>
+  toPage(
+    [...events, ...edits].sort((a, b) => b.id - a.id),
     limit,
     ({ id }) => id,
     (row) => (row.correction === 'edit' ? toEditRow : toActivityRow)(cipher, row),
   );
+
+/** What happened to an installer's meters and jobs, newest arrival first, including the moves that took one away. */
+export async function activityOf({ db, cipher }, account, installer, { cursor = NEWEST, limit }) {
+  return toActivity(cipher, await readTogether(db.as(account), activitySelects(installer, cursor, limit + 1)), limit);
 }

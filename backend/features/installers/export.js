@@ -2,7 +2,8 @@ import sql from 'sql-template-tag';
 import { dayIn, FAILURE_REASONS, FLAG_LABELS, timeIn } from '#rules';
 import { INSTALLATION_COLUMNS, toInstallation } from '../installations/rows.js';
 import { EVENT_COLUMNS, toStatusEvent } from '../meters/rows.js';
-import { periodEndingToday, requireInstaller, workOf } from './profile.js';
+import { periodEndingToday, requireInstaller } from './profile.js';
+import { workOf } from './record.js';
 
 const installsOf = (installer, firstDay) => sql`
   select ${INSTALLATION_COLUMNS},
