@@ -15,6 +15,7 @@ import batchRoutes from './features/batches/routes.js';
 import dashboardRoutes from './features/dashboard/routes.js';
 import geocodingRoutes from './features/geocoding/routes.js';
 import installationRoutes from './features/installations/routes.js';
+import dayRoutes from './features/installers/day-routes.js';
 import installerRoutes from './features/installers/routes.js';
 import jobRoutes from './features/jobs/routes.js';
 import syncRoutes from './features/jobs/sync-routes.js';
@@ -40,6 +41,7 @@ const FEATURES = [
   jobRoutes,
   syncRoutes,
   installerRoutes,
+  dayRoutes,
   dashboardRoutes,
   notificationRoutes,
   writeRoutes,

@@ -147,6 +147,8 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
     'GET /installers': [OVERSEERS, { query: { ...page, mapOrgId: company.id } }],
     'GET /installers/:uid': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
     'GET /installers/:uid/activity': [OVERSEERS, { params: { uid }, query: page }],
+    'GET /installers/:uid/days/:day': [OVERSEERS, { params: { uid, day: meter.updatedAt.slice(0, 10) } }],
+    'GET /me/record': [INSTALLERS, { query: { days: 7 } }],
     'GET /installers/:uid/work.xlsx': [OVERSEERS, { params: { uid }, query: { days: 7 } }],
     'PUT /installers/:uid/handled/:kind': [
       SUPERVISORS,

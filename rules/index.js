@@ -16,6 +16,7 @@ export * from './remedies.js';
 export * from './serials.js';
 export * from './sign-in.js';
 export * from './steps.js';
+export * from './stops.js';
 export * from './text.js';
 export * from './track-record.js';
 export * from './transitions.js';

@@ -23,6 +23,7 @@ const personOf = ({ uid, installerId }) => uid ?? installerId;
 const isMeterEvent = ({ type }) => type.startsWith('meter.');
 const isNotificationEvent = ({ type }) => type.startsWith('notification.');
 const isAboutPeople = ({ type }) => type === 'installer.updated' || type === 'organisation.updated';
+const isOutcome = ({ status }) => ['installed', 'failed', 'verified', 'rejected'].includes(status);
 const concerns = (uid) => (event) => event.uid === uid || event.installerId === uid;
 const one =
   (path, params) =>
@@ -173,12 +174,17 @@ export const resources = {
   installer: (uid, days, mapOrgId) => ({
     key: ['installer', uid, days, mapOrgId].filter(Boolean).join(' '),
     load: one(`/installers/${encodeURIComponent(uid)}`, { days, mapOrgId }),
-    affectedBy: (event) =>
-      concerns(uid)(event) ||
-      event.type === 'organisation.updated' ||
-      ['installed', 'failed', 'verified', 'rejected'].includes(event.status),
+    affectedBy: (event) => concerns(uid)(event) || event.type === 'organisation.updated' || isOutcome(event),
     canWait: (event) => !concerns(uid)(event),
   }),
+
+  installerDay: (uid, day, mapOrgId) => ({
+    key: ['installer-day', uid, day, mapOrgId].filter(Boolean).join(' '),
+    load: one(`/installers/${encodeURIComponent(uid)}/days/${day}`, { mapOrgId }),
+    affectedBy: (event) => concerns(uid)(event) && isOutcome(event),
+  }),
+
+  ownRecord: (days) => ({ key: `own-record ${days}`, load: one('/me/record', { days }), affectedBy: isOutcome }),
 
   activity: (uid, mapOrgId) => ({
     key: ['activity', uid, mapOrgId].filter(Boolean).join(' '),

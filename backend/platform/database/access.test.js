@@ -39,7 +39,7 @@ const VISIBLE = {
   refused_records: ['true', COMPANY, `${OF_HELD_JOB} or ${HELD} and ${COMPANY}`],
   meter_counts: ['true', COMPANY, 'installer_id = :uid'],
   open_job_counts: ['true', COMPANY, 'false'],
-  work_tallies: ['true', COMPANY, 'false'],
+  work_tallies: ['true', COMPANY, `installer_id = :uid and ${COMPANY}`],
   handled_reasons: ['true', COMPANY, 'false'],
   notifications: Array(3).fill('to_uid = :uid'),
   idempotency_keys: Array(3).fill('uid = :uid'),
