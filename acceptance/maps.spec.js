@@ -1,4 +1,6 @@
-import { move } from '#testing/rollout.js';
+import { once } from 'node:events';
+import http from 'node:http';
+import { correct, move, newPhoto } from '#testing/rollout.js';
 import { DESK } from './app-driver.js';
 import { expect, goOffline, goOnline, test } from './fixtures.js';
 
@@ -66,4 +68,87 @@ test('a map that was first opened with no signal loads when the signal is back',
   await expect(app.text('The map could not be loaded')).toBeVisible();
   await goOnline(app);
   await expect(pin(app, meter)).toBeInViewport();
+});
+
+const startAt = (installer, meter, place) =>
+  move(installer, meter, 'in_progress', { location: { ...place, accuracyM: 9, at: new Date().toISOString() } });
+
+test('the supervisor’s map follows the team, and a person opens their profile', async ({ rollout, open }) => {
+  const { supervisor, installer, colleague, meterIn } = rollout;
+  const app = await open(supervisor, '/map');
+  await expect(app.text('Nothing to show')).toBeVisible();
+  const meter = await startAt(installer, await meterIn('assigned', { customer: IBADAN }), IBADAN);
+  const ife = app.button('Ife Fitter, last known position');
+  await expect(ife).toContainText(/Ife F · \d min/);
+  await pin(app, meter).click();
+  await expect(app.page.getByRole('heading', { name: meter.serial })).toBeVisible();
+  await app.page.goBack();
+
+  await startAt(colleague, await meterIn('assigned', { installer: colleague }), IBADAN);
+  await app.tap('2 installers');
+  await app.dialog().getByText('Jide Joiner').click();
+  await expect(app.page).toHaveURL(new RegExp(`/installers/${colleague.uid}`));
+  await app.page.goBack();
+
+  await startAt(installer, await meterIn('assigned'), ABUJA);
+  await ife.click();
+  await expect(app.page).toHaveURL(new RegExp(`/installers/${installer.uid}`));
+});
+
+test('it shows jobs that nobody has, and trouble inside a cluster, all in the legend', async ({ rollout, open }) => {
+  const { supervisor, installer, meterIn } = rollout;
+  const [started] = [await meterIn('in_progress'), await meterIn('assigned')];
+  const unassigned = await meterIn('allocated', { customer: { ...IBADAN, approximate: true } });
+  const app = await open(supervisor, '/map');
+  await expect(app.button('2 jobs')).toBeVisible();
+  await expect(app.item('trouble')).toHaveCount(0);
+  await expect(pin(app, unassigned)).toHaveAccessibleName(/Not assigned, approximate pin$/);
+
+  await move(installer, started, 'failed', { reason: 'no_space' });
+  await expect(app.button('2 jobs, 1 failed or rejected').getByTestId('trouble')).toBeVisible();
+  await correct(supervisor, 'release', await meterIn('allocated', { customer: { ...ABUJA, name: 'Lami Gambo' } }));
+  for (const words of ['Needs a meter', 'Not assigned', 'Assigned', 'Failed', 'Approximate', 'Group with rework'])
+    await expect(app.text(words)).toBeVisible();
+
+  await app.choice('Rework').click();
+  await expect(pin(app, started)).toBeInViewport();
+  await expect(pin(app, unassigned)).toBeHidden();
+  await app.choice('To assign').click();
+  await app.tap('Lami Gambo, Needs a meter');
+  await expect(app.page).toHaveURL(/\/jobs\/[\da-f-]{36}/);
+});
+
+test('with no tile server the towns are named, and with one its tiles are drawn', async ({
+  rollout,
+  backend,
+  open,
+}) => {
+  await rollout.meterIn('assigned', { customer: { lat: 6.55 } });
+  await rollout.meterIn('assigned', { customer: { lat: 6.65 } });
+  const app = await open(rollout.installer, '/map');
+  await expect(app.text('Ikeja')).toBeInViewport();
+  await expect(app.text(/GeoNames/)).toBeVisible();
+
+  const [picture, asked] = [await newPhoto(256, 256), []];
+  const tiles = http.createServer((request, response) => {
+    asked.push(request);
+    response.writeHead(200, { 'content-type': 'image/jpeg', connection: 'close' }).end(picture);
+  });
+  await once(tiles.listen(0, '127.0.0.1'), 'listening');
+  try {
+    backend.env.TILE_URL = `http://127.0.0.1:${tiles.address().port}/{z}/{x}/{y}.jpg`;
+    backend.env.TILE_CREDIT = '<b>Made-up</b> tiles';
+    await backend.restart();
+    await app.page.reload();
+    await expect(app.page.locator('.leaflet-tile-loaded').first()).toHaveJSProperty('naturalWidth', 256);
+    await expect(app.text('<b>Made-up</b> tiles')).toBeVisible();
+    await expect(app.text(/Ikeja|GeoNames/)).toHaveCount(0);
+    for (const { url, headers } of asked) {
+      const [zoom, x] = url.match(/\d+/g).map(Number);
+      expect(Math.abs(x - ((3.3515 + 180) / 360) * 2 ** zoom)).toBeLessThan(3);
+      expect([headers.authorization, headers.referer]).toEqual([undefined, `${backend.url}/`]);
+    }
+  } finally {
+    tiles.close();
+  }
 });

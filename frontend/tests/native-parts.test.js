@@ -1,11 +1,12 @@
 // The native views and pickers, each driven as its library's source says that it behaves.
 import fs from 'node:fs';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import Constants from 'expo-constants';
 import { shareAsync } from 'expo-sharing';
 import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Modal, Platform, ScrollView } from 'react-native';
+import { Icon } from '@/components/ui';
 import { appOnPhone, sees, tab, tap, tapText } from '@/testing/app-on-phone';
 import { phone } from '@/testing/native-modules';
 import { Paths } from '@/testing/native-storage';
@@ -68,6 +69,25 @@ test('the map follows a live change, and a pin opens its meter', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
   await tap('Open in a maps app');
   await sees('No app on this device can open the place 6.6018, 3.3515.');
+});
+
+test('the company’s map names its installers, and marks trouble by more than colour', async () => {
+  Constants.expoConfig.extra.mapKeys = { [Platform.OS]: true };
+  async function placed(status, lat) {
+    const { serial, customer } = await app.ask('meterIn', status, 'installer');
+    return app.ask('call', 'supervisor', 'put', `/meters/${serial}/customer`, { ...customer, lat });
+  }
+  const [failed, rejected] = [await placed('failed', 6.603), await placed('rejected', 6.604)];
+  await app.openAs('supervisor');
+  tab('Map');
+  const mark = async (label) => within(await screen.findByLabelText(label));
+  const signOf = async (label) => (await mark(label)).UNSAFE_getByType(Icon).props.name;
+  expect(await signOf(`${failed.serial}, Failed`)).toBe('alert');
+  expect(await signOf(`${rejected.serial}, Rejected`)).toBe('close');
+  expect(await signOf(/jobs, 1 failed or rejected$/)).toBe('warning');
+
+  fireEvent.press((await mark('Ife Fitter, last known position')).getByText(/^Ife F · \d+ min$/));
+  expect(await screen.findByRole('heading', { name: 'Track record' })).toBeOnTheScreen();
 });
 
 test('today can be picked as the planned date, and with no map key the pin can be put where you stand', async () => {

@@ -185,3 +185,18 @@ describe('the import', () => {
     await expect(run('absent.csv')).rejects.toMatchObject({ stderr: expect.stringMatching(/^Nothing was imported/) });
   });
 });
+
+describe('GET /towns', () => {
+  const askFor = (box) => rollout.installer.call('GET', `/towns?${new URLSearchParams(box)}`);
+
+  test('names the towns in a box, and no others', async () => {
+    const { body } = await askFor({ south: 6.58, north: 6.62, west: 3.32, east: 3.35 });
+    expect(body.items.map(({ name }) => name).sort()).toEqual(['Agege', 'Ikeja']);
+  });
+
+  test('the whole world gives at most 100, and a box beyond it is refused', async () => {
+    const world = { south: -90, north: 90, west: -180, east: 180 };
+    expect((await askFor(world)).body.items.length).toSatisfy((count) => count > 30 && count <= 100);
+    expect((await askFor({ ...world, north: 91 })).status).toBe(422);
+  });
+});

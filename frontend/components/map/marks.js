@@ -3,11 +3,13 @@ import Supercluster from 'supercluster';
 import { plural } from '@rules';
 
 const FEW_PINS = 150;
+const MOST_NUMBERS = 3;
 const TILE = 512;
 const CELLS_PER_RADIUS = 4;
 
-function absorb(crowd, { count, lat, lng, tone }) {
+function absorb(crowd, { count, lat, lng, tone, trouble }) {
   crowd.count += count;
+  crowd.trouble += trouble;
   crowd.lat += ((lat - crowd.lat) * count) / crowd.count;
   crowd.lng += ((lng - crowd.lng) * count) / crowd.count;
   if (crowd.tone !== tone) crowd.tone = 'neutral';
@@ -24,24 +26,17 @@ function gridOver({ west, south, east, north }, degrees) {
   };
 }
 
-/**
- * The marks to draw in a view. Crowded pins become one mark with a `count`, so that a map of thousands draws a few
- * dozen. A `person` is never merged. One pass sums the pins into a fine grid, and only its cells are clustered.
- */
-export function marksIn(pins, { box, zoom }) {
+/** One pass sums the pins into a fine grid, and only its cells are clustered. `describe` words each cluster. */
+function clustered(pins, { box, zoom }, radius, describe) {
   const level = Math.max(0, Math.floor(zoom));
-  // A few pins merge only where they would cover one another.
-  const radius = pins.length > FEW_PINS ? 120 : 28;
   const cellOf = gridOver(box, (360 / 2 ** level) * (radius / TILE / CELLS_PER_RADIUS));
   const cells = new Map();
-  const people = [];
   pins.forEach((pin) => {
-    if (pin.person) return people.push(pin);
     const cell = cellOf(pin);
-    const { lat, lng, tone } = pin;
+    const { lat, lng, tone, trouble = 0 } = pin;
     const crowd = cells.get(cell);
-    if (crowd) absorb(crowd, { count: 1, lat, lng, tone });
-    else if (cell >= 0) cells.set(cell, { count: 1, lat, lng, tone, cell, pin });
+    if (crowd) absorb(crowd, { count: 1, lat, lng, tone, trouble });
+    else if (cell >= 0) cells.set(cell, { count: 1, lat, lng, tone, trouble, cell, pin });
   });
 
   const index = new Supercluster({ radius, extent: TILE, minZoom: level, maxZoom: level, reduce: absorb }).load(
@@ -51,16 +46,52 @@ export function marksIn(pins, { box, zoom }) {
       geometry: { type: 'Point', coordinates: [properties.lng, properties.lat] },
     })),
   );
-  const marks = index.getClusters([-180, -90, 180, 90], level).map((feature) => {
-    const { cluster, cluster_id: id, count, lat, lng, tone, pin } = feature.properties;
+  return index.getClusters([-180, -90, 180, 90], level).map((feature) => {
+    const { cluster, cluster_id: id, count, lat, lng, tone, trouble, pin } = feature.properties;
     if (count === 1) return pin;
     function members() {
       const own = new Set((cluster ? index.getLeaves(id, Infinity) : [feature]).map((leaf) => leaf.properties.cell));
-      return pins.filter((other) => !other.person && own.has(cellOf(other)));
+      return pins.filter((other) => own.has(cellOf(other)));
     }
-    return { id: `${lat} ${lng} ${count}`, lat, lng, count, members, tone, label: plural(count, 'meter') };
+    const crowd = { lat, lng, count, members, tone, trouble };
+    const words = describe(crowd);
+    return { ...crowd, ...words, id: `${lat} ${lng} ${words.label}` };
   });
-  return [...marks, ...people];
 }
+
+const ofJobs = ({ count, trouble }) => ({
+  label: plural(count, 'job') + (trouble ? `, ${trouble.toLocaleString('en')} failed or rejected` : ''),
+});
+
+/** Among numbered pins, a bare count would be taken for a number. */
+function ofStops(crowd) {
+  const numbers = crowd.count > MOST_NUMBERS ? [null] : crowd.members().map(({ number }) => number);
+  return { ...ofJobs(crowd), number: numbers.every(Boolean) ? numbers.join(', ') : plural(crowd.count, 'job') };
+}
+
+function ofPeople({ count, members }) {
+  const dimmed = members().every((person) => person.dimmed);
+  const label = plural(count, 'installer');
+  return { person: true, dimmed, tone: dimmed ? 'neutral' : 'good', label, caption: String(count) };
+}
+
+/**
+ * The marks to draw in a view. Crowded pins become one mark with a `count`, so that a map of thousands draws a few
+ * dozen. People merge only with people.
+ */
+export function marksIn(pins, view) {
+  const [people, places] = [[], []];
+  pins.forEach((pin) => (pin.person ? people : places).push(pin));
+  // A few pins merge only where they would cover one another.
+  const radius = places.length > FEW_PINS ? 120 : 40;
+  return [
+    ...clustered(places, view, radius, places.some(({ number }) => number) ? ofStops : ofJobs),
+    ...clustered(people, view, people.length > FEW_PINS ? 240 : 100, ofPeople),
+  ];
+}
+
+/** Differs whenever the mark is drawn differently. */
+export const lookOf = ({ tone, icon, number, approximate, count, trouble, caption, dimmed }) =>
+  [tone, icon, number, approximate, count, trouble, caption, dimmed].join();
 
 export const useMarks = (pins, view) => useMemo(() => (view ? marksIn(pins, view) : []), [pins, view]);

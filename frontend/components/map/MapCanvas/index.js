@@ -2,9 +2,9 @@ import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
-import { AppText, Column, Icon, IconButton, LinkRow, Row } from '@/components/ui';
-import { palette, tones } from '@/styles/tokens';
-import { useMarks } from '../marks';
+import { AppText, Column, IconButton, LinkRow, Row } from '@/components/ui';
+import Mark from '../Mark';
+import { lookOf, useMarks } from '../marks';
 import { openInMaps } from '../links';
 import styles from './styles';
 
@@ -55,25 +55,16 @@ function GoogleMap({ pins, box, onMark, onPlace, onMove }) {
       {marks.map((mark) => (
         // Android does not repaint a marker whose look changes, so the look is in its key.
         <Marker
-          key={`${mark.id} ${mark.tone} ${mark.approximate}`}
+          key={`${mark.id} ${lookOf(mark)}`}
           coordinate={{ latitude: mark.lat, longitude: mark.lng }}
-          pinColor={tones[mark.tone].solid}
-          opacity={mark.dimmed ? 0.5 : 1}
+          anchor={{ x: 0.5, y: mark.caption ? 1 : 0.5 }}
+          zIndex={mark.person ? 1 : 0}
           accessibilityLabel={mark.label}
           onPress={() => onMark(mark)}
         >
-          {mark.approximate && <View style={[styles.hollow, { borderColor: tones[mark.tone].solid }]} />}
-          {(mark.count || mark.person) && (
-            <View style={[styles.badge, { backgroundColor: tones[mark.tone].ink }]}>
-              {mark.person ? (
-                <Icon name="person" color={palette.onBright} />
-              ) : (
-                <AppText kind="tag" style={styles.count}>
-                  {mark.count}
-                </AppText>
-              )}
-            </View>
-          )}
+          <View collapsable={false} style={!mark.caption && styles.target}>
+            <Mark mark={mark} />
+          </View>
         </Marker>
       ))}
     </MapView>
@@ -93,7 +84,7 @@ function Coordinates({ pins, onMark }) {
           <Column grow>
             <LinkRow
               title={pin.label}
-              text={`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`}
+              text={[`${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`, pin.age].filter(Boolean).join(' · ')}
               onPress={() => onMark(pin)}
             />
           </Column>

@@ -21,31 +21,31 @@
   height: 44px;
   line-height: 44px;
 }
-.pin-map .mark {
-  display: grid;
-  place-items: center;
+.pin-map .mark > div {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  width: max-content;
+  transform: translate(-50%, -50%);
 }
-.pin-map .mark > span {
-  display: grid;
-  place-items: center;
-  min-width: 14px;
-  height: 14px;
-  border: 2px solid var(--page);
-  border-radius: 99px;
-  background: var(--tone);
-  color: var(--on-bright);
+.pin-map .crowd > div,
+.pin-map .crowd > div * {
+  pointer-events: none;
 }
-.pin-map .mark > .crowd {
-  min-width: 30px;
-  height: 30px;
+.pin-map .flag > div {
+  top: 4px;
+  height: 24px;
+  transform: translateX(-50%);
 }
-.pin-map .mark > .person {
-  min-width: 20px;
-  height: 20px;
-  border: 3px solid var(--ink);
-  box-shadow: 0 0 0 8px var(--halo);
+/* The stem hangs over a job's pin, and must not take its taps. */
+.pin-map .flag > div * {
+  pointer-events: none;
 }
-.pin-map .mark > .hollow {
-  border: 3px solid var(--tone);
-  background: none;
+.pin-map .town {
+  overflow: hidden;
+  color: var(--quiet-ink);
+  font-size: 13px;
+  text-align: center;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }

@@ -1,16 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { corners, gaps, palette } from '@/styles/tokens';
+import { gaps } from '@/styles/tokens';
 
 export default StyleSheet.create({
-  badge: {
-    minWidth: 36,
-    height: 36,
-    paddingHorizontal: gaps.xs,
-    borderRadius: corners.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  hollow: { width: 28, height: 28, borderWidth: 4, borderRadius: corners.round },
-  count: { color: palette.onBright },
+  target: { minWidth: 36, minHeight: 36, alignItems: 'center', justifyContent: 'center' },
   list: { padding: gaps.ms, gap: gaps.sm },
 });

@@ -6,14 +6,15 @@ import { boxAround } from '../geometry';
 import MapCanvas from '../MapCanvas';
 import styles from './styles';
 
-// Meters on one wall never come apart, however far the map zooms in.
+// Meters on one wall never come apart, however far the map zooms in. Nor does a cluster that is zoomed onto twice.
 const SAME_PLACE_M = 25;
 
 /**
- * The one map. `pins` are `{ id, lat, lng, tone, label, person?, dimmed? }`. With `onPlace`, a tap places a pin.
+ * The one map. `pins` are `{ id, lat, lng, tone, label, number? }`, or come from geometry.js. With `onPlace`,
+ * a tap places a pin.
  * It follows its pins until the user moves it. With `focus` (some points) it fits those, whenever they change.
  */
-export default function PinMap({ label, pins, focus, onOpen, onPlace, fill }) {
+export default function PinMap({ label, pins, focus, onOpen, onOpenPerson, onPlace, fill }) {
   const [zoomed, setZoomed] = useState(null);
   const [moved, setMoved] = useState(false);
   const [crowd, setCrowd] = useState(null);
@@ -25,17 +26,19 @@ export default function PinMap({ label, pins, focus, onOpen, onPlace, fill }) {
     setZoomed(at);
   }
 
-  function onMark(mark) {
-    if (mark.person) return;
-    if (!mark.count) return onOpen?.(mark.id);
-    const members = mark.members();
-    if (members.every((member) => metresBetween(member, mark) < SAME_PLACE_M)) setCrowd(members);
-    else look({ ...boxAround(members), at: Date.now() });
+  const openerOf = (pin) => (pin.person ? onOpenPerson : onOpen);
+
+  function open(pin) {
+    setCrowd(null);
+    openerOf(pin)?.(pin.id, pin);
   }
 
-  function open(id) {
-    setCrowd(null);
-    onOpen?.(id);
+  function onMark(mark) {
+    if (!mark.count) return open(mark);
+    const members = mark.members();
+    if (members.every((member) => metresBetween(member, mark) < SAME_PLACE_M) || box?.onto === mark.id)
+      setCrowd(members);
+    else look({ ...boxAround(members), onto: mark.id, at: Date.now() });
   }
 
   return (
@@ -56,9 +59,16 @@ export default function PinMap({ label, pins, focus, onOpen, onPlace, fill }) {
         </View>
       )}
       {crowd && (
-        <Sheet title="Meters at this place" onClose={() => setCrowd(null)}>
+        <Sheet title={`${crowd[0].person ? 'Installers' : 'Jobs'} at this place`} onClose={() => setCrowd(null)}>
           {crowd.map((pin) => (
-            <LinkRow key={pin.id} icon="location" tone={pin.tone} title={pin.label} onPress={() => open(pin.id)} />
+            <LinkRow
+              key={`${pin.id} ${pin.number}`}
+              icon={pin.person ? 'person' : 'location'}
+              tone={pin.tone}
+              title={pin.label}
+              text={pin.age}
+              onPress={() => open(pin)}
+            />
           ))}
         </Sheet>
       )}

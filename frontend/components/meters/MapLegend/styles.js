@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({ legend: { flexShrink: 1, rowGap: 2 } });
