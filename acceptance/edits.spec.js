@@ -77,13 +77,12 @@ test('a town’s place can be kept as an approximate pin, until one is placed by
   await save(app);
   expect(await customer()).toMatchObject({ approximate: true, lat: expect.closeTo(7.38, 1) });
   await expect(app.text(/^This pin is approximate/)).toBeVisible();
-  const [mark, noFill] = [app.page.locator('.pin-map .mark > span'), 'rgba(0, 0, 0, 0)'];
-  await expect(mark).toHaveCSS('background-color', noFill);
+  await expect(app.item('hollow-mark')).toBeVisible();
 
   await app.fill({ Latitude: '7.36, 3.87' });
   await save(app);
   expect(await customer()).toMatchObject({ approximate: false, lat: 7.36 });
-  await expect(mark).not.toHaveCSS('background-color', noFill);
+  await expect(app.item('solid-mark')).toBeVisible();
 });
 
 test('a reviewer sees the details that the installer saw, when they changed meanwhile', async ({ rollout, open }) => {

@@ -65,9 +65,9 @@ test('a map of 10,000 open jobs draws a few marks, and zooms to single pins', as
       nearest?.click();
       return Boolean(nearest);
     }, name);
-  await expect(app.button(/\d meters$/).first()).toBeVisible({ timeout: 60_000 });
+  await expect(app.button(/\d jobs$/).first()).toBeVisible({ timeout: 60_000 });
   expect(await app.page.locator('.mark').count()).toBeLessThan(200);
-  await expect.poll(async () => (await middle('^BULK')) || !(await middle(' meters$'))).toBe(true);
+  await expect.poll(async () => (await middle('^BULK')) || !(await middle(' jobs$'))).toBe(true);
   await expect(app.page.getByRole('heading', { level: 1 })).toHaveText(/^BULK/);
 });
 

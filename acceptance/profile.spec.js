@@ -162,7 +162,7 @@ test('a profile with 5,000 meters can be read, searched and handed over', async 
   const { serial } = await rollout.meterIn('assigned');
   await copyMeter(backend, serial, Array(4999).fill(CUSTOMER));
   const app = await open(rollout.supervisor, `/installers/${rollout.installer.uid}`, { viewport: NARROW });
-  await expect(app.button('5,000 meters')).toBeAttached();
+  await expect(app.button('5,000 jobs')).toBeAttached();
   await app.tap('Assigned: 5,000');
   await app.fill({ 'Search by serial': 'bulk-14999' });
   await expect(app.item(/^meter-/)).toHaveText([/BULK14999/]);

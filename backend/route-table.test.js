@@ -161,6 +161,7 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
     'GET /notifications/unread': [EVERYONE],
     'POST /notifications/read-all': [EVERYONE, { body: { upTo: 1 } }],
     'POST /notifications/:id/read': [EVERYONE, { params: { id: 1 } }],
+    'GET /towns': [EVERYONE, { query: { south: 6, north: 7, west: 3, east: 4 } }],
     'POST /geocode': [OVERSEERS, { body: { address: '1 Nowhere Lane' } }],
   };
 }

@@ -108,6 +108,20 @@ export const resources = {
     affectedBy: ({ type }) => type === 'jobs.updated',
   }),
 
+  allWaitingJobs: {
+    key: 'all-waiting-jobs',
+    load: listOf({ path: '/jobs' }),
+    affectedBy: ({ type }) => type === 'jobs.updated',
+  },
+
+  towns: (box) => ({
+    key: `towns ${JSON.stringify(box)}`,
+    unsaved: true,
+    incidental: true,
+    load: ({ http, previous }) => previous ?? http.get('/towns', box),
+    affectedBy: () => false,
+  }),
+
   job: (id) => ({
     key: `job ${id}`,
     load: one(`/jobs/${encodeURIComponent(id)}`),

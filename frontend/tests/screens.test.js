@@ -59,7 +59,7 @@ test('the supervisor’s screens', async () => {
   await tap('Back');
 
   tab('Map');
-  expect(await screen.findByLabelText('3 meters')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('4 jobs, 1 failed or rejected')).toBeOnTheScreen();
 
   tab('Installers');
   await tapText('Ife Fitter');
