@@ -247,3 +247,16 @@ test('a spare that a colleague has just given a customer is not exchanged unseen
   const refusal = await refusalOf(supervisor.post('/corrections', { ...change, replacement, replacementJobId: null }));
   expect(refusal).toMatchObject({ status: 409, message: expect.stringContaining('given a job meanwhile') });
 });
+
+test('an installer’s copy of a meter tells nothing of its earlier job, though they hold that too', async () => {
+  const first = await world.meterIn('in_progress', { customer: { name: 'Earlier Customer' } });
+  const { serial: replacement } = await world.meterIn('assigned');
+  await world.supervisor.post('/corrections', {
+    kind: 'change_meter',
+    reason: 'Mixed up',
+    meters: [{ serial: first.serial, expectedVersion: first.version }],
+    replacement,
+  });
+  const story = JSON.stringify(await world.installer.get(`/meters/${first.serial}`));
+  for (const trace of ['Earlier Customer', first.jobId]) expect(story).not.toContain(trace);
+});

@@ -57,10 +57,13 @@ export async function meterDetails({ db, cipher }, account, serials) {
   return meters.map((meter) => {
     const { serial, job_id: jobId } = meter;
     const { manufacturer, reference } = cipher.open('batch', meter.origin) ?? {};
+    // An installer may hold one of its earlier jobs too. That would stay on the phone here after they had lost it.
+    const isTold = (id) => account.role !== 'installer' || !id || id === jobId;
     // What was committed after the meter was read is left for the next read.
-    const asRead = (rows) => rows.filter(({ version }) => version <= meter.version);
+    const asRead = (rows) => rows.filter((row) => row.version <= meter.version && isTold(row.job_id));
     const isPart = (edit) => (edit.jobId === jobId ? edit.revision <= meter.job_revision : edit.serial === serial);
     const jobs = jobsOf(meter)
+      .filter(isTold)
       .map(revisionsOfJob)
       .filter(({ length }) => length);
     return {
