@@ -62,10 +62,11 @@ async function layOutWork(supervisor, installers, [, withdrawn, unassigned, ...a
 function withLargePhotos({ phone }, originalsBySeal) {
   const { install } = phone;
   phone.install = async (serial) => {
+    const job = phone.job(serial);
     const widths = [220, 290, 360].slice(originalsBySeal.size % 3);
     const [sealNo, photos] = [randomUUID(), await Promise.all(widths.map((width) => newPhoto(width, 100)))];
     originalsBySeal.set(sealNo, photos);
-    return install(serial, { photos, record: { sealNo } });
+    return install(serial, { job, photos, record: { sealNo } });
   };
 }
 
