@@ -1,6 +1,7 @@
 // The core of the tus protocol, 1.0. Both calls give the number of bytes that the server holds.
 
-const TUS = { 'tus-resumable': '1.0.0' };
+// Every chunk pays for its headers, and axios's own Accept is long.
+const TUS = { 'tus-resumable': '1.0.0', accept: '*/*' };
 const read = ({ headers }) => (headers['upload-offset'] ? Number(headers['upload-offset']) : undefined);
 
 export const askOffset = (http, url) => http.whenIdle({ method: 'head', url, headers: TUS, read });

@@ -28,7 +28,8 @@ export function createOriginals({ http, vault, timing, change, afterActions }) {
   const progress = createStore(() => NO_PROGRESS);
   const notBefore = new Map();
   const rounds = createRounds(() => vault.exclusively('uploading', sendAll), timing);
-  let chunkSize;
+  // The sizes that the last two chunks call for. The larger counts, as one chunk may have waited for a new connection.
+  let sizes;
 
   async function reached(path, offset) {
     const shown = progress.getState();
@@ -49,10 +50,10 @@ export function createOriginals({ http, vault, timing, change, afterActions }) {
       await reached(path, offset);
       await afterActions();
       await http.idle();
-      const began = Date.now();
+      const [began, chunkSize] = [Date.now(), Math.max(...sizes)];
       const isFull = offset + chunkSize <= bytes.length;
       offset = await sendChunk(http, url, bytes, offset, chunkSize);
-      if (isFull) chunkSize = nextChunkSize(chunkSize, Date.now() - began);
+      if (isFull) sizes = [nextChunkSize(chunkSize, Date.now() - began), sizes[0]];
       rounds.gotThrough();
     }
     await change((ledger) => withOriginalSent(ledger, id, position));
@@ -67,7 +68,7 @@ export function createOriginals({ http, vault, timing, change, afterActions }) {
 
   async function sendAll() {
     // The link is measured afresh, since it may have changed since the last round.
-    chunkSize = FIRST_CHUNK;
+    sizes = [FIRST_CHUNK];
     while (!rounds.stopped) {
       const records = (await change((ledger) => ledger)).finished.filter(({ upload }) => upload && !upload.failed);
       const waits = records.map(({ id }) => (notBefore.get(id) ?? 0) - Date.now());
