@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { assignLabel, plural, Refusal } from '@rules';
+import { assignLabel, firstDayOf, isOff, plural, Refusal } from '@rules';
+import { useClock } from '@/components/hooks/useClock';
 import { useForm } from '@/components/hooks/useForm';
 import { useLive } from '@/components/hooks/useLive';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { AssignSheet } from '@/components/installers/AssignSheet';
 import { openJobsOf } from '@/components/installers/presence';
+import { AssignmentDay, UNFINISHED_DAY } from '@/components/meters/DayChoice';
 import { Button, Column, Problem, Row, SelectField } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
@@ -12,25 +14,28 @@ import { announce } from '@/stores/toasts';
 function FirstAssignment({ meter }) {
   const { commands } = useWorkspace();
   const roster = useLive(resources.roster(meter.mapOrgId));
-  const form = useForm({ installerId: null });
+  const form = useForm({ installerId: null, day: undefined });
+  const { installerId, day } = form.values;
+  const { today } = useClock();
+  const isAway = (installer) => isOff(installer, day || firstDayOf([meter], today));
   const options = (roster.data?.items ?? [])
-    .filter(({ status }) => status === 'active')
+    .filter((installer) => installer.status === 'active' && (!isAway(installer) || installer.uid === installerId))
     .map((installer) => ({
       value: installer.uid,
-      label: `${installer.displayName} (${plural(openJobsOf(installer), 'open job')})`,
+      label: `${installer.displayName} (${isAway(installer) ? 'off that day' : plural(openJobsOf(installer), 'open job')})`,
     }))
     .sort((a, b) => a.label.localeCompare(b.label));
 
   async function assign() {
-    if (!form.values.installerId) throw Refusal.ofField('installerId', 'Choose an installer.');
-    const { installerId } = form.values;
-    await commands.assign([meter], installerId);
+    if (!installerId) throw Refusal.ofField('installerId', 'Choose an installer.');
+    await commands.assign([meter], installerId, day);
     announce(`${meter.serial} is assigned to ${roster.data.items.find(({ uid }) => uid === installerId).displayName}.`);
   }
 
   return (
     <>
       <Problem error={form.problem} />
+      <AssignmentDay meters={[meter]} {...form.field('day')} />
       <Row top>
         <Column grow>
           <SelectField
@@ -41,7 +46,7 @@ function FirstAssignment({ meter }) {
             {...form.field('installerId')}
           />
         </Column>
-        <Button label="Assign" busy={form.busy} onPress={() => form.submit(assign)} />
+        <Button label="Assign" disabled={day === UNFINISHED_DAY} busy={form.busy} onPress={() => form.submit(assign)} />
       </Row>
     </>
   );

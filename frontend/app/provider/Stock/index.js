@@ -12,6 +12,7 @@ const VIEWS = [
 export default function Stock() {
   return (
     <MeterBrowser
+      byDay
       title="Stock"
       subtitle={useMe().orgName}
       statuses={['allocated', ...HELD_STATUSES]}

@@ -12,6 +12,17 @@ export const holdingsOf = (installers = [], meters) =>
     ])
     .filter(([, held]) => held.length);
 
+/** Who has the meters of these open jobs now. One that was handed over before may not be with its holder. */
+export function vansInWords(meters) {
+  const vans = new Map();
+  for (const { carrierName, installerName } of meters) {
+    const name = carrierName ?? installerName;
+    vans.set(name, (vans.get(name) ?? 0) + 1);
+  }
+  const loads = [...vans].map(([name, count]) => `${plural(count, 'meter')} from ${name}’s van`);
+  return loads.length ? `To collect: ${listInWords(loads, SHOWN_HOLDERS)}.` : '';
+}
+
 /** Says whose open jobs a change takes, and warns of work that is started or may be unsent. */
 export default function HandoverNotice({ holdings, what = 'open job' }) {
   if (!holdings.length) return null;

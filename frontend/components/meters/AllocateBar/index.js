@@ -57,12 +57,12 @@ function AllocateSheet({ meters: liveMeters, onAllocated, onClose }) {
   );
 }
 
-export default function AllocateBar({ selection, filter }) {
+export default function AllocateBar({ selection, loadAll }) {
   const [open, setOpen] = useState(false);
   return (
     <SelectionBar
       selection={selection}
-      filter={filter}
+      loadAll={loadAll}
       verb="allocated"
       action={{ label: 'Allocate', onPress: () => setOpen(true) }}
     >

@@ -4,6 +4,7 @@ import { useClock } from '@/components/hooks/useClock';
 import { useMe } from '@/components/hooks/useWorkspace';
 import { Card, Divider, Fact, LinkRow, Pill, Row } from '@/components/ui';
 import MeterPill from '../MeterPill';
+import VanNotice from '../VanNotice';
 
 function deliveryInWords({ status, deliveredAt, history, edits = [] }, clock) {
   if (!OPEN_STATUSES.includes(status)) return null;
@@ -25,6 +26,7 @@ export default function MeterCard({ meter, children }) {
         <MeterPill meter={meter} />
         {isOverdue(meter, clock.today) && <Pill tone="warning" icon="time-outline" label="Overdue" />}
       </Row>
+      <VanNotice meter={meter} />
       <Fact label="Model">{meter.model}</Fact>
       <Fact label="Manufacturer">{meter.manufacturer}</Fact>
       {oversees && <Fact label="Batch">{meter.batchReference}</Fact>}

@@ -9,7 +9,7 @@ import { customerInWords } from '../detailWords';
 import MeterPill from '../MeterPill';
 import styles from './styles';
 
-function Checkbox({ serial, checked, onToggle }) {
+export function Checkbox({ serial, checked, onToggle }) {
   if (!onToggle) return <View style={styles.noCheckbox} />;
   return (
     <Tappable

@@ -2,19 +2,21 @@ import { useState } from 'react';
 import { LIMITS, plural } from '@rules';
 import CorrectionMenu from '@/components/corrections/CorrectionMenu';
 import { useTask } from '@/components/hooks/useTask';
-import { useWorkspace } from '@/components/hooks/useWorkspace';
 import { AppText, Button, IconButton, Notice, Problem, Row } from '@/components/ui';
+import styles from './styles';
 
 const SHOWN = 3;
 
-/** The footer under a list with meters selected. `children` are notices; `action` is the button's props. */
-export default function SelectionBar({ selection, filter, verb, action, children }) {
-  const { commands } = useWorkspace();
+/**
+ * The footer under a list with meters selected. `loadAll` gives the meters for "All", `children` are notices, and
+ * `action` and `secondAction` are buttons' props.
+ */
+export default function SelectionBar({ selection, loadAll, verb, action, secondAction, children }) {
   const task = useTask();
   const [correcting, setCorrecting] = useState(false);
   const { size, lost, kept } = selection;
   const reasons = lost.slice(0, SHOWN).map(({ meter, reason }) => `${meter.serial} ${reason}.`);
-  const selectAll = () => task.run(async () => selection.add(await commands.firstMeters(filter)));
+  const selectAll = () => task.run(async () => selection.add(await loadAll()));
   return (
     <>
       {lost.length > 0 && (
@@ -51,7 +53,10 @@ export default function SelectionBar({ selection, filter, verb, action, children
           disabled={!kept.length}
           onPress={() => setCorrecting(true)}
         />
-        <Button grow harmless {...action} disabled={action.disabled || !selection.ready.length} />
+        <Row style={styles.actions}>
+          {secondAction && <Button grow harmless kind="plain" {...secondAction} />}
+          <Button grow harmless {...action} disabled={action.disabled || !selection.ready.length} />
+        </Row>
       </Row>
       {correcting && <CorrectionMenu meters={kept} onDone={selection.clear} onClose={() => setCorrecting(false)} />}
     </>
