@@ -3,6 +3,7 @@ export * from './batches.js';
 export * from './capture.js';
 export * from './days.js';
 export * from './evidence.js';
+export * from './handover.js';
 export * from './installer-state.js';
 export * from './jobs.js';
 export * from './limits.js';

@@ -8,7 +8,15 @@ import { clearToasts, toasts } from './toasts';
 
 const world = sharedField();
 const WRITE = /^(POST|PUT|PATCH|DELETE) \/(?!writes|jobs\/(sync|report)|auth)/;
-const READS = ['firstMeters', 'checkSerials', 'jobsOnAccount', 'geocode', 'nextPendingSerial', 'exportWork'];
+const READS = [
+  'firstMeters',
+  'firstRework',
+  'checkSerials',
+  'jobsOnAccount',
+  'geocode',
+  'nextPendingSerial',
+  'exportWork',
+];
 const person = () => ({ displayName: 'New Hand', email: `${randomUUID()}@people.example` });
 const newest = async (user) => (await user.get('/notifications')).items[0].id;
 

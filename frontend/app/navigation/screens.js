@@ -8,6 +8,7 @@ const EVERYONE = {
 };
 
 const OVERSEERS = {
+  Rework: detail(() => require('@/app/common/Rework').default, 'rework'),
   Installer: detail(() => require('@/app/common/Installer').default, 'installers/:uid'),
   InstallerMeters: detail(() => require('@/app/common/InstallerMeters').default, 'installers/:uid/meters'),
   InstallerActivity: detail(() => require('@/app/common/InstallerActivity').default, 'installers/:uid/activity'),
