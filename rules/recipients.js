@@ -1,27 +1,9 @@
+import { NEWS, plainNews } from './news.js';
 import { STEPS } from './steps.js';
 import { audience } from './visibility.js';
 
-// Each piece of news: its notification's type, and what it says of a meter.
-const NEWS = {
-  allocated: ['allocated', 'allocated to your company'],
-  assigned: ['assigned', 'assigned to you'],
-  reassigned: ['reassigned', 'reassigned to you'],
-  lost: ['reassigned', 'reassigned to another installer'],
-  installed: ['installed', 'installed'],
-  failed: ['failed', 'reported as a failed installation'],
-  verified: ['verified', 'verified'],
-  rejected: ['rejected', 'rejected'],
-  recalled: ['corrected', 'recalled by the utility'],
-  withdrawn: ['corrected', 'withdrawn'],
-  removed: ['corrected', 'taken off your list'],
-  swapped: ['corrected', 'put on your list by a change of meter'],
-  edited: ['edited', 'given new details'],
-};
-
-export const NOTIFICATION_TYPES = [...new Set(Object.values(NEWS).map(([type]) => type))];
-
 /** Pairs of an audience and what one change tells it. */
-function newsOf(tells, { before, after }) {
+function newsOf(tells, before, after) {
   const mapOrgId = after.mapOrgId ?? before.mapOrgId;
   const handedOver = before.installerId && before.installerId !== after.installerId;
   const audiences = {
@@ -37,24 +19,29 @@ function newsOf(tells, { before, after }) {
 
 function noticesOf(tells, changes) {
   const told = new Map();
-  for (const change of changes) {
-    for (const [to, news] of newsOf(tells, change)) {
-      const earlier = told.get(to);
+  for (const { before, after } of changes) {
+    for (const [to, news] of newsOf(tells, before, after)) {
+      if (!told.has(to)) told.set(to, { news, serials: [], version: after.version, revision: after.revision });
+      const about = told.get(to);
       // New and handed-over meters in one request are simply "assigned".
-      const merged = earlier && earlier.news !== news ? 'assigned' : news;
-      told.set(to, { news: merged, serial: change.after.serial, count: (earlier?.count ?? 0) + 1 });
+      if (about.news !== news) about.news = 'assigned';
+      about.serials.push(after.serial);
     }
   }
-  return [...told].map(([to, { news, serial, count }]) => ({
+  return [...told].map(([to, about]) => ({
     to,
-    type: NEWS[news][0],
-    meterSerial: count === 1 ? serial : null,
-    count,
-    text: `${count === 1 ? `Meter ${serial} was` : `${count} meters were`} ${NEWS[news][1]}.`,
+    about,
+    type: NEWS[about.news].type,
+    meterSerial: about.serials.length === 1 ? about.serials[0] : null,
+    count: about.serials.length,
+    text: plainNews(about.news, about.serials),
   }));
 }
 
-/** The notifications for one request: one per audience, however many meters it changed from `before` to `after`. */
+/**
+ * The notifications for one request: one per audience, however many meters it changed from `before` to `after`.
+ * Each is `about` its `serials`, and points to what happened by the first one's `version` and `revision`.
+ */
 export const noticesFor = (step, changes) => noticesOf(STEPS[step].tells ?? {}, changes);
 
 export const noticesForEdits = (meters) =>

@@ -8,6 +8,10 @@ const NOTICE = {
   meter_serial: 'text',
   meter_count: 'int',
   text: 'text',
+  news: 'text',
+  meter_serials: 'text[]',
+  meter_version: 'int',
+  meter_revision: 'int',
 };
 
 /** What a routine that notifies gives back: a row for each recipient, with the sessions that take pushes. */
@@ -16,9 +20,21 @@ export const RECIPIENTS = 'table (notice int, id bigint, to_uid uuid, devices js
 /** The `notices` argument of such a routine, from the rules' notices. */
 export const asNotices = (notices) =>
   JSON.stringify(
-    notices.map(({ to, type, meterSerial, count, text }, position) => {
+    notices.map(({ to, type, meterSerial, count, text, about }, position) => {
       const [kind, target] = to.split(':');
-      return inShape(NOTICE, { position, kind, target, type, meter_serial: meterSerial, meter_count: count, text });
+      return inShape(NOTICE, {
+        position,
+        kind,
+        target,
+        type,
+        meter_serial: meterSerial,
+        meter_count: count,
+        text,
+        news: about.news,
+        meter_serials: count > 1 ? about.serials : null,
+        meter_version: about.version,
+        meter_revision: about.revision,
+      });
     }),
   );
 
@@ -50,9 +66,13 @@ export const recordNotices = defineRoutine({
           where n.kind = 'holder' and n.target = any (holders) and uid = n.target and role = 'installer' and org_id = any (companies)
         ) u
         where u.status <> 'disabled' and u.uid <> actor_uid() and (n.meter_serial is null or n.meter_serial = any (serials))
+          and (n.meter_serials is null or n.meter_serials <@ serials)
       ), recorded as (
-        insert into notifications (id, to_uid, type, meter_serial, meter_count, text, at)
-        select a.new_id, a.uid, a.type, a.meter_serial, a.meter_count, a.text, moment from addressed a
+        insert into notifications (id, to_uid, type, meter_serial, meter_count, text, at,
+          news, meter_serials, meter_version, meter_revision)
+        select a.new_id, a.uid, a.type, a.meter_serial, a.meter_count, a.text, moment,
+          a.news, a.meter_serials, a.meter_version, a.meter_revision
+        from addressed a
       )
       select a.position, a.new_id, a.uid, (
         select jsonb_agg(jsonb_build_array(s.id, encode(s.push_token, 'base64'))) from sessions s

@@ -5,6 +5,9 @@ const HEARD = 'cache:heard-notifications';
 const MOST_AT_ONCE = 5;
 const MOST_REMEMBERED = 50;
 
+// A locked phone shows it, and the system keeps it unsealed.
+const withoutCustomer = ({ plainText, remedy, ...notification }) => ({ ...notification, text: plainText });
+
 /** The device's own notifications: pushes as they come, and `showMissed()` for those that came while it slept. */
 export function createAlerts({ http, vault, connection, system }) {
   const push = createPushChannel({ onFrame: connection.onFrame, obtainToken: system.obtainToken });
@@ -35,7 +38,7 @@ export function createAlerts({ http, vault, connection, system }) {
     async showMissed({ notifyEnabled }) {
       const { items } = await http.get('/notifications', { limit: MOST_AT_ONCE });
       const missed = (await markHeard(items)).filter(({ read }) => notifyEnabled && !read);
-      for (const notification of missed.reverse()) await system.show(notification);
+      for (const notification of missed.reverse()) await system.show(withoutCustomer(notification));
     },
   };
 }

@@ -18,8 +18,8 @@ export function hideToast(toast) {
 
 export const clearToasts = () => toasts.setState({ news: null, failures: [] });
 
-export function announce(text, { tone = 'good', onPress } = {}) {
-  const news = { text, tone, onPress };
+export function announce(text, { tone = 'good', detail, onPress } = {}) {
+  const news = { text, tone, detail, onPress };
   clearTimeout(timer);
   timer = setTimeout(hideToast, SHOWN_MS, news);
   toasts.setState({ news });

@@ -1,9 +1,12 @@
 import { audience } from '#rules';
 
-/** Sends the notifications that a routine has recorded, once they are committed. `recipients` are its rows. */
+/**
+ * Sends the notifications that a routine has recorded, once they are committed. `recipients` are its rows.
+ * Frames pass through NOTIFY and pushes show on a locked phone, so both carry only the plain text.
+ */
 export function deliverNotices({ live, push, cipher, log }, notices, recipients, at) {
   const messages = recipients.map(({ notice, id, to_uid: uid, devices }) => {
-    const { to, ...content } = notices[notice];
+    const { to, about, ...content } = notices[notice];
     return { uid, devices, notification: { id: String(id), toUid: uid, ...content, read: false, at } };
   });
   live.publish(

@@ -64,7 +64,7 @@ test('one request makes one notification for each recipient, with the number of 
   expect((await inbox(colleague))[0]).toMatchObject({
     count: 3,
     meterSerial: null,
-    text: '3 meters were assigned to you.',
+    plainText: '3 meters were assigned to you.',
   });
   expect((await inbox(installer))[0]).toMatchObject({ count: 2, meterSerial: null });
 });
@@ -104,7 +104,9 @@ test('a push needs a token and the setting, while the list records everything', 
     return (await drain(watching)).filter(({ type }) => type === 'push');
   }
   expect(await pushesWith({})).toEqual([]);
-  expect(await pushesWith({ pushToken: 'a phone' })).toEqual([{ type: 'push', notification: (await inbox(user))[0] }]);
+  const pushes = await pushesWith({ pushToken: 'a phone' });
+  const [{ plainText, ...newest }] = await inbox(user);
+  expect(pushes).toEqual([{ type: 'push', notification: { ...newest, text: plainText } }]);
   expect(await pushesWith({ notifyEnabled: false })).toEqual([]);
   expect(await unread(user)).toBe(3);
 });

@@ -1,20 +1,18 @@
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { audience, LIMITS } from '#rules';
+import { audience, LIMITS, Refusal } from '#rules';
 import { commaList } from '#platform/http/comma-list.js';
 import { NEWEST, pageOf, pageQuery, serialNumber, toPage } from '#platform/http/paging.js';
 import { DONE, Done, Notification } from '#platform/http/records.js';
 import { writeOnce } from '#platform/writes.js';
+import { inRun, Line, linesOf } from './lines.js';
+import { READ_UP_TO, selectNotifications, toNotification } from './read.js';
 
-const listQuery = pageQuery(serialNumber, { ids: commaList(serialNumber) });
+const listQuery = pageQuery(serialNumber, { ids: commaList(serialNumber), run: serialNumber.optional() });
+const oneOfThem = z.object({ id: serialNumber });
 
-const READ_UP_TO = sql`(select read_up_to from users where uid = actor_uid())`;
-
-const olderThan = (id, most, ids) => sql`
-  select id::text, to_uid as "toUid", type, meter_serial as "meterSerial", meter_count as count, text, at,
-    read or n.id <= ${READ_UP_TO} as read
-  from notifications n where n.id < ${id} ${ids ? sql`and n.id = any (${ids}::bigint[])` : empty}
-  order by n.id desc limit ${most}`;
+const serialsOf = (id) => sql`
+  select coalesce(meter_serials, array_remove(array[meter_serial], null)) as serials from notifications where id = ${id}`;
 
 const UNREAD = sql`
   select count(*) from (
@@ -28,7 +26,7 @@ const readAll = (upTo) => sql`
   where uid = actor_uid()`;
 
 export default function notificationRoutes(app, platform) {
-  const { db } = platform;
+  const { db, cipher } = platform;
   const markRead = (account, statement, which) =>
     writeOnce(platform, account, async (tx) => {
       await tx.query(statement);
@@ -41,13 +39,30 @@ export default function notificationRoutes(app, platform) {
   app.get(
     '/notifications',
     { schema: { querystring: listQuery, response: { 200: pageOf(Notification) } } },
-    async ({ account, query: { limit, ids, cursor = NEWEST } }) =>
+    async ({ account, query: { run, ...page } }) =>
       toPage(
-        await db.as(account).query(olderThan(cursor, limit + 1, ids)),
-        limit,
+        await selectNotifications(db, account, { ...page, limit: page.limit + 1, also: run ? inRun(run) : undefined }),
+        page.limit,
         ({ id }) => id,
-        (row) => row,
+        (row) => toNotification(cipher, row),
       ),
+  );
+
+  app.get(
+    '/notifications/lines',
+    { schema: { querystring: pageQuery(serialNumber), response: { 200: pageOf(Line) } } },
+    ({ account, query }) => linesOf(platform, account, query),
+  );
+
+  app.get(
+    '/notifications/:id',
+    { schema: { params: oneOfThem, response: { 200: Notification.extend({ serials: z.array(z.string()) }) } } },
+    async ({ account, params: { id } }) => {
+      const [row] = await selectNotifications(db, account, { ids: [id] });
+      if (!row) throw new Refusal('not_found');
+      const [{ serials }] = await db.as(account).query(serialsOf(id));
+      return { ...toNotification(cipher, row), serials: serials.sort() };
+    },
   );
 
   app.get(
@@ -64,7 +79,7 @@ export default function notificationRoutes(app, platform) {
 
   app.post(
     '/notifications/:id/read',
-    { schema: { params: z.object({ id: serialNumber }), response: { 200: Done } } },
+    { schema: { params: oneOfThem, response: { 200: Done } } },
     ({ account, params }) => markRead(account, readOne(params.id), { id: String(params.id) }),
   );
 }

@@ -1,20 +1,20 @@
 import { StackActions } from '@react-navigation/native';
-import { STATUSES } from '@rules';
 import { statusLooks } from '@/styles/tokens';
 
 const LOOKS = { ...statusLooks, edited: { tone: 'info', icon: 'create-outline' } };
 
 export const lookOf = ({ type }) => LOOKS[type] ?? { tone: 'warning', icon: 'swap-horizontal' };
 
-function listOf(role, type) {
-  if (role === 'installer') return { screen: 'Jobs', params: { status: undefined } };
-  return { screen: 'Stock', params: { status: STATUSES.includes(type) ? type : undefined } };
-}
+/** The serial that stands beside a notification's text, unless the text has it. */
+export const serialBeside = ({ text, meterSerial }) =>
+  meterSerial && !text.includes(meterSerial) ? meterSerial : null;
 
-/** Marks a notification read and opens its meter, or the list when it is about several. */
-export function openNotification({ navigation, commands, role }, { id, type, meterSerial, read }) {
-  // With no signal it simply stays unread.
-  if (!read) commands.markRead(id).catch(() => {});
-  if (meterSerial) navigation.dispatch(StackActions.push('Meter', { serial: meterSerial }));
-  else navigation.navigate('Tabs', listOf(role, type), { pop: true });
+// With no signal it simply stays unread.
+export const markRead = (commands, { id, read }) => read || commands.markRead(id).catch(() => {});
+
+/** Marks a notification read, and opens its meter or meters. */
+export function openNotification({ navigation, commands }, notification) {
+  const { id, meterSerial: serial } = notification;
+  markRead(commands, notification);
+  navigation.dispatch(serial ? StackActions.push('Meter', { serial }) : StackActions.push('NotifiedMeters', { id }));
 }

@@ -1,60 +1,62 @@
-import { useClock } from '@/components/hooks/useClock';
+import { useState } from 'react';
 import { useLive } from '@/components/hooks/useLive';
 import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import LiveList from '@/components/live/LiveList';
 import Screen from '@/components/live/Screen';
-import { AppText, Blank, Button, Card, Column, Icon, IconChip, Problem, Row } from '@/components/ui';
+import { Blank, Button, Problem } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import { lookOf, openNotification } from '../openNotification';
+import { markRead, openNotification } from '../openNotification';
+import RemedySheet from './RemedySheet';
+import { NotificationRow, RestOfRun, RunRow } from './rows';
+import { useLines } from './useLines';
+
+const newestIn = ({ id, run }) => run?.newestId ?? id;
 
 export default function Notifications({ navigation }) {
   const { commands } = useWorkspace();
   const me = useMe();
-  const clock = useClock();
-  const live = useLive(resources.notifications);
+  const { live, rows, members, toggle } = useLines();
+  const [mending, setMending] = useState(null);
   const task = useTask();
-  const items = live.data?.items;
   const unread = useLive(resources.unread).data?.count;
-  const markAll = unread > 0 && items?.length > 0 && (
+  const open = (notification) => openNotification({ navigation, commands }, notification);
+
+  function mend(notification) {
+    if (notification.remedy.kind === 'correct_address') return open(notification);
+    markRead(commands, notification);
+    setMending(notification);
+  }
+
+  function renderRow(row) {
+    if (row.notification) return <NotificationRow row={row} onOpen={open} onMend={mend} />;
+    return row.run ? <RunRow row={row} onPress={() => toggle(row.id)} /> : <RestOfRun live={members} />;
+  }
+
+  const markAll = unread > 0 && rows?.length > 0 && (
     <Button
       small
       kind="plain"
       icon="checkmark-done"
       label="Mark all read"
       busy={task.busy}
-      onPress={() => task.run(() => commands.markAllRead(items[0].id))}
+      onPress={() => task.run(() => commands.markAllRead(newestIn(rows[0])))}
     />
   );
   return (
     <Screen title="Notifications" subtitle={me.orgName} footer={markAll} toolbar={<Problem error={task.error} />}>
       <LiveList
         live={live}
-        keyOf={({ id }) => id}
-        stampOf={({ id }) => id}
+        rows={rows}
+        keyOf={({ id, run }) => (run ? `run ${id}` : id)}
+        stampOf={newestIn}
+        typeOf={({ run }) => (run ? 'run' : 'notification')}
         empty={
           <Blank icon="notifications-outline" title="Nothing yet" text="Changes that concern you are listed here." />
         }
-        renderRow={(notification) => (
-          <Card
-            aria-label={`${notification.read ? '' : 'Unread: '}${notification.text} ${clock.when(notification.at)}`}
-            onPress={() => openNotification({ navigation, commands, role: me.role }, notification)}
-          >
-            <Row gap="ms">
-              <IconChip name={lookOf(notification).icon} tone={lookOf(notification).tone} />
-              <Column gap="xs" grow>
-                <AppText kind={notification.read ? 'body' : 'strong'} tone={notification.read ? 'quiet' : undefined}>
-                  {notification.text}
-                </AppText>
-                <AppText kind="small" tone="quiet">
-                  {clock.when(notification.at)}
-                </AppText>
-              </Column>
-              {!notification.read && <Icon name="ellipse" tone="good" size={10} />}
-            </Row>
-          </Card>
-        )}
+        renderRow={renderRow}
       />
+      {mending && <RemedySheet notification={mending} onClose={() => setMending(null)} />}
     </Screen>
   );
 }

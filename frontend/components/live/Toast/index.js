@@ -2,13 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useSeen } from '@/components/hooks/useSeen';
-import { AppText, IconButton, IconChip, Motion, Row, Tappable } from '@/components/ui';
+import { AppText, Column, IconButton, IconChip, Motion, Row, Tappable } from '@/components/ui';
 import { hideToast, toasts } from '@/stores/toasts';
 import { tones } from '@/styles/tokens';
 import styles from './styles';
 
-function Message({ toast }) {
-  const { text, tone, onPress } = toast;
+// News can quote a long note. A failure is shown whole.
+const NEWS_LINES = 5;
+
+function Message({ toast, mostLines }) {
+  const { text, tone, detail, onPress } = toast;
   const seen = useSeen();
 
   function open() {
@@ -21,7 +24,16 @@ function Message({ toast }) {
       <Tappable waiting={!seen} onPress={open} style={styles.message}>
         <Row gap="ms">
           <IconChip name={tone === 'danger' ? 'alert-circle' : 'notifications-outline'} tone={tone} />
-          <AppText kind="smallStrong">{text}</AppText>
+          <Column gap="xs" grow>
+            <AppText kind="smallStrong" numberOfLines={mostLines}>
+              {text}
+            </AppText>
+            {!!detail && (
+              <AppText kind="small" tone="quiet">
+                {detail}
+              </AppText>
+            )}
+          </Column>
         </Row>
       </Tappable>
       <IconButton label="Dismiss notice" icon="close" waiting={!seen} onPress={() => hideToast(toast)} />
@@ -36,7 +48,10 @@ export default function Toast() {
   const inFront = useIsFocused();
   return (
     <View aria-live="polite" style={styles.lane}>
-      {inFront && shown.map((toast) => <Message key={toast.text} toast={toast} />)}
+      {inFront &&
+        shown.map((toast) => (
+          <Message key={toast.text} toast={toast} mostLines={toast === news ? NEWS_LINES : undefined} />
+        ))}
     </View>
   );
 }

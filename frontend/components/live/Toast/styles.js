@@ -23,5 +23,5 @@ export default StyleSheet.create({
     borderRadius: corners.md,
     backgroundColor: palette.card,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: gaps.xs },
 });
