@@ -173,17 +173,18 @@ test('the notification of an edit opens the job, which says what to check', asyn
   const meter = await rollout.meterIn('assigned');
   await edit(rollout.supervisor, meter, { accountNo: 'AC-2', note: 'Side gate.' });
   const app = await open(rollout.installer, '/notifications');
-  await app.tap(/given new details/);
+  await app.tap(/new details \(account number, note\)/);
   await expect(app.text('Check the account number, note.')).toBeVisible();
 });
 
-test('the notification of a recall of several meters opens the stock', async ({ rollout, open }) => {
+test('the notification of a recall of several meters names them', async ({ rollout, open }) => {
   const recalled = [await rollout.meterIn('allocated'), await rollout.meterIn('allocated')];
   const kept = await rollout.meterIn('allocated');
   await correct(rollout.staff, 'recall', recalled);
   const app = await open(rollout.supervisor, '/notifications');
-  await app.tap(/2 meters were recalled/);
-  await expect(app.text(kept.serial)).toBeVisible();
+  await app.tap(/2 meters recalled/);
+  for (const { serial } of recalled) await expect(app.item(`gone-${serial}`)).toContainText('Left your company');
+  await expect(app.text(kept.serial)).toBeHidden();
 });
 
 for (const replacement of ['allocated', 'assigned']) {
@@ -209,7 +210,7 @@ test('a job shows its failure on an earlier meter', async ({ rollout, open }) =>
   const { serial } = await rollout.meterIn('allocated');
   await correct(rollout.supervisor, 'change_meter', [faulty], { replacement: serial });
   const app = await open(rollout.installer, '/notifications');
-  await app.tap(/put on your job/);
+  await app.tap(/meter changed from/);
   await expect(app.region('Customer')).toContainText(new RegExp(`Failed .*, with meter ${faulty.serial}Meter faulty`));
 });
 

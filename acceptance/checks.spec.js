@@ -38,7 +38,7 @@ test('3. Allocation', async ({ rollout, open }) => {
   await staff.field('Company').selectOption({ label: rollout.company.name });
   await staff.tap('Confirm allocation');
   for (const serial of serials) await expect(staff.item(`meter-${serial}`)).toContainText('Allocated');
-  await supervisor.tap(/^Unread: 2 meters were allocated to your company/);
+  await supervisor.tap(/^Unread: The utility: 2 meters allocated to your company/);
   for (const serial of serials) await expect(supervisor.item(`meter-${serial}`)).toContainText('Allocated');
 });
 
@@ -78,7 +78,7 @@ test('5. Assignment reaches the installer', async ({ rollout, open }) => {
   await supervisor.choice(/Ife Fitter.*0 open jobs/).click();
   await supervisor.tap('Assign to Ife Fitter');
 
-  await expect(installer.toast()).toContainText(`Meter ${serial} was assigned to you.`);
+  await expect(installer.toast()).toContainText(new RegExp(`meter assigned to you, 14 Lantern Close.*${serial}`));
   await expect(installer.item(`job-${serial}`)).toContainText('Assigned');
   expect(pushes.filter(({ type }) => type === 'push')).toMatchObject([
     { notification: { type: 'assigned', meterSerial: serial } },
@@ -162,7 +162,7 @@ test('10. Verification', async ({ rollout, open }) => {
   await staff.tap('Verify');
   await expect(staff.button('Verify')).toBeHidden();
   for (const app of [installer, supervisor]) {
-    await app.tap(new RegExp(`^Unread: Meter ${serial} was verified`));
+    await app.tap(new RegExp(`^Unread: .*installation verified.*${serial}`));
     await expect(app.region('Installation record')).toContainText('Verified');
   }
   await expect(supervisor.button(/assign/i)).toBeHidden();

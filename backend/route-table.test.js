@@ -158,6 +158,8 @@ function describeRoutes({ meter, record, refusedId, spare, waitingId }) {
     'POST /refused-records/:id/checked': [OVERSEERS, { params: { id: refusedId } }],
     'GET /dashboard': [OVERSEERS],
     'GET /notifications': [EVERYONE, { query: page }],
+    'GET /notifications/lines': [EVERYONE, { query: page }],
+    'GET /notifications/:id': [EVERYONE, { params: { id: 1 } }],
     'GET /notifications/unread': [EVERYONE],
     'POST /notifications/read-all': [EVERYONE, { body: { upTo: 1 } }],
     'POST /notifications/:id/read': [EVERYONE, { params: { id: 1 } }],

@@ -9,6 +9,7 @@ export * from './jobs.js';
 export * from './limits.js';
 export * from './live.js';
 export * from './meter-face.js';
+export * from './news.js';
 export * from './people.js';
 export * from './reading.js';
 export * from './recipients.js';

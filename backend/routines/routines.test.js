@@ -186,7 +186,7 @@ const CHECKS = {
   },
 
   async record_notices() {
-    const notices = routines.asNotices([{ to: 'staff', type: 'installed', count: 1, text: 'Forged' }]);
+    const notices = routines.asNotices([{ to: 'staff', type: 'installed', count: 1, text: 'Forged', about: {} }]);
     await expectClosedToAllBut([], call(recordNotices, { notices, moment: now(), tells_staff: true }));
   },
 
@@ -325,12 +325,20 @@ test('a record cannot name the photo of another', async () => {
 test('a step notifies nobody at another company, and nobody about another meter', async () => {
   const { rival, rivalInstaller, colleague, company, staff } = world;
   const [meter, other] = [await world.meterIn('in_progress'), await world.spareMeter(rival.id)];
-  const notice = (to, { serial } = meter) => ({ to, type: 'failed', meterSerial: serial, count: 1, text: 'Forged' });
+  const notice = (to, { serial } = meter) => ({
+    to,
+    type: 'failed',
+    meterSerial: serial,
+    count: 1,
+    text: 'Forged',
+    about: {},
+  });
   const notices = routines.asNotices([
     notice(`company:${rival.id}`),
     notice(`holder:${rivalInstaller.uid}`),
     notice(`holder:${colleague.uid}`),
     notice(`company:${company.id}`, other),
+    { ...notice(`company:${company.id}`, {}), count: 2, about: { serials: [meter.serial, other.serial] } },
     notice('staff'),
   ]);
   await run('installer', stepOn('fail', [meter], { notices }));

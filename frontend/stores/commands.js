@@ -173,6 +173,7 @@ export function createCommands({ http, writes, cache }) {
         ? (await fetchPages(http, '/meters', asParams(filter), LIMITS.metersPerRequest)).items
         : [],
     firstRework: async (filter) => (await fetchPages(http, '/rework', filter, LIMITS.metersPerRequest)).items,
+    notification: (id) => http.get(`/notifications/${id}`),
     checkSerials: (serials) => http.post('/batches/check', { serials }),
     jobsOnAccount: async (accountNo, jobId) => (await http.post('/jobs/on-account', { accountNo, jobId })).items,
     geocode: (address) => http.post('/geocode', { address }),

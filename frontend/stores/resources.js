@@ -1,5 +1,6 @@
 import { normaliseSerial, REWORK_STATUSES } from '@rules';
 import { holds, listOf, reaches } from './lists';
+import { changesNews } from './news';
 import { keepUnchanged } from './unchanged';
 
 // What a screen can show. A resource is `{ key, load, affectedBy(event, data) }`, and may be `pinned` (always on
@@ -76,11 +77,11 @@ export const resources = {
     affectedBy: isNotificationEvent,
     canWait: ({ type }) => type === 'notification.created',
   },
-  notifications: {
-    key: 'notifications',
-    load: listOf({ ...TIMELINE, path: '/notifications', naming: (ids) => ({ ids }) }),
-    affectedBy: isNotificationEvent,
-    rowOf: ({ notification, id }) => notification?.id ?? id,
+  news: {
+    key: 'news',
+    load: listOf({ ...TIMELINE, path: '/notifications/lines', appendOnly: true }),
+    affectedBy: changesNews,
+    rowOf: ({ notification }) => notification?.id,
   },
   users: {
     key: 'users',
@@ -101,6 +102,20 @@ export const resources = {
   },
   somePins: { key: 'some-pins', load: one('/pins'), affectedBy: () => false },
   batches: { key: 'batches', load: one('/batches', { limit: 5 }), affectedBy: ({ status }) => status === 'registered' },
+
+  newsRun: (run) => ({
+    key: `news-run ${run}`,
+    load: listOf({ ...TIMELINE, path: '/notifications', params: { run }, naming: (ids) => ({ ids }) }),
+    affectedBy: (event) => isNotificationEvent(event) || event.type === 'meter.removed',
+    rowOf: ({ notification, id }) => notification?.id ?? id,
+  }),
+
+  notification: (id) => ({
+    key: `notification ${id}`,
+    unsaved: true,
+    load: one(`/notifications/${encodeURIComponent(id)}`),
+    affectedBy: ({ type }) => type === 'meter.removed',
+  }),
 
   waitingJobs: (cancelled = false) => ({
     key: `waiting-jobs ${cancelled}`,

@@ -11,6 +11,7 @@ const WRITE = /^(POST|PUT|PATCH|DELETE) \/(?!writes|jobs\/(sync|report)|auth)/;
 const READS = [
   'firstMeters',
   'firstRework',
+  'notification',
   'checkSerials',
   'jobsOnAccount',
   'geocode',

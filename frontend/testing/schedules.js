@@ -36,7 +36,7 @@ const screensOf = ({ role }, { company, installers: [{ uid }], serials }) =>
       pins: screen(resources.pins({ statuses: OPEN_STATUSES }), `/pins?status=${OPEN_STATUSES}`),
       held: screen(resources.meters({ installerId: uid }), `/meters?installerId=${uid}`),
       waiting: screen(resources.waitingJobs(), '/jobs'),
-      notifications: screen(resources.notifications, '/notifications'),
+      notifications: screen(resources.news, '/notifications/lines'),
     },
     staff: {
       meters: screen(resources.chosenMeters(serials), `/meters?serials=${serials}`),

@@ -99,7 +99,7 @@ test('the installer’s screens, with the serial read from the meter’s face', 
   tab('Map');
   await sees('6.60180, 3.35150');
   tab(/Notifications/);
-  await sees(`Meter ${app.serials.assigned} was assigned to you.`);
+  await sees(/^Your supervisor: meter assigned to you, 14 Lantern Close/);
   tab('Profile');
   await tapText('Outbox');
   await sees('Nothing is waiting to be sent');

@@ -51,6 +51,8 @@ test('a pocketed phone sends its queue and shows its news from the background ta
   const { presence } = await app.ask('call', 'supervisor', 'get', `/installers/${job.installerId}`);
   expect([presence.unsent, typeof presence.unsentReportedAt]).toEqual([0, 'string']);
   expect(shown().map(({ content }) => content.data.meterSerial)).toEqual([job.serial, news.serial]);
+  expect(shown()[1].content.body).toBe(`Meter ${news.serial} was assigned to you.`);
+  expect(JSON.stringify(shown())).not.toContain(news.customer.address);
 });
 
 test('the background task shows nothing when nobody is signed in, or notifications are switched off', async () => {
@@ -61,7 +63,7 @@ test('the background task shows nothing when nobody is signed in, or notificatio
   expect([await inPocket((task) => task()), shown()]).toEqual([Success, []]);
 });
 
-test('a notification about several meters holds only what a phone can keep, and opens the list', async () => {
+test('a notification about several meters holds only what a phone can keep, and opens them', async () => {
   const { installerId } = await app.ask('meterIn', 'assigned', 'installer');
   const meters = [await app.ask('meterIn', 'allocated'), await app.ask('meterIn', 'allocated')];
   await app.ask('call', 'supervisor', 'post', '/assignments', {
@@ -77,7 +79,7 @@ test('a notification about several meters holds only what a phone can keep, and 
   await app.openAs('installer');
   tab('Profile');
   act(() => Notifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request } }));
-  expect(await screen.findByRole('tab', { name: /^Jobs/, selected: true })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '2 meters' })).toBeOnTheScreen();
 });
 
 test('a push is shown by the phone, and tapping it opens its meter, also when that starts the app', async () => {

@@ -144,7 +144,7 @@ describe('a selection', () => {
       'recall',
       'staff',
       ['allocated', 'spare'],
-      { staff: WITH_JOBS, ...company([...REMOVED, 'jobs.updated', '2 meters were recalled by the utility.']) },
+      { staff: WITH_JOBS, ...company([...REMOVED, 'jobs.updated', '2 meters were recalled.']) },
     ],
     ['unassign', 'supervisor', ['in_progress', 'failed'], { staff: UPDATED, ...company(UPDATED), installer: LOST }],
     ['release', 'supervisor', ['allocated', 'allocated'], { staff: WITH_JOBS, ...company(WITH_JOBS) }],

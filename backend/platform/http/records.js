@@ -175,6 +175,8 @@ export const Notification = z.object({
   meterSerial: maybeText,
   count: number,
   text,
+  plainText: text,
+  remedy: z.object({ kind: text, label: text, reason: maybeText, version: number }).optional(),
   read: z.boolean(),
   at: text,
 });

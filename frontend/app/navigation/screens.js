@@ -7,7 +7,10 @@ const EVERYONE = {
   Profile: tab(() => require('@/app/common/Account').default, 'profile', 'person-circle'),
 };
 
+const NotifiedMeters = detail(() => require('@/app/common/NotifiedMeters').default, 'notifications/:id');
+
 const OVERSEERS = {
+  NotifiedMeters,
   Rework: detail(() => require('@/app/common/Rework').default, 'rework'),
   Installer: detail(() => require('@/app/common/Installer').default, 'installers/:uid'),
   InstallerMeters: detail(() => require('@/app/common/InstallerMeters').default, 'installers/:uid/meters'),
@@ -26,6 +29,7 @@ export const SCREENS = {
       Meter: detail(() => require('@/app/installer/JobDetail').default, 'meters/:serial'),
       Install: detail(() => require('@/app/installer/InstallForm').default, 'meters/:serial/install'),
       Outbox: detail(() => require('@/app/installer/Outbox').default, 'outbox'),
+      NotifiedMeters,
     },
   },
   map_user: {
