@@ -32,6 +32,17 @@ function shortfallOf({ counts, workload: { leftToday, usualVisits } }, { opens, 
   return Math.max(0, leftToday - (counts.in_progress ?? 0) - reachable);
 }
 
+const BACKLOG_WORDS = {
+  overdue: (count) => `${count.toLocaleString('en')} overdue`,
+  undelivered: (count) => `${count.toLocaleString('en')} not on the phone yet`,
+};
+
+/** What a profile lists at any hour, though it asks for attention only in working time. */
+export const backlogOf = ({ workload }) =>
+  Object.entries(BACKLOG_WORDS).flatMap(([kind, inWords]) =>
+    workload[kind] ? { kind, text: inWords(workload[kind]) } : [],
+  );
+
 /** Most urgent first. */
 export const REASON_KINDS = [
   ...['disabled', 'refused', 'handover', 'stuck', 'silent'],
@@ -80,10 +91,10 @@ function weigh(installer, now, timeZone) {
       onDuty && isKnown && shortfallOf(installer, shift, now),
       (count) => `Unlikely to finish ${plural(count, 'job')}`,
     ],
-    overdue: [onDuty && workload.overdue, (count) => `${count.toLocaleString('en')} overdue`],
+    overdue: [onDuty && workload.overdue, BACKLOG_WORDS.overdue],
     undelivered: [
       onDuty && toDo && !presence.online && !justAssigned && workload.undelivered,
-      (count) => `${count.toLocaleString('en')} not on the phone yet`,
+      BACKLOG_WORDS.undelivered,
     ],
     invite: [inviteHasExpired(installer, now), () => 'Invite expired'],
     mail: [['failed', 'refused'].includes(installer.inviteMail), () => 'Invite not mailed'],

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { attentionFor, reasonsFor } from './attention.js';
 import { isLeftToday, stateOf } from './installer-state.js';
 import { HOUR } from './limits.js';
-import { hoursInWords, momentAt, USUAL_HOURS, workingTime } from './working-time.js';
+import { handledChoices, hoursInWords, momentAt, USUAL_HOURS, workingTime } from './working-time.js';
 
 const LAGOS = 'Africa/Lagos';
 const DAYS = { Wed: '2030-05-01', Thu: '2030-05-02', Fri: '2030-05-03', Sat: '2030-05-04', Mon: '2030-05-06' };
@@ -95,6 +95,12 @@ describe('a reason that is handled until 14:00', () => {
     expect(textsAt(idle('Fri 10:00'), 'Fri 13:59')).toEqual([]);
     expect(reasonsFor(idle('Fri 10:00'), Date.parse(at('Fri 13:59')), LAGOS)).toMatchObject([{ handled: mark }]);
     expect(textsAt(idle('Fri 10:00'), 'Fri 14:00')).toEqual(['Idle with 3 jobs to do']);
+  });
+
+  test('was offered that time at 12:40, with 16:00 and Monday morning', () => {
+    expect(handledChoices(Date.parse(at('Fri 12:40')), USUAL_HOURS, LAGOS)).toEqual(
+      ['Fri 14:00', 'Fri 16:00', 'Mon 08:00'].map(at),
+    );
   });
 
   test('comes back when it is worse or begins anew, and quiets no other', () => {

@@ -45,6 +45,15 @@ export function workingTime(since, { now, today, hours, timeZone }) {
   return total;
 }
 
+/** The times until which a reason can be called handled: two whole hours soon, and the next working day's start. */
+export function handledChoices(now, hours = USUAL_HOURS, timeZone) {
+  const soon = now + 90 * MINUTE;
+  const onTheHour = momentAt(dayIn(soon, timeZone), `${timeIn(soon, timeZone).slice(0, 2)}:00`, timeZone);
+  const today = dayIn(now, timeZone);
+  const { opens } = WEEKDAYS.map((_, ahead) => shiftOn(shiftDay(today, ahead + 1), hours, timeZone)).find(Boolean);
+  return [...new Set([onTheHour, onTheHour + 2 * HOUR, opens])].map((moment) => new Date(moment).toISOString());
+}
+
 export function hoursInWords({ days, from, to }) {
   const names = days.map((day) => WEEKDAYS[day - 1].slice(0, 3));
   const isRun = days.length > 2 && days.at(-1) - days[0] === days.length - 1;

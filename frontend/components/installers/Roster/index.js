@@ -1,106 +1,117 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import LiveList from '@/components/live/LiveList';
-import InviteSheet from '@/components/people/InviteSheet';
 import InstallerProfile from '@/components/profile/InstallerProfile';
-import { AppText, Blank, Button, Chips, Column, Row, SearchField } from '@/components/ui';
+import { Blank, Button, Column, Row, SearchField } from '@/components/ui';
 import { resources } from '@/stores/resources';
-import { arrangeRoster, matchesSearch } from '../rosterOrder';
+import BoardLine from '../BoardLine';
+import Headings from '../BoardLine/Headings';
+import { Invite, Order, ReworkLink, WorkingHours } from '../BoardTools';
+import { arrangeRoster, GROUPS, matchesSearch } from '../rosterOrder';
 import RosterRow from '../RosterRow';
+import TeamTotals from '../TeamTotals';
 import styles from './styles';
 
-const ORDER_OPTIONS = [
-  { value: 'attention', label: 'Attention first' },
-  { value: 'name', label: 'Name' },
-  { value: 'load', label: 'Load' },
-];
+const stampOf = ({ status, counts, offUntil, workload, pressing }) =>
+  JSON.stringify([status, counts, offUntil, workload.refused, pressing[0]?.kind]);
 
-const stampOf = ({ status, counts, workload }) => JSON.stringify([status, counts, workload.refused]);
-
-function Summary({ installers }) {
-  const needing = installers.filter(({ reasons }) => reasons.length).length;
-  const online = installers.filter(({ presence }) => presence.online).length;
-  return (
-    <AppText kind="small" tone="quiet">
-      {plural(installers.length, 'installer')} · {online} online ·{' '}
-      {needing ? `${needing} ${needing === 1 ? 'needs' : 'need'} attention` : 'nobody needs attention'}
-    </AppText>
-  );
+function Nobody({ hasTeam, group, search }) {
+  if (!hasTeam) return <Blank icon="people-outline" title="No installers yet" text="Invite one by name and e-mail." />;
+  const text = group === 'everyone' ? 'Try another name.' : 'Choose Everyone to see the whole team.';
+  if (search || group !== 'attention') return <Blank icon="search" title="Nobody matches" text={text} />;
+  return <Blank icon="checkmark-done" title="Nobody needs attention" text={text} />;
 }
 
-/** A company's installers. At a desk the chosen one's profile stands beside the list. */
+/** A company's team board. At a desk it is a table, which narrows to stand beside the chosen one's profile. */
 export default function Roster({ orgId, header }) {
   const navigation = useNavigation();
+  const { params } = useRoute();
   const clock = useClock();
   const isDesk = useIsDesk();
   const roster = useLive(resources.roster(orgId));
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState('attention');
-  const [inviting, setInviting] = useState(false);
-  const chosenUid = useRoute().params?.installer;
-  const everyone = roster.data && arrangeRoster(roster.data.items, { search: '', order }, clock);
-  const rows = roster.data && everyone.filter((installer) => matchesSearch(installer, search));
-  // Chosen once: the profile must not change by itself when the order does.
-  const firstUid = rows?.[0]?.uid;
-  useEffect(() => {
-    if (isDesk && !chosenUid && firstUid) navigation.setParams({ installer: firstUid });
-  }, [isDesk, chosenUid, firstUid, navigation]);
+  const [group, setGroup] = useState('everyone');
+  const chosenUid = isDesk ? params?.installer : undefined;
+  const narrow = Boolean(chosenUid);
+  const everyone = arrangeRoster(roster.data?.items ?? [], order, clock);
+  const rows = roster.data && everyone.filter((one) => GROUPS[group].has(one) && matchesSearch(one, search));
+  const choose = (uid) => navigation.setParams({ installer: uid });
 
-  const open = (uid) => (isDesk ? navigation.setParams({ installer: uid }) : navigation.navigate('Installer', { uid }));
-  const empty = search ? (
-    <Blank icon="search" title="Nobody matches" text="Try another name." />
-  ) : (
-    <Blank icon="people-outline" title="No installers yet" text="Invite one by name and e-mail." />
-  );
+  const totals = everyone.length > 0 && <TeamTotals installers={everyone} value={group} onChange={setGroup} />;
+  const rework = totals && <ReworkLink orgId={orgId} installers={everyone} brief={!isDesk} />;
+  const hours = totals && <WorkingHours orgId={orgId} hours={everyone[0].workingHours} brief={!isDesk} />;
+  const ordering = totals && <Order value={order} onChange={setOrder} brief={!isDesk} />;
+  const renderRow = (installer) =>
+    isDesk ? (
+      <BoardLine
+        installer={installer}
+        narrow={narrow}
+        selected={installer.uid === chosenUid}
+        onPress={() => choose(installer.uid)}
+      />
+    ) : (
+      <RosterRow installer={installer} onPress={() => navigation.navigate('Installer', { uid: installer.uid })} />
+    );
 
   return (
     <View style={styles.panes}>
-      <View style={isDesk ? styles.side : styles.main}>
-        <Column gap="xs" style={styles.tools}>
+      <View style={narrow ? styles.side : styles.main}>
+        <Column gap="sm" style={styles.tools}>
+          {isDesk && header}
+          {isDesk && totals}
           <Row>
             <Column grow>
               <SearchField label="Search installers" value={search} onChange={setSearch} />
             </Column>
-            <Button
-              small
-              harmless
-              icon="person-add-outline"
-              label="Invite"
-              aria-label="Invite installer"
-              onPress={() => setInviting(true)}
-            />
+            {isDesk && !narrow && (
+              <>
+                {ordering}
+                {hours}
+                {rework}
+              </>
+            )}
+            {narrow ? (
+              <Button small harmless kind="plain" icon="expand-outline" label="Full board" onPress={() => choose()} />
+            ) : (
+              <Invite orgId={orgId} />
+            )}
           </Row>
-          <Chips label="Order" options={ORDER_OPTIONS} value={order} onChange={setOrder} />
         </Column>
+        {isDesk && rows?.length > 0 && <Headings narrow={narrow} />}
         <LiveList
           live={roster}
           rows={rows}
-          view={`${order} ${search}`}
+          view={`${order} ${group} ${search}`}
+          flush={isDesk}
           keyOf={({ uid }) => uid}
           stampOf={stampOf}
           header={
-            <>
-              {header}
-              {everyone?.length > 0 && <Summary installers={everyone} />}
-            </>
+            isDesk ? undefined : (
+              <>
+                {header}
+                {totals}
+                <Row wrap>
+                  {rework}
+                  {hours}
+                  {ordering}
+                </Row>
+              </>
+            )
           }
-          empty={empty}
-          renderRow={(installer) => (
-            <RosterRow
-              installer={installer}
-              selected={isDesk && installer.uid === chosenUid}
-              onPress={() => open(installer.uid)}
-            />
-          )}
+          empty={<Nobody hasTeam={everyone.length > 0} group={group} search={search} />}
+          renderRow={renderRow}
         />
       </View>
-      {isDesk && <View style={styles.main}>{chosenUid && <InstallerProfile key={chosenUid} uid={chosenUid} />}</View>}
-      {inviting && <InviteSheet orgId={orgId} onClose={() => setInviting(false)} />}
+      {narrow && (
+        <View style={styles.main}>
+          <InstallerProfile key={chosenUid} uid={chosenUid} />
+        </View>
+      )}
     </View>
   );
 }

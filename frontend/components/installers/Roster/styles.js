@@ -5,5 +5,5 @@ export default StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   side: { width: 400 },
   main: { flex: 1, minWidth: 0 },
-  tools: { paddingHorizontal: gaps.md, paddingBottom: gaps.xs },
+  tools: { paddingHorizontal: gaps.md, paddingBottom: gaps.sm },
 });

@@ -1,58 +1,64 @@
-import { countOf, FITTED_STATUSES } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import Avatar from '@/components/people/Avatar';
 import ResendInvite from '@/components/people/ResendInvite';
 import { AppText, Bar, Card, Column, Figure, Row, Tappable } from '@/components/ui';
 import AttentionPills from '../AttentionPills';
-import { openJobsOf, presenceInWords } from '../presence';
+import { holdingsOf, todayOf } from '../figures';
+import { presenceInWords } from '../presence';
+import StateLine from '../StateLine';
 import styles from './styles';
 
-function Count({ label, value }) {
-  return (
-    <Row gap="xs">
-      <Figure kind="smallStrong" value={value} />
-      <AppText kind="small" tone="quiet">
+const Counts = ({ figures, small }) =>
+  figures.map(({ label, count, tone }) => (
+    <Row key={label} gap="xs">
+      <Figure kind={small ? 'tag' : 'smallStrong'} value={count} tone={count ? tone : 'quiet'} />
+      <AppText kind="small" tone="quiet" style={small && styles.fine}>
         {label}
       </AppText>
     </Row>
-  );
-}
+  ));
 
-export default function RosterRow({ installer, selected, onPress }) {
+/** One installer on a phone. */
+export default function RosterRow({ installer, onPress }) {
   const clock = useClock();
-  const { displayName, status, counts, presence, workload, reasons } = installer;
+  const { displayName, status, state, presence, workload } = installer;
+  const today = todayOf(installer);
+  const isInvited = status === 'invited';
   return (
-    <Card testID={`installer-${displayName}`} selected={selected} style={styles.card}>
+    <Card testID={`installer-${displayName}`} style={styles.card}>
       <Tappable onPress={onPress} style={styles.body}>
         <Row gap="ms">
           <Avatar name={displayName} online={presence.online} />
           <Column gap="xs" grow>
-            <AppText kind="strong" numberOfLines={2}>
-              {displayName}
-            </AppText>
-            <AppText kind="small" tone={presence.online ? 'good' : 'quiet'}>
-              {presenceInWords(installer, clock)}
-            </AppText>
-          </Column>
-          {workload.plannedToday > 0 && (
-            <Column gap="xs" style={styles.today}>
-              <AppText kind="tag" tone="quiet" centred>
-                {workload.doneToday} of {workload.plannedToday} today
+            <Row spread wrap style={styles.counts}>
+              <AppText kind="strong" numberOfLines={2}>
+                {displayName}
               </AppText>
-              <Bar parts={[{ count: workload.doneToday, tone: 'good' }]} total={workload.plannedToday} />
-            </Column>
-          )}
+              {status === 'active' && (presence.online || !!presence.lastContactAt) && (
+                <AppText tone="quiet" style={styles.fine}>
+                  {presence.online ? 'Online now' : `Heard ${clock.ago(presence.lastContactAt)}`}
+                </AppText>
+              )}
+            </Row>
+            <StateLine state={isInvited ? { ...state, text: presenceInWords(installer, clock) } : state} />
+          </Column>
         </Row>
-        {status !== 'invited' && (
-          <Row gap="md" wrap style={styles.counts}>
-            <Count label="open" value={openJobsOf(installer)} />
-            <Count label="installed" value={countOf(counts, FITTED_STATUSES)} />
-            <Count label="failed" value={counts.failed} />
+        <AttentionPills installer={installer} />
+        {workload.plannedToday > 0 && (
+          <Row gap="ms" wrap style={styles.counts}>
+            <Counts figures={[...today.slice(0, 2), { ...today[2], label: 'left today' }]} />
+            <Column grow>
+              <Bar parts={today.slice(0, 2)} total={workload.plannedToday} />
+            </Column>
           </Row>
         )}
-        <AttentionPills reasons={reasons} />
+        {!isInvited && (
+          <Row gap="ms" wrap style={styles.counts}>
+            <Counts small figures={holdingsOf(installer)} />
+          </Row>
+        )}
       </Tappable>
-      {status === 'invited' && (
+      {isInvited && (
         <Column gap="sm" style={styles.resend}>
           <AppText kind="small" tone="quiet">
             {installer.email}

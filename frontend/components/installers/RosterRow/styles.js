@@ -4,7 +4,7 @@ import { corners, gaps } from '@/styles/tokens';
 export default StyleSheet.create({
   card: { padding: 0, gap: 0, borderRadius: corners.md },
   body: { padding: gaps.ms, gap: gaps.sm },
-  today: { maxWidth: '32%' },
+  fine: { fontSize: 12 },
   counts: { rowGap: 0 },
   resend: { padding: gaps.ms, paddingTop: 0 },
 });
