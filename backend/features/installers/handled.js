@@ -15,7 +15,7 @@ const changeMarks = (platform, account, uid, change) =>
 /** Quiets one reason for all of the company's supervisors. */
 export const markHandled = (platform, account, { uid, kind }, { level, until }) =>
   changeMarks(platform, account, uid, () => {
-    const [at, end] = [platform.now(), new Date(until)];
+    const [at, end] = [new Date(platform.now()), new Date(until)];
     if (end <= at || end - at > THRESHOLDS.handledMs)
       throw Refusal.ofField('until', 'Choose a time in the next 8 days.');
     return sql`
