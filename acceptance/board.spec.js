@@ -3,7 +3,7 @@ import { expect, test } from './fixtures.js';
 
 const LAPTOP = { width: 1366, height: 800 };
 // A Friday, in Lagos.
-const TODAY = '2030-05-03';
+const TODAY = '2025-05-02';
 const at = (time) => Date.parse(`${TODAY}T${time}+01:00`);
 const FOR_TODAY = { customer: { plannedDate: TODAY } };
 

@@ -18,6 +18,7 @@ const FORMER = sql`(
 const PACE_DAYS = 14;
 
 // Only running totals and single index probes, so that a row costs the same however much its installer holds.
+// The place's job is worked out apart, since under a policy a condition with coalesce cannot use an index.
 const selectWhere = (people, condition, { now, today, dawn }) => sql`
   select ${PROFILE_COLUMNS}, u.former, o.working_hours, p.last_contact_at, p.unsent, p.unsent_reported_at, p.visited_at,
     jobs.*, visits.*, in_hand.started_at as latest_started_at,
@@ -26,15 +27,15 @@ const selectWhere = (people, condition, { now, today, dawn }) => sql`
     (select min(started_at) from meters where ${OWN} and status = 'in_progress') as longest_started_at,
     (select max(at) from status_events where ${OWN} and to_status = 'assigned') as last_assigned_at,
     (select count(*) from refused_records where ${OWN} and checked_at is null) as refused,
-    (select details from job_revisions
-      where job_id = coalesce(in_hand.job_id, case when p.visited_at >= ${dawn} then p.visited_job_id end)
-      order by revision desc limit 1) as details,
+    (select details from job_revisions where job_id = place.job_id order by revision desc limit 1) as details,
     (select json_agg(json_build_object('kind', kind, 'level', level, 'until', until, 'at', at,
         'by', encode(${personOf('h.by_uid')}, 'hex')) order by kind)
       from handled_reasons h where ${OWN} and until > ${now}) as handled
   from ${profileTables(people)} left join lateral (
     select started_at, job_id from meters where ${OWN} and status = 'in_progress' order by started_at desc limit 1
   ) in_hand on true, lateral (
+    select coalesce(in_hand.job_id, case when p.visited_at >= ${dawn} then p.visited_job_id end) as job_id offset 0
+  ) place, lateral (
     select ${countLeftOn(today)} as left_today, ${countLeftOn(sql`u.off_until`)} as left_while_off,
       sum(count) filter (where planned_date < ${today}) as overdue,
       sum(count - started) filter (where planned_date = 'infinity') as undated,

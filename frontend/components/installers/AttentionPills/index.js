@@ -10,14 +10,16 @@ export function lookOf({ urgent, handled }) {
 }
 
 /** What a row says of its reasons: the pressing ones, or else that the first is handled. */
-export const flagsOf = ({ pressing, reasons }, clock) =>
-  (pressing.length ? pressing : reasons.slice(0, 1)).map((reason) => ({
+export function flagsOf(reasons, clock) {
+  const pressing = reasons.filter(({ handled }) => !handled);
+  return (pressing.length ? pressing : reasons.slice(0, 1)).map((reason) => ({
     ...lookOf(reason),
     label: reason.handled ? handledInWords(reason.handled, clock) : reason.text,
   }));
+}
 
-export default function AttentionPills({ installer }) {
-  const flags = flagsOf(installer, useClock());
+export default function AttentionPills({ reasons }) {
+  const flags = flagsOf(reasons, useClock());
   if (!flags.length) return null;
   return (
     <Row wrap gap="xs">

@@ -51,7 +51,7 @@ function AllColumns({ installer, flags, bar }) {
       <Row style={styles.attention}>
         <Flags flags={flags} />
       </Row>
-      <AppText kind="tag" tone={online ? 'good' : 'quiet'} numberOfLines={1} style={styles.contact}>
+      <AppText kind="tag" tone="quiet" numberOfLines={1} style={styles.contact}>
         {online ? 'Online now' : lastContactAt ? clock.ago(lastContactAt) : 'None yet'}
       </AppText>
       <View style={styles.bar}>{bar}</View>
@@ -92,7 +92,7 @@ function Essentials({ installer, flags: [flag], bar }) {
 export default function BoardLine({ installer, narrow, selected, onPress }) {
   const clock = useClock();
   const { displayName, state, presence, workload } = installer;
-  const flags = flagsOf(installer, clock);
+  const flags = flagsOf(installer.reasons, clock);
   const today = todayOf(installer);
   const Cells = narrow ? Essentials : AllColumns;
   const spoken = [

@@ -42,7 +42,9 @@ export default function Roster({ orgId, header }) {
   const rows = roster.data && everyone.filter((one) => GROUPS[group].has(one) && matchesSearch(one, search));
   const choose = (uid) => navigation.setParams({ installer: uid });
 
-  const totals = everyone.length > 0 && <TeamTotals installers={everyone} value={group} onChange={setGroup} />;
+  const totals = everyone.length > 0 && (
+    <TeamTotals installers={everyone} value={group} onChange={setGroup} few={narrow} />
+  );
   const rework = totals && <ReworkLink orgId={orgId} installers={everyone} brief={!isDesk} />;
   const hours = totals && <WorkingHours orgId={orgId} hours={everyone[0].workingHours} brief={!isDesk} />;
   const ordering = totals && <Order value={order} onChange={setOrder} brief={!isDesk} />;

@@ -43,7 +43,7 @@ export default function RosterRow({ installer, onPress }) {
             <StateLine state={isInvited ? { ...state, text: presenceInWords(installer, clock) } : state} />
           </Column>
         </Row>
-        <AttentionPills installer={installer} />
+        <AttentionPills reasons={installer.reasons} />
         {workload.plannedToday > 0 && (
           <Row gap="ms" wrap style={styles.counts}>
             <Counts figures={[...today.slice(0, 2), { ...today[2], label: 'left today' }]} />

@@ -1,9 +1,15 @@
 import { ScrollView } from 'react-native';
+import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { AppText, Figure, Row, Tappable } from '@/components/ui';
 import { GROUPS } from '../rosterOrder';
 import styles from './styles';
 
-export default function TeamTotals({ installers, value, onChange }) {
+const NAMES = Object.keys(GROUPS);
+
+/** A phone swipes through them all. A pointer cannot, so beside a profile there are only a `few`, with the chosen one. */
+export default function TeamTotals({ installers, value, onChange, few }) {
+  const isDesk = useIsDesk();
+  const names = few ? [...new Set(['everyone', 'attention', value, 'working'])].slice(0, 3) : NAMES;
   return (
     <ScrollView
       horizontal
@@ -13,7 +19,8 @@ export default function TeamTotals({ installers, value, onChange }) {
       contentContainerStyle={styles.fill}
     >
       <Row role="radiogroup" aria-label="Show" style={styles.fill}>
-        {Object.entries(GROUPS).map(([name, { label, tone, has }]) => {
+        {names.map((name) => {
+          const { label, tone, has } = GROUPS[name];
           const count = installers.filter(has).length;
           return (
             <Tappable
@@ -22,7 +29,7 @@ export default function TeamTotals({ installers, value, onChange }) {
               aria-checked={name === value}
               aria-label={`${label}: ${count.toLocaleString('en')}`}
               onPress={() => onChange(name)}
-              style={[styles.total, name === value && styles.chosen]}
+              style={[styles.total, isDesk && styles.even, name === value && styles.chosen]}
             >
               <Figure kind="heading" value={count} tone={count ? tone : 'quiet'} />
               <AppText kind="tag" tone={name === value ? 'good' : 'quiet'}>

@@ -12,5 +12,6 @@ export default StyleSheet.create({
     paddingVertical: 6,
     borderRadius: corners.md,
   },
+  even: { width: 64 },
   chosen: { backgroundColor: tones.good.wash, borderColor: tones.good.edge, borderTopColor: tones.good.edge },
 });

@@ -1,14 +1,11 @@
 import { callPerson, mailPerson } from '@/components/people/contact';
 import { Button, Column, LinkRow, Row } from '@/components/ui';
-import styles from './styles';
 
 export function Item({ children, ...row }) {
   return (
     <Column gap="sm">
       <LinkRow {...row} />
-      <Row wrap style={styles.remedies}>
-        {children}
-      </Row>
+      <Row wrap>{children}</Row>
     </Column>
   );
 }
