@@ -52,12 +52,15 @@ test('a supervisor’s morning: find who is stuck, move an absent installer’s 
   open,
 }) => {
   const { stuck, spare } = await aBadMorning(rollout);
+  const always = { days: [1, 2, 3, 4, 5, 6, 7], from: '00:00', to: '24:00' };
+  await rollout.supervisor.put(`/organisations/${rollout.company.id}/working-hours`, always);
   const app = await open(rollout.supervisor, '/installers', { viewport: DESK });
   await expect(app.item(/^installer-/)).toHaveText([
     /Ife Fitter.*On one job for 3 h/,
-    /Jide Joiner.*No contact yet.*2 overdue/,
+    /Jide Joiner.*No contact yet\+1/,
     /Abel Available/,
   ]);
+  await app.item('installer-Ife Fitter').getByRole('button').click();
   await expect(app.region('Needs action')).toContainText(`Stuck on ${stuck.serial}`);
   await app.tap(`Reassign ${stuck.serial}`);
   await expect(app.dialog()).toContainText('Ife Fitter has started 1 job.');
@@ -129,7 +132,8 @@ test('a profile is accessible, on a narrow phone with large text and at a desk',
   for (const [path, viewport, last] of [
     [`/installers/${rollout.installer.uid}`, NARROW, 'Started'],
     ['/installers', NARROW, 'Abel Available'],
-    ['/installers', DESK, 'Started'],
+    ['/installers', DESK, 'Abel Available'],
+    [`/installers?installer=${rollout.installer.uid}`, DESK, 'Started'],
   ]) {
     const app = await open(rollout.supervisor, path, { viewport, reducedMotion: 'reduce' });
     await expect(app.text(last).first()).toBeAttached();
