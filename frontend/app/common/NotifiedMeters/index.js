@@ -1,4 +1,4 @@
-import { plural, STATUSES } from '@rules';
+import { plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
@@ -57,7 +57,8 @@ function InTheOffice({ notification }) {
   const isStaff = useMe().role === 'staff';
   const selection = useSelection(isStaff ? 'allocated' : 'assigned');
   const SelectionActions = isStaff ? AllocateBar : AssignBar;
-  const filter = { serials: notification.serials.join(), statuses: STATUSES.filter(selection.isAlike) };
+  const { data } = useLive(resources.chosenMeters(notification.serials));
+  const loadAll = () => data.items.filter(({ status }) => selection.isAlike(status));
 
   function renderMeter(meter) {
     const checked = selection.has(meter.serial);
@@ -71,7 +72,7 @@ function InTheOffice({ notification }) {
       notification={notification}
       renderMeter={renderMeter}
       heading={useIsDesk() && <TableHeading />}
-      footer={selection.size > 0 && <SelectionActions selection={selection} filter={filter} />}
+      footer={selection.size > 0 && <SelectionActions selection={selection} loadAll={loadAll} />}
     />
   );
 }
