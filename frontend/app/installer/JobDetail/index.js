@@ -19,6 +19,7 @@ import { Button, Problem, Row } from '@/components/ui';
 import KeptWork from './KeptWork';
 import { EarlierTrouble, OfficeChanges, Standing } from './notices';
 import OwnRecords from './OwnRecords';
+import Start from './Start';
 import UndoStart from './UndoStart';
 
 function Story({ job }) {
@@ -60,7 +61,7 @@ export default function JobDetail({ navigation, route: { params } }) {
   const complete = async () => (await gps.permit()) && navigation.navigate('Install', { serial: params.serial });
   const follow = () => navigation.replace('Meter', { serial: movedTo });
   const actions = {
-    assigned: <Button icon="play" label="Start" busy={task.busy} onPress={start} />,
+    assigned: <Start job={job} busy={task.busy} onStart={start} />,
     in_progress: (
       <>
         <Row wrap>

@@ -3,5 +3,6 @@ import { corners, gaps } from '@/styles/tokens';
 
 export default StyleSheet.create({
   card: { gap: gaps.sm, borderRadius: corners.md },
+  distance: { flexShrink: 0 },
   dates: { rowGap: 0 },
 });
