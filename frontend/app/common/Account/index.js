@@ -8,6 +8,7 @@ import { Page } from '@/components/live/LivePage';
 import Screen from '@/components/live/Screen';
 import Avatar from '@/components/people/Avatar';
 import PhoneSheet from '@/components/people/PhoneSheet';
+import OwnRecord from '@/components/profile/OwnRecord';
 import { AppText, Button, Card, Column, ConfirmSheet, Fact, LinkRow, Problem, Row } from '@/components/ui';
 import { session } from '@/stores';
 import { countUnsent } from '@/stores/queue/ledger';
@@ -75,6 +76,7 @@ export default function Account({ navigation }) {
           label="Sign out"
           onPress={() => (unsent ? setSheet('sign-out') : session.signOut())}
         />
+        {me.role === 'installer' && <OwnRecord />}
       </Page>
       {sheet === 'phone' && <PhoneSheet phone={me.phone} save={commands.changeOwnSettings} onClose={close} />}
       {sheet === 'sign-out' && (

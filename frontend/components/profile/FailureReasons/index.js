@@ -27,7 +27,8 @@ export default function FailureReasons({ record, companyRecord }) {
             <AppText kind="label">{title}</AppText>
             {visitsIn(record) >= THRESHOLDS.leastSample && (
               <AppText kind="small" tone="quiet">
-                {shareOfVisits(record, side)} · company {shareOfVisits(companyRecord, side)}
+                {shareOfVisits(record, side)}
+                {companyRecord && ` · company ${shareOfVisits(companyRecord, side)}`}
               </AppText>
             )}
           </Row>

@@ -64,7 +64,7 @@ function Comparison({ measure: { label, figure, basis }, record, companyRecord }
             Too little data
           </AppText>
         )}
-        {!!figure(companyRecord) && (
+        {!!companyRecord && !!figure(companyRecord) && (
           <AppText kind="small" tone="quiet">
             Company {figure(companyRecord)}
           </AppText>
@@ -96,7 +96,7 @@ function Outcomes({ record: { installs, verified, rejected } }) {
   );
 }
 
-function ExportButton({ installer: { uid, orgId, displayName, days } }) {
+export function ExportButton({ installer: { uid, orgId, displayName, days } }) {
   const { commands } = useWorkspace();
   const { today } = useClock();
   const task = useTask();
@@ -117,7 +117,7 @@ function ExportButton({ installer: { uid, orgId, displayName, days } }) {
   );
 }
 
-function AwaitedPeriod({ chosen: { days, error, slow }, shownDays }) {
+function AwaitedPeriod({ period: { days, error, slow }, shownDays }) {
   if (days === shownDays || !(error || slow)) return null;
   const title = error ? `The last ${days} days could not be loaded` : `Loading the last ${days} days`;
   return (
@@ -125,21 +125,20 @@ function AwaitedPeriod({ chosen: { days, error, slow }, shownDays }) {
   );
 }
 
-/** The chips name the period of the figures. `chosen` is the load of the one asked for, with its `days`. */
-export default function TrackRecord({ installer, chosen, onDays }) {
-  const { record, companyRecord } = installer;
+/** The chips name the period of the figures. `period` comes from `usePeriod`. */
+export default function TrackRecord({ days, record, companyRecord, period, children }) {
   return (
     <Section
       title="Track record"
-      action={<Chips label="Period" options={PERIOD_OPTIONS} value={installer.days} onChange={onDays} />}
+      action={<Chips label="Period" options={PERIOD_OPTIONS} value={days} onChange={period.choose} />}
     >
-      <AwaitedPeriod chosen={chosen} shownDays={installer.days} />
+      <AwaitedPeriod period={period} shownDays={days} />
       {record.installs + record.failures === 0 ? (
         <Card>
           <LinkRow
             icon="stats-chart-outline"
             tone="neutral"
-            title={`No work in the last ${installer.days} days`}
+            title={`No work in the last ${days} days`}
             text="Figures appear with the first install or failed visit."
           />
         </Card>
@@ -156,7 +155,7 @@ export default function TrackRecord({ installer, chosen, onDays }) {
             ))}
           </Card>
           <FailureReasons record={record} companyRecord={companyRecord} />
-          <ExportButton installer={installer} />
+          {children}
         </>
       )}
     </Section>

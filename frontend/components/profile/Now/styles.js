@@ -1,5 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export default StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-});
