@@ -9,16 +9,18 @@ function stillOpenInWords([{ serial, customer }, ...more]) {
 }
 
 /** Asks first when another job is in progress. */
-export default function Start({ job, busy, onStart }) {
+export default function Start({ job, task, gps, onStart }) {
   const { jobs = [] } = useJobs();
   const [asking, setAsking] = useState(null);
-  function press() {
+  async function press() {
+    if (!(await gps.permit())) return;
     const started = jobs.filter(({ serial, status }) => status === 'in_progress' && serial !== job.serial);
-    return started.length ? setAsking(stillOpenInWords(started)) : onStart();
+    if (started.length) setAsking(stillOpenInWords(started));
+    else await onStart();
   }
   return (
     <>
-      <Button icon="play" label="Start" busy={busy} onPress={press} />
+      <Button icon="play" label="Start" busy={task.busy} onPress={() => task.run(press)} />
       {asking && (
         <ConfirmSheet
           title="Start another job?"

@@ -57,11 +57,10 @@ export default function JobDetail({ navigation, route: { params } }) {
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  const start = () => task.run(async () => (await gps.permit()) && act('start'));
   const complete = async () => (await gps.permit()) && navigation.navigate('Install', { serial: params.serial });
   const follow = () => navigation.replace('Meter', { serial: movedTo });
   const actions = {
-    assigned: <Start job={job} busy={task.busy} onStart={start} />,
+    assigned: <Start job={job} task={task} gps={gps} onStart={() => act('start')} />,
     in_progress: (
       <>
         <Row wrap>
