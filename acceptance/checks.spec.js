@@ -176,7 +176,7 @@ test('11. Installer profile updates live', async ({ rollout, open }) => {
   await installer.tap('Start');
   await expect(supervisor.button('In progress: 1')).toBeVisible();
   await expect(supervisor.button('Assigned: 0')).toBeVisible();
-  await expect(supervisor.region('Now')).toContainText(serial);
+  await expect(supervisor.region('Today')).toContainText(serial);
 });
 
 test('12. Location permission denied', async ({ rollout, open }) => {

@@ -225,14 +225,14 @@ test('“All” says when it stops at 500', async ({ rollout, open }) => {
   await expect(app.text(/^A selection holds at most 500 meters/)).toBeVisible();
 });
 
-test('“Reassign all” shows that it is loading', async ({ rollout, open }) => {
+test('“Hand over” shows that it is loading', async ({ rollout, open }) => {
   await rollout.meterIn('assigned');
   const app = await open(rollout.supervisor, `/installers/${rollout.installer.uid}`);
   const slow = await gate(app.page, '**/meters?*');
-  await app.tap('Reassign all open jobs (1)');
+  await app.tap('Hand over');
   await expect(app.dialog().getByLabel('Loading')).toBeVisible();
   slow.release();
-  await expect(app.choice(/Jide Joiner/)).toBeVisible();
+  await expect(app.dialog()).toContainText('Jide Joiner');
 });
 
 test('a failure that outlives its sheet names its meter, and goes when a retry succeeds', async ({

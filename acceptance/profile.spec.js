@@ -70,9 +70,10 @@ test('a supervisor’s morning: find who is stuck, move an absent installer’s 
   await expect(receiving.button('Assigned: 0')).toBeVisible();
   await app.item('installer-Jide Joiner').getByRole('button').click();
   await expect(app.region('Needs action')).toContainText('3 not on the phone yet');
-  await app.tap('Reassign all open jobs (3)');
-  await app.choice(/Abel Available/).click();
-  await app.tap('Reassign to Abel Available');
+  await app.tap('Off until…');
+  await app.tap('Mark as off');
+  await app.tap(/Leave out Ife Fitter/);
+  await app.tap('Hand over 3 jobs');
 
   await expect(app.button('Assigned: 0')).toBeVisible();
   await expect(app.region('Activity')).toContainText('Reassigned to Abel Available');
@@ -82,7 +83,7 @@ test('a supervisor’s morning: find who is stuck, move an absent installer’s 
   await expect(receiving.region('Who')).toContainText('Online now');
   await expect(receiving.region('Needs action')).not.toContainText('not on the phone yet');
 
-  await receiving.tap(/2 overdue/);
+  await receiving.tap(/^2 overdue/);
   await expect(receiving.item(/^meter-/)).toHaveText([/overdue/, /overdue/]);
 });
 
@@ -150,7 +151,8 @@ test('a new installer’s profile says that there is nothing yet, and shows no 0
   });
   for (const words of [
     'No contact yet',
-    'No open jobs',
+    'No jobs',
+    'Nothing planned today',
     'No location yet',
     'No work in the last 14 days',
     'No activity yet',
@@ -171,9 +173,8 @@ test('a profile with 5,000 meters can be read, searched and handed over', async 
   await app.fill({ 'Search by serial': 'bulk-14999' });
   await expect(app.item(/^meter-/)).toHaveText([/BULK14999/]);
   await app.tap('Back');
-  await app.tap('Reassign all open jobs (5,000)');
-  await app.choice(/Jide Joiner/).click();
-  await app.tap('Reassign to Jide Joiner');
+  await app.tap('Hand over');
+  await app.tap('Hand over 5,000 jobs');
   await expect(app.button('Assigned: 0')).toBeVisible({ timeout: 120_000 });
 });
 

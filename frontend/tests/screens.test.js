@@ -63,9 +63,10 @@ test('the supervisor’s screens', async () => {
 
   tab('Installers');
   await tapText('Ife Fitter');
-  for (const section of ['Now', 'Needs action', 'Where', 'Track record', 'Evidence flags', 'Activity'])
+  for (const section of ['Needs action', 'Meters held', 'Where', 'Track record', 'Evidence flags', 'Activity'])
     await sees(section);
-  await tap('Reassign all open jobs (2)');
+  expect(screen.getByTestId(`stop-${app.serials.failed}`)).toHaveTextContent(/Customer absent/);
+  await tap('Hand over');
   await sees('Jide Joiner');
   await tap('Close');
   await tap('Failed: 1');
