@@ -26,8 +26,11 @@ function gridOver({ west, south, east, north }, degrees) {
   };
 }
 
-/** One pass sums the pins into a fine grid, and only its cells are clustered. `describe` words each cluster. */
-function clustered(pins, { box, zoom }, radius, describe) {
+/**
+ * One pass sums the pins into a fine grid, and only its cells are clustered. A mark is `wider` times as wide as it is
+ * high. `describe` words each cluster.
+ */
+function clustered(pins, { box, zoom }, { radius, wider = 1, describe }) {
   const level = Math.max(0, Math.floor(zoom));
   const cellOf = gridOver(box, (360 / 2 ** level) * (radius / TILE / CELLS_PER_RADIUS));
   const cells = new Map();
@@ -43,7 +46,7 @@ function clustered(pins, { box, zoom }, radius, describe) {
     [...cells.values()].map((properties) => ({
       type: 'Feature',
       properties,
-      geometry: { type: 'Point', coordinates: [properties.lng, properties.lat] },
+      geometry: { type: 'Point', coordinates: [properties.lng / wider, properties.lat] },
     })),
   );
   return index.getClusters([-180, -90, 180, 90], level).map((feature) => {
@@ -84,9 +87,10 @@ export function marksIn(pins, view) {
   pins.forEach((pin) => (pin.person ? people : places).push(pin));
   // A few pins merge only where they would cover one another.
   const radius = places.length > FEW_PINS ? 120 : 40;
+  const flags = people.length > FEW_PINS ? { radius: 240 } : { radius: 52 / 2 ** (view.zoom % 1), wider: 4 };
   return [
-    ...clustered(places, view, radius, places.some(({ number }) => number) ? ofStops : ofJobs),
-    ...clustered(people, view, people.length > FEW_PINS ? 240 : 100, ofPeople),
+    ...clustered(places, view, { radius, describe: places.some(({ number }) => number) ? ofStops : ofJobs }),
+    ...clustered(people, view, { ...flags, describe: ofPeople }),
   ];
 }
 
