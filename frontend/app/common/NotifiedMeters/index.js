@@ -57,8 +57,8 @@ function InTheOffice({ notification }) {
   const isStaff = useMe().role === 'staff';
   const selection = useSelection(isStaff ? 'allocated' : 'assigned');
   const SelectionActions = isStaff ? AllocateBar : AssignBar;
-  const { data } = useLive(resources.chosenMeters(notification.serials));
-  const loadAll = () => data.items.filter(({ status }) => selection.isAlike(status));
+  const meters = useLive(resources.chosenMeters(notification.serials)).data?.items ?? [];
+  const loadAll = () => meters.filter(({ status }) => selection.isAlike(status));
 
   function renderMeter(meter) {
     const checked = selection.has(meter.serial);
