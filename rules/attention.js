@@ -1,6 +1,6 @@
 import { listInWords } from './batches.js';
 import { dayIn, shiftDay, timeIn } from './days.js';
-import { durationInWords, standingOf } from './installer-state.js';
+import { standingOf } from './installer-state.js';
 import { DAY, HOUR, MINUTE, THRESHOLDS } from './limits.js';
 import { inviteHasExpired } from './people.js';
 import { countOf, OPEN_STATUSES, plural, UNFINISHED_STATUSES } from './vocabulary.js';
@@ -80,7 +80,7 @@ function weigh(installer, now, timeZone) {
     ],
     late: [
       couldStart && !visits && !presence.unsent && idleMs > THRESHOLDS.lateMs && toDo,
-      () => (isKnown ? `${durationInWords(idleMs)} late to start` : 'No start reported'),
+      () => (isKnown ? 'Late to start' : 'No start reported'),
     ],
     no_work: [
       hasNoWork && shift.closes - now > THRESHOLDS.worthAssigningMs,

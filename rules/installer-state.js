@@ -73,6 +73,7 @@ export function stateOf(installer, now, timeZone) {
   const startedAt = workload.latestStartedAt ?? workload.longestStartedAt;
   if (off) return state('off', offInWords(offUntil, today));
   if (startedAt) return state('on_job', `On a job ${durationInWords(now - Date.parse(startedAt))}`, workload.place);
+  if (!('leftToday' in workload)) return state('out_of_contact', 'Not known');
   if (visits && !toDo) return state('finished', 'Finished', workload.place);
   if (!toDo) return state('no_jobs', countOf(counts, OPEN_STATUSES) ? 'No jobs today' : 'No jobs');
   if (!onDuty) return state('after_hours', 'Outside working hours');

@@ -47,7 +47,7 @@ test.each([
 
   ['Fri 07:59', person(), 'Outside working hours', []],
   ['Fri 09:30', person(), 'Not started', []],
-  ['Fri 09:40', person(), 'Not started', ['100 min late to start']],
+  ['Fri 09:40', person(), 'Not started', ['Late to start']],
   ['Fri 08:31', person({}, heard('Thu 11:00')), 'Out of contact', []],
   ['Fri 12:00', person({}, heard('Thu 17:00')), 'Out of contact', ['No start reported']],
   ['Fri 12:01', person({}, heard('Thu 17:00')), 'Out of contact', ['No contact since yesterday']],
@@ -85,6 +85,12 @@ test.each([
   ['Fri 12:00', person(NOTHING, { status: 'invited', inviteExpiresAt: at('Fri 12:00') }), 'Never signed in', ['Invite expired']],
 ])('case %#, at %s', (words, installer, state, reasons) => {
   expect([stateOf(installer, Date.parse(at(words)), LAGOS).text, textsAt(installer, words)]).toEqual([state, reasons]);
+});
+
+test('a row that the first release saved is judged without inventing a reason', () => {
+  const saved = { ...person(), workload: { doneToday: 1, plannedToday: 4, overdue: 0, longestStartedAt: null } };
+  expect(textsAt(saved, 'Fri 12:00')).toEqual([]);
+  expect(stateOf(saved, Date.parse(at('Fri 12:00')), LAGOS).text).toBe('Not known');
 });
 
 describe('a reason that is handled until 14:00', () => {

@@ -1,7 +1,10 @@
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { USUAL_HOURS } from '#rules';
+import { FIRST_ID } from '#platform/http/paging.js';
 import { correct, install, move } from '#testing/rollout.js';
 import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
+import { listInstallers } from './roster.js';
 
 const world = sharedRollout();
 const dayOf = (date) => `2030-05-${date}`;
@@ -103,4 +106,19 @@ test('a reason has one mark, the latest, which ends at its time or when undone',
   await deputy.put(path, { level: 2, until: at(10, '16:00') });
   for (const user of [supervisor, deputy]) await user.delete(path);
   expect((await rowOf(installer)).handled).toEqual([]);
+});
+
+test('under a supervisor’s policies, the board reads no table that grows from end to end', async () => {
+  const { platform } = world.backend;
+  let plan;
+  async function explain(statement) {
+    const lines = await platform.db.as(world.supervisor).query(sql`explain ${statement}`);
+    plan = lines.map((line) => line['QUERY PLAN']).join('\n');
+    return [];
+  }
+  const explaining = { ...platform, db: { as: () => ({ query: explain }) } };
+  await listInstallers(explaining, world.supervisor, { cursor: FIRST_ID, limit: 200 });
+  const scans = plan.match(/ on (meters|status_events|job_revisions|work_tallies) .*\n.*/g);
+  expect(scans.length).toBeGreaterThan(3);
+  expect(scans.filter((scan) => !/(Index|Recheck) Cond/.test(scan))).toEqual([]);
 });
