@@ -58,7 +58,7 @@ test('one meter is assigned for any day, once its date is whole', async ({ rollo
   const meter = await rollout.meterIn('allocated');
   const app = await open(rollout.supervisor, `/meters/${meter.serial}`);
   await app.field('Installer').selectOption({ label: 'Ife Fitter (0 open jobs)' });
-  await app.choice('Another day').click();
+  await app.tap('Another day');
   await app.fill({ Date: '0020-02-03' });
   await expect(app.button('Assign')).toBeDisabled();
   await app.fill({ Date: '2031-02-03' });

@@ -17,7 +17,7 @@ test('a failure arrives live with who, where and why, and staff only read it', a
   await expect(staff.button(/Assign again/)).toHaveCount(0);
 
   await app.tap(`Assign again, ${meter.serial}`);
-  await app.choice('Another day').click();
+  await app.tap('Another day');
   await app.fill({ Date: '2031-02-03' });
   await app.choice(/Ife Fitter/).click();
   await app.tap('Assign to Ife Fitter');

@@ -35,9 +35,14 @@ export default function ReworkRow({ meter, checked, onToggle, onRemedy }) {
             <Row wrap>
               <StatusPill status={status} />
               <AppText kind="strong" numberOfLines={3}>
-                {setback && eventReason(setback)}
+                {setback && eventReason({ ...setback, note: null })}
               </AppText>
             </Row>
+            {!!setback?.note && (
+              <AppText kind="small" tone="quiet" numberOfLines={3}>
+                “{setback.note}”
+              </AppText>
+            )}
             <AppText kind="small">{customerInWords(customer)}</AppText>
             {setback?.placeChanged && (
               <AppText kind="small" tone="good">

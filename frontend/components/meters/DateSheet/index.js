@@ -5,13 +5,11 @@ import { useLive } from '@/components/hooks/useLive';
 import { useOnce } from '@/components/hooks/useOnce';
 import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
-import { AppText, Button, Notice, Problem, Sheet } from '@/components/ui';
+import { AppText, Button, Notice, Problem, Row, Sheet } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { announce } from '@/stores/toasts';
 import DayChoice, { UNFINISHED_DAY } from '../DayChoice';
 import { useActedOn } from '../useActedOn';
-
-const NO_DATE = [{ value: null, label: 'No date' }];
 
 /** Plans the jobs of meters that the caller keeps live for one day. */
 export default function DateSheet({ meters: liveMeters, onDone, onClose }) {
@@ -51,10 +49,13 @@ export default function DateSheet({ meters: liveMeters, onDone, onClose }) {
   );
   return (
     <Sheet title={`Set the date of ${jobs}`} footer={footer} onClose={close}>
-      <DayChoice label="New date" after={NO_DATE} value={day} onChange={setDay} />
-      <AppText kind="small" tone="quiet">
-        Each job stays with its installer, who is told.
-      </AppText>
+      <DayChoice label="New date" value={day} onChange={setDay} />
+      <Row spread wrap>
+        <AppText kind="small" tone="quiet">
+          Installers keep their jobs, and are told.
+        </AppText>
+        <Button small harmless kind="quiet" label="No date" onPress={() => setDay(null)} />
+      </Row>
     </Sheet>
   );
 }

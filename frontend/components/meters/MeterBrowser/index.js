@@ -78,12 +78,12 @@ export default function MeterBrowser({ title, subtitle, statuses, views = [], sc
             />
           </Column>
           {tools}
-          {byDay && (
+          {byDay && day === undefined && (
             <IconButton
-              label={day === undefined ? 'Filter by day' : 'Show every day'}
-              icon={day === undefined ? 'calendar-outline' : 'calendar'}
+              label="Filter by day"
+              icon="calendar-outline"
               tone="good"
-              onPress={() => navigation.setParams({ day: day === undefined ? today : undefined })}
+              onPress={() => navigation.setParams({ day: today })}
             />
           )}
         </Row>
