@@ -87,7 +87,8 @@ export default function Proposal({ installer, roster, openJobs, onClose }) {
   );
   const footer = (
     <>
-      {task.error ? <Problem error={task.error} /> : <HandoverNotice holdings={holdings} />}
+      <HandoverNotice holdings={holdings} />
+      <Problem error={task.error} />
       <Button
         meaning={`${meaning} ${split.shares.map(({ taker, meters }) => taker.uid + meters.length)} ${handoverWarnings(holdings)}`}
         label={`Hand over ${plural(jobs.length, 'job')}`}
