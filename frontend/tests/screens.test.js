@@ -59,7 +59,8 @@ test('the supervisor’s screens', async () => {
   await tap('Back');
 
   tab('Map');
-  expect(await screen.findByLabelText('4 jobs, 1 failed or rejected')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('3 jobs, 1 failed or rejected')).toBeOnTheScreen();
+  expect(screen.getByLabelText(`${app.serials.allocated}, Not assigned`)).toBeOnTheScreen();
 
   tab('Installers');
   await tapText('Ife Fitter');
