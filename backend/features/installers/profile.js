@@ -55,7 +55,7 @@ export async function installerProfile(platform, account, uid, { days: length, m
     ...installer,
     day: toDay(cipher, [...parts.visits, ...parts.started, ...parts.toStart]),
     plannedTomorrow: parts.tomorrow[0].count,
-    started: parts.started.map((row) => toMeter(cipher, row)),
+    started: parts.started.slice(0, PREVIEW).map((row) => toMeter(cipher, row)),
     refusedRecords: parts.refused,
     meterFaults: parts.meterFaults,
     nextPendingSerial: parts.pending[0]?.serial ?? null,
