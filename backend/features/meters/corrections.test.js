@@ -260,3 +260,14 @@ test('an installer’s copy of a meter tells nothing of its earlier job, though 
   const story = JSON.stringify(await world.installer.get(`/meters/${first.serial}`));
   for (const trace of ['Earlier Customer', first.jobId]) expect(story).not.toContain(trace);
 });
+
+test('a job’s history on several earlier meters is in the order that it happened', async () => {
+  let meter = await world.meterIn('in_progress');
+  for (const { serial: replacement } of [await world.meterIn('allocated'), await world.meterIn('allocated')]) {
+    const meters = [{ serial: meter.serial, expectedVersion: meter.version }];
+    await world.supervisor.post('/corrections', { kind: 'change_meter', reason: 'Mixed up', meters, replacement });
+    meter = await world.supervisor.get(`/meters/${replacement}`);
+  }
+  const steps = meter.jobHistory.map(({ correction, to }) => correction ?? to);
+  expect(steps).toEqual(['assigned', 'in_progress', 'change_meter']);
+});

@@ -79,6 +79,7 @@ export async function meterDetails({ db, cipher }, account, serials) {
       })),
       jobHistory: (jobId ? eventsOfJob(jobId) : [])
         .filter((row) => row.serial !== serial)
+        .sort((a, b) => a.id - b.id)
         .map((row) => toStatusEvent(cipher, row)),
       refusedRecords: refused.filter((note) => note.serial === serial || note.job_id === jobId),
     };
