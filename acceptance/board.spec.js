@@ -24,7 +24,7 @@ test('the board follows a working day live, and its totals filter it', async ({ 
   const app = await openAt({ backend, open }, '08:10', supervisor, '/installers', { viewport: LAPTOP });
   const ife = line(app, 'Ife Fitter');
   await installer.listen();
-  await expect(ife).toHaveAccessibleName(/Not started\. Online now\. Today: 0 done, 0 failed, 3 left/);
+  await expect(ife).toHaveAccessibleName(/Not started Online now 0 done 0 failed 3 left/);
   await expect(line(app, 'Jide Joiner')).toContainText(/No jobs.*No work today/);
 
   const started = await move(installer, jobs[0], 'in_progress');
@@ -32,7 +32,7 @@ test('the board follows a working day live, and its totals filter it', async ({ 
   await install(installer, started, { capturedAt: started.startedAt });
   await move(installer, await move(installer, jobs[1], 'in_progress'), 'failed', { reason: 'customer_absent' });
   await expect(ife).toHaveAccessibleName(
-    /Between jobs \d min, Ikeja\. Online now\. Today: 1 done, 1 failed, 1 left\. Holds 1 open, 1 installed or verified, 1 still failed/,
+    /Between jobs \d min, Ikeja Online now 1 done 1 failed 1 left 1 open 1 installed or verified 1 still failed/,
   );
 
   await app.choice('Need attention: 1').click();

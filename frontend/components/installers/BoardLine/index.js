@@ -4,7 +4,6 @@ import { AppText, Bar, Column, Figure, Icon, Row, Tappable } from '@/components/
 import { tones } from '@/styles/tokens';
 import { flagsOf } from '../AttentionPills';
 import { figuresInWords, holdingsOf, todayOf } from '../figures';
-import { presenceInWords } from '../presence';
 import StateLine from '../StateLine';
 import styles, { HELD_COLUMNS } from './styles';
 
@@ -14,8 +13,8 @@ const Name = ({ children }) => (
   </AppText>
 );
 
-const Count = ({ figure: { count, tone }, style }) => (
-  <View style={style}>
+const Count = ({ figure: { label, count, tone }, style }) => (
+  <View role="img" aria-label={figuresInWords([{ label, count }])} style={style}>
     <Figure kind={count ? 'smallStrong' : 'small'} value={count} tone={count ? tone : 'quiet'} />
   </View>
 );
@@ -72,7 +71,11 @@ function Essentials({ installer, flags: [flag], bar }) {
       <View style={styles.state}>
         <Row gap="xs">
           <Name>{installer.displayName}</Name>
-          {flag && <Icon name={flag.icon} tone={flag.tone} size={14} />}
+          {flag && (
+            <View role="img" aria-label={flag.label}>
+              <Icon name={flag.icon} tone={flag.tone} size={14} />
+            </View>
+          )}
         </Row>
         <StateLine state={installer.state} kind="tag" numberOfLines={1} />
       </View>
@@ -91,26 +94,13 @@ function Essentials({ installer, flags: [flag], bar }) {
 /** One installer at a desk. Beside a profile the line is `narrow`, and keeps its height, so that no row moves. */
 export default function BoardLine({ installer, narrow, selected, onPress }) {
   const clock = useClock();
-  const { displayName, state, presence, workload } = installer;
+  const { displayName, presence, workload } = installer;
   const flags = flagsOf(installer.reasons, clock);
   const today = todayOf(installer);
   const Cells = narrow ? Essentials : AllColumns;
-  const spoken = [
-    displayName,
-    state.text,
-    ...flags.map(({ label }) => label),
-    presenceInWords(installer, clock),
-    `Today: ${figuresInWords(today)}`,
-    `Holds ${figuresInWords(holdingsOf(installer))}`,
-  ];
   return (
     <View testID={`installer-${displayName}`}>
-      <Tappable
-        aria-label={spoken.join('. ')}
-        aria-expanded={selected}
-        onPress={onPress}
-        style={[styles.line, selected && styles.selected]}
-      >
+      <Tappable aria-expanded={selected} onPress={onPress} style={[styles.line, selected && styles.selected]}>
         <View style={[styles.dot, presence.online ? styles.online : styles.offline]} />
         <Cells
           installer={installer}
