@@ -38,7 +38,7 @@ test('rows enter and leave filtered Stock, and a changed row is highlighted', as
 });
 
 test('Installers, the picker and the company map are live', async ({ rollout, open }) => {
-  const stock = await rollout.meterIn('allocated');
+  const stock = await rollout.meterIn('allocated', { customer: { lat: 6.7 } });
   const app = await open(rollout.supervisor, '/installers');
   await expect(app.item('installer-Ife Fitter')).toContainText('0open');
   const meter = await rollout.meterIn('in_progress');
