@@ -83,7 +83,8 @@ test('three people take a meter from an empty database to verified, without a re
     .region(/Pending verification/)
     .getByRole('button', { name: SERIAL })
     .click();
-  await expect(staff.page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
+  // The preview stays in the page while its original takes its place.
+  await expect(staff.page.getByRole('img', { name: 'Photo 1' }).last()).toBeVisible();
   await expect(staff.region('Installation record')).toContainText('12.5');
   await staff.tap('Verify');
   for (const app of [staff, supervisor, installer]) await expect(app.region('History')).toContainText('Verified');
