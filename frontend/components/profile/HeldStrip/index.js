@@ -15,10 +15,10 @@ function Count({ status, count, showMeters }) {
       onPress={() => showMeters({ status })}
       style={styles.count}
     >
-      <Figure value={count} kind="heading" tone={count ? statusLooks[status].tone : 'quiet'} />
       <AppText kind="tag" tone="quiet" centred>
         {STATUS_LABELS[status]}
       </AppText>
+      <Figure value={count} kind="heading" tone={count ? statusLooks[status].tone : 'quiet'} />
     </Tappable>
   );
 }

@@ -4,5 +4,6 @@ import { gaps } from '@/styles/tokens';
 export default StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: gaps.sm },
   half: { flexDirection: 'row', flexGrow: 1, flexBasis: 210 },
-  count: { flex: 1, alignItems: 'center' },
+  // The word is read first, as in its label.
+  count: { flex: 1, flexDirection: 'column-reverse', alignItems: 'center' },
 });

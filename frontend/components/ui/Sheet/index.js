@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
@@ -21,7 +21,8 @@ export default function Sheet({ title, subtitle, onClose, holdsText, footer, chi
   const hasTurn = useTurn();
   const [leaving, setLeaving] = useState(false);
   const close = () => (holdsText ? setLeaving(true) : onClose());
-  useEffect(() => uncoverControls, []);
+  // Before the next paint, so that no tap falls between the sheet's going and the guard.
+  useLayoutEffect(() => uncoverControls, []);
 
   const question = leaving && holdsText && (
     <Notice tone="warning" text="What you entered here will be lost.">
