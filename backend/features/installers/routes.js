@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
-import { fields, inputs, REASON_KINDS, RECORD_PERIODS, Refusal, XLSX_TYPE } from '#rules';
+import { fields, inputs, REASON_KINDS, Refusal, XLSX_TYPE } from '#rules';
 import { checkRefusedRecord } from '#routines';
 import { commaList } from '#platform/http/comma-list.js';
 import { OVERSEERS, SUPERVISORS } from '#platform/http/guard.js';
@@ -14,18 +14,12 @@ import { markHandled, unmarkHandled } from './handled.js';
 import { Installer } from './installer-schema.js';
 import { installerProfile, requireInstaller } from './profile.js';
 import { listInstallers } from './roster.js';
-import { InstallerProfile } from './schemas.js';
+import { InstallerProfile, Period } from './schemas.js';
 
 const params = z.object({ uid: fields.id });
 // For staff, the company at which to see someone who has worked for several.
 const company = { mapOrgId: fields.id.optional() };
-const period = z.object({
-  ...company,
-  days: z.coerce
-    .number()
-    .pipe(z.literal(RECORD_PERIODS, 'The period is 7, 14 or 30 days.'))
-    .default(RECORD_PERIODS.at(-1)),
-});
+const period = Period.extend(company);
 
 export default function installerRoutes(app, platform) {
   const get = (path, schema, handler) => app.get(path, { config: OVERSEERS, schema }, handler);
