@@ -6,3 +6,6 @@ create index on meters (installer_id, planned_date, serial) where status = 'assi
 -- Not the company's rows: in a small one, those would give a colleague's figures away.
 create policy own on work_tallies to meter_installer
   using (map_org_id = (select actor_org()) and installer_id = (select actor_uid()));
+
+-- The few flagged records among a busy installer's.
+create index on installations (installer_id, work_day) where flags <> '{}';
