@@ -28,7 +28,7 @@ async function narrow(db, search, isShortList) {
 }
 
 const conditionsOf = (
-  { installerId, mapOrgId, plannedBefore, plannedOn, undelivered, serials, withdrawn, spare },
+  { installerId, mapOrgId, plannedBefore, plannedOn, undelivered, serials, withdrawn, spare, withJob },
   pattern,
 ) =>
   [
@@ -41,6 +41,7 @@ const conditionsOf = (
     pattern && sql`serial like ${pattern}`,
     undelivered && sql`delivered_at is null`,
     spare && sql`job_id is null`,
+    withJob && sql`job_id is not null`,
     // A withdrawn meter is in no list but its own, unless it is asked for by name alone.
     withdrawn ? sql`withdrawn` : (withdrawn === false || !serials) && sql`not withdrawn`,
   ].filter(Boolean);

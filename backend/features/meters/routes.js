@@ -49,10 +49,10 @@ async function traceOf(reader, { role }, serial) {
 export default function meterRoutes(app, platform) {
   const { db, cipher } = platform;
 
-  function list(path, item, toItem, columns) {
+  function list(path, item, toItem, columns, always) {
     const schema = { querystring: pageQuery(fields.serial, filters), response: { 200: pageOf(item) } };
     app.get(path, { schema }, async ({ account, query }) => {
-      const rows = await selectMeters(db, account, { ...query, limit: query.limit + 1 }, columns);
+      const rows = await selectMeters(db, account, { ...query, ...always, limit: query.limit + 1 }, columns);
       const { items, nextCursor } = toPage(rows, query.limit, ({ serial }) => serial, toItem);
       return { items: items.filter(Boolean), nextCursor };
     });
@@ -64,7 +64,7 @@ export default function meterRoutes(app, platform) {
     const { lat = null, lng, approximate } = customerIn(cipher, row) ?? {};
     return lat === null ? null : { serial: row.serial, status: row.status, lat, lng, approximate };
   };
-  list('/pins', Pin, toPin, METER_COLUMNS);
+  list('/pins', Pin, toPin, METER_COLUMNS, { withJob: true });
 
   app.get(
     '/rework',
