@@ -1,5 +1,5 @@
 import { install, move } from '#testing/rollout.js';
-import { expect, test } from './fixtures.js';
+import { expect, goOffline, test } from './fixtures.js';
 
 const LAPTOP = { width: 1366, height: 800 };
 // A Friday, in Lagos.
@@ -116,4 +116,18 @@ test('all of seven stuck jobs can be reached', async ({ rollout, backend, open }
   const app = await openAt({ backend, open }, '10:00', rollout.supervisor, `/installers/${rollout.installer.uid}`);
   await app.tap('Show all 7 stuck jobs');
   await expect(app.region('Needs action').getByRole('button', { name: /^Reassign \d/ })).toHaveCount(7);
+});
+
+test('a supervisor’s own lack of signal makes nobody late', async ({ rollout, backend, open }) => {
+  await rollout.meterIn('assigned', FOR_TODAY);
+  const app = await openAt({ backend, open }, '08:10', rollout.supervisor, '/installers', { viewport: LAPTOP });
+  await rollout.installer.listen();
+  await line(app, 'Ife Fitter').click();
+  for (const part of [line(app, 'Ife Fitter'), app.region('Who')]) await expect(part).toContainText('Not started');
+  await expect(app.connection()).toHaveText('Live');
+  await goOffline(app);
+  await app.page.clock.setSystemTime(at('13:30'));
+  await expect(app.text('Showing saved data from 5 h ago.')).toBeVisible({ timeout: 60_000 });
+  await expect(line(app, 'Ife Fitter')).not.toHaveAccessibleName(/Late to start/);
+  await expect(app.region('Needs action')).not.toContainText('Late to start');
 });

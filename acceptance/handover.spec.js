@@ -92,3 +92,19 @@ test('a handover that stops part-way says how far it got, and keeps the choices'
   await expect(app.dialog()).toBeHidden();
   expect(await Promise.all([colleague, nneka].map(housesOf))).toEqual([[1], [2, 3, 4]]);
 });
+
+test('jobs can be kept with their holder, and given away after all', async ({ rollout, open }) => {
+  const { supervisor, installer, colleague } = rollout;
+  const { nneka } = await sickDay(rollout);
+  const app = await open(supervisor, `/installers/${installer.uid}`, AT_NOW);
+  await app.tap('Hand over');
+  for (const house of [1, 2]) {
+    await app.tap(`${house} South Street goes to Jide Joiner. Change`);
+    await app.tap('Keep with Ife Fitter');
+  }
+  await app.tap('2 South Street stays with Ife Fitter. Change');
+  await app.choice(/Jide Joiner/).click();
+  await app.tap('Hand over 3 jobs');
+  await expect(app.dialog()).toBeHidden();
+  expect(await Promise.all([colleague, nneka, installer].map(housesOf))).toEqual([[2], [3, 4], [1, 5]]);
+});

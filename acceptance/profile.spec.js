@@ -114,7 +114,7 @@ test('staff reach a profile through Companies, cannot reassign, and review one r
   const app = await open(rollout.staff, '/companies');
   await app.item(`company-${rollout.company.name}`).click();
   await app.item('installer-Ife Fitter').getByRole('button').click();
-  await expect(app.region('Needs action')).toContainText('1 failed');
+  await expect(app.region('Needs action')).toContainText('1 job to rework');
   await expect(app.button(/^(Reassign|Assign again)/)).toHaveCount(0);
 
   await app.tap('Review 2 pending records');

@@ -67,3 +67,20 @@ test('many are assigned again at once, without those that need more or were mend
   expect((await rollout.colleague.get('/meters')).items).toMatchObject(meters.map(({ serial }) => ({ serial })));
   expect(await statusOf(rollout, faulty.serial)).toBe('failed');
 });
+
+test('a profile’s count opens exactly that rework, and a colleague who mends first is not overruled', async ({
+  rollout,
+  open,
+}) => {
+  const { supervisor, installer, colleague } = rollout;
+  const meter = await rollout.meterIn('failed', { installer: colleague });
+  await rollout.meterIn('assigned', { installer: colleague });
+  await rollout.meterIn('failed');
+  const app = await open(supervisor, `/installers/${colleague.uid}`);
+  await app.tap(/1 job to rework/);
+  await expect(app.item(/^rework-/)).toHaveText([new RegExp(meter.serial)]);
+  await app.tap(`Assign again, ${meter.serial}`);
+  await expect(app.choice(/open job/).first()).toContainText(/Jide Joiner.*Made the last visit/);
+  await move(supervisor, meter, 'assigned', { installerId: installer.uid });
+  await expect(app.dialog()).toContainText('Nothing is left to assign');
+});

@@ -1,4 +1,5 @@
 import { metresBetween } from './evidence.js';
+import { byPlan } from './stops.js';
 
 export const HANDOVER = {
   // One more job in hand counts as much as being this much further away.
@@ -13,6 +14,13 @@ const JOBS_SAMPLED = 50;
 export function firstDayOf(jobs, today) {
   const days = jobs.map(({ plannedDate }) => (plannedDate > today ? plannedDate : today));
   return days.reduce((first, day) => (day < first ? day : first), days[0] ?? today);
+}
+
+/** What stays with someone who is `shortfall` jobs behind: all but the last that they would have come to. */
+export function jobsToKeep(jobs, shortfall) {
+  const lastFirst = jobs.filter(({ status }) => status === 'assigned').sort((a, b) => byPlan(b, a));
+  const beyondReach = new Set(lastFirst.slice(0, shortfall));
+  return jobs.filter((job) => !beyondReach.has(job));
 }
 
 const distanceOf = ({ place }, { customer }) => (place ? metresBetween(place, customer) : HANDOVER.unknownDistanceM);

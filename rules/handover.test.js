@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { firstDayOf, HANDOVER, proposeSplit } from './handover.js';
+import { firstDayOf, HANDOVER, jobsToKeep, proposeSplit } from './handover.js';
 
 const kmNorth = (km) => ({ lat: 6 + km / 111.195, lng: 3 });
 const jobsAt = (...kms) => kms.map((km, index) => ({ serial: `M${index}`, customer: kmNorth(km) }));
@@ -49,4 +49,18 @@ test.each([
 ])('on 7 January, jobs planned for %j begin on %s', (days, first) => {
   const jobs = days.map((plannedDate) => ({ plannedDate }));
   expect(firstDayOf(jobs, '2027-01-07')).toBe(first);
+});
+
+test.each([
+  [1, 'ACD'],
+  [2, 'CD'],
+  [9, 'D'],
+])('someone who is %i behind keeps the job in hand, and the oldest', (shortfall, kept) => {
+  const jobs = [
+    { serial: 'A', status: 'assigned', plannedDate: '2025-05-08' },
+    { serial: 'B', status: 'assigned', plannedDate: '2025-05-08' },
+    { serial: 'C', status: 'assigned', plannedDate: '2025-05-07' },
+    { serial: 'D', status: 'in_progress', plannedDate: null },
+  ];
+  expect(jobsToKeep(jobs, shortfall).map(({ serial }) => serial)).toEqual([...kept]);
 });

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { dayIn, daysEnding, METER_FAULTS, Refusal, shiftDay, trackRecord } from '#rules';
+import { dayIn, daysEnding, Refusal, shiftDay, trackRecord } from '#rules';
 import { NEWEST, FIRST_ID as WHOLE_COMPANY } from '#platform/http/paging.js';
 import { METER_COLUMNS, toMeter } from '../meters/rows.js';
 import { activitySelects, toActivity } from './activity.js';
@@ -28,10 +28,6 @@ const partsOf = (installer, days, today = days.at(-1)) => ({
     from installations where ${workOf(installer)} and work_day >= ${days[0]} and flags <> '{}'
     order by review_status <> 'pending', captured_at desc limit ${constant(MOST_FLAGGED)}`,
   pending: sql`select serial from installations where ${workOf(installer)} and review_status = 'pending' order by synced_at limit 1`,
-  meterFaults: sql`select serial, reason from meters m, lateral (
-      select failure_reason as reason from status_events e where e.serial = m.serial and e.version = m.version offset 0
-    ) failure where ${workOf(installer)} and status = 'failed' and reason = any (${METER_FAULTS})
-    order by serial using ~<~ limit ${constant(PREVIEW)}`,
   awaited: sql`select coalesce(sum(cardinality(awaited_photos)), 0) as count
     from installations where ${workOf(installer)} and awaited_photos <> '{}'`,
   ...activitySelects(installer, NEWEST, constant(ACTIVITY_PAGE + 1)),
@@ -57,7 +53,6 @@ export async function installerProfile(platform, account, uid, { days: length, m
     plannedTomorrow: parts.tomorrow[0].count,
     started: parts.started.slice(0, PREVIEW).map((row) => toMeter(cipher, row)),
     refusedRecords: parts.refused,
-    meterFaults: parts.meterFaults,
     nextPendingSerial: parts.pending[0]?.serial ?? null,
     photosOnPhone: parts.awaited[0].count,
     days: length,

@@ -53,9 +53,6 @@ export const InstallerProfile = Installer.extend({
   plannedTomorrow: number,
   started: z.array(Meter),
   refusedRecords: z.array(RefusedRecord),
-  meterFaults: z
-    .array(z.object({ serial: text, reason: text }))
-    .describe('The first failures that another meter would mend.'),
   nextPendingSerial: text.nullable(),
   photosOnPhone: number.describe('Originals that their records announced, and that have not arrived.'),
   days: number,

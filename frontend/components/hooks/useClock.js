@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
 import { dayIn, MINUTE, SECOND, shiftDay, spanInWords, timeIn } from '@rules';
-import { useMe } from './useWorkspace';
+import { useMe, useWorkspace } from './useWorkspace';
 
 const TICK_MS = 20 * SECOND;
 
@@ -24,10 +25,7 @@ function subscribe(listener) {
   };
 }
 
-/** Times in words, in the utility's time zone. Ages keep moving while they are on screen. */
-export function useClock() {
-  const { timeZone } = useMe();
-  const now = useSyncExternalStore(subscribe, () => ticks.getState().now);
+function clockAt(now, timeZone) {
   const today = dayIn(now, timeZone);
   const nearDays = { [today]: 'Today', [shiftDay(today, -1)]: 'Yesterday', [shiftDay(today, 1)]: 'Tomorrow' };
 
@@ -47,4 +45,18 @@ export function useClock() {
     since: (moment) => spanInWords(elapsed(moment)),
     ago: (moment) => (elapsed(moment) < MINUTE ? 'just now' : `${spanInWords(elapsed(moment))} ago`),
   };
+}
+
+/** Times in words, in the utility's time zone. Ages keep moving while they are on screen. */
+export function useClock() {
+  const { timeZone } = useMe();
+  const now = useSyncExternalStore(subscribe, () => ticks.getState().now);
+  return clockAt(now, timeZone);
+}
+
+/** The clock by which installers are judged. It stops with the data, or a viewer with no signal would see all as idle. */
+export function useDataClock() {
+  const clock = useClock();
+  const staleSince = useStore(useWorkspace().cache.store, (cache) => cache.staleSince);
+  return staleSince ? clockAt(staleSince, clock.timeZone) : clock;
 }

@@ -4,10 +4,10 @@ import { useTask } from '@/components/hooks/useTask';
 import { useMe, useWorkspace } from '@/components/hooks/useWorkspace';
 import LiveList from '@/components/live/LiveList';
 import Screen from '@/components/live/Screen';
+import RemedySheet from '@/components/meters/RemedySheet';
 import { Blank, Button, Problem } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import { markRead, openNotification } from '../openNotification';
-import RemedySheet from './RemedySheet';
 import { NotificationRow, RestOfRun, RunRow } from './rows';
 import { useLines } from './useLines';
 
@@ -25,7 +25,7 @@ export default function Notifications({ navigation }) {
   function mend(notification) {
     if (notification.remedy.kind === 'correct_address') return open(notification);
     markRead(commands, notification);
-    setMending(notification);
+    setMending({ ...notification.remedy, serial: notification.meterSerial });
   }
 
   function renderRow(row) {
@@ -56,7 +56,7 @@ export default function Notifications({ navigation }) {
         }
         renderRow={renderRow}
       />
-      {mending && <RemedySheet notification={mending} onClose={() => setMending(null)} />}
+      {mending && <RemedySheet {...mending} onClose={() => setMending(null)} />}
     </Screen>
   );
 }

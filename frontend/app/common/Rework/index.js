@@ -1,44 +1,41 @@
 import { useState } from 'react';
-import { meterFaultOf, REWORK_STATUSES } from '@rules';
-import ChangeMeter from '@/components/corrections/ChangeMeter';
-import { useClock } from '@/components/hooks/useClock';
+import { REWORK_STATUSES } from '@rules';
 import { useLive } from '@/components/hooks/useLive';
 import { useMe } from '@/components/hooks/useWorkspace';
-import { AssignSheet } from '@/components/installers/AssignSheet';
 import LiveList from '@/components/live/LiveList';
 import Screen from '@/components/live/Screen';
+import RemedySheet from '@/components/meters/RemedySheet';
 import { useSelection } from '@/components/meters/useSelection';
 import { Blank } from '@/components/ui';
 import { resources } from '@/stores/resources';
 import ReworkBar from './ReworkBar';
 import ReworkRow from './ReworkRow';
 
-/** It outlives its row, so that it can say what became of a job that a colleague mended first. */
-function RemedySheet({ kind, picked, onClose }) {
-  const { today } = useClock();
-  const meter = useLive(resources.chosenMeters([picked.serial])).data?.items[0] ?? picked;
-  if (kind === 'change_meter')
-    return <ChangeMeter meter={picked} fault={meterFaultOf(picked.setback.reason)} onClose={onClose} />;
-  return <AssignSheet meters={meter.version > picked.version ? [] : [picked]} suggestedDay={today} onClose={onClose} />;
-}
-
-/** A company's failures and rejections, each with its remedy. Staff only read it. */
+/** A company's failures and rejections, or one installer's, each with its remedy. Staff only read it. */
 export default function Rework({ navigation, route: { params } }) {
   const me = useMe();
   const isSupervisor = me.role === 'map_user';
-  const filter = { mapOrgId: isSupervisor ? me.orgId : params?.orgId };
+  const filter = { mapOrgId: isSupervisor ? me.orgId : params?.orgId, installerId: params?.installerId };
   const live = useLive(resources.rework(filter));
   const companies = useLive(isSupervisor ? null : resources.organisations).data?.items;
+  const team = useLive(filter.installerId ? resources.roster(filter.mapOrgId) : null).data?.items;
+  const whose = filter.installerId
+    ? (team?.find(({ uid }) => uid === filter.installerId)?.displayName ?? 'One installer')
+    : (companies?.find(({ id }) => id === filter.mapOrgId)?.name ?? me.orgName);
   const selection = useSelection('assigned', REWORK_STATUSES);
   const [mending, setMending] = useState(null);
 
-  const remedy = (picked) => (kind) =>
-    kind === 'correct_address' ? navigation.navigate('Meter', { serial: picked.serial }) : setMending({ kind, picked });
+  const remedy =
+    ({ serial, version, setback }) =>
+    (kind) =>
+      kind === 'correct_address'
+        ? navigation.navigate('Meter', { serial })
+        : setMending({ serial, version, kind, reason: setback?.reason });
 
   return (
     <Screen
       title="Rework"
-      subtitle={companies?.find(({ id }) => id === filter.mapOrgId)?.name ?? me.orgName}
+      subtitle={whose}
       footer={selection.size > 0 && <ReworkBar selection={selection} filter={filter} />}
     >
       <LiveList

@@ -33,10 +33,10 @@ export function Order({ value, onChange, brief }) {
   );
 }
 
-export function useOpenRework(orgId) {
+export function useOpenRework(orgId, installerId) {
   const navigation = useNavigation();
   const isStaff = useMe().role === 'staff';
-  return () => navigation.navigate('Rework', isStaff ? { orgId } : undefined);
+  return () => navigation.navigate('Rework', { ...(isStaff && { orgId }), ...(installerId && { installerId }) });
 }
 
 export function ReworkLink({ orgId, installers, brief }) {

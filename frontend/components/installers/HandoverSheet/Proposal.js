@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { firstDayOf, handoverWarnings, isLeftToday, listInWords, plural } from '@rules';
+import { firstDayOf, handoverWarnings, isLeftToday, jobsToKeep, listInWords, plural } from '@rules';
 import { useClock } from '@/components/hooks/useClock';
 import { useFrozen } from '@/components/hooks/useFinger';
 import { useOnce } from '@/components/hooks/useOnce';
@@ -14,7 +14,7 @@ import Shares from './Shares';
 import styles from './styles';
 import { useSplit } from './useSplit';
 
-export default function Proposal({ installer, roster, openJobs, onClose }) {
+export default function Proposal({ installer, roster, openJobs, shortfall, onClose }) {
   const { commands } = useWorkspace();
   const { today } = useClock();
   const task = useTask();
@@ -24,7 +24,10 @@ export default function Proposal({ installer, roster, openJobs, onClose }) {
   const { meters: all, meaning, leftOut } = useActedOn(openJobs, task.busy);
   const todays = all.filter((job) => isLeftToday(job, today));
   const [todayOnly, setTodayOnly] = useState(todays.length > 0);
-  const jobs = todayOnly ? todays : all;
+  const [kept, setKept] = useState(() => (shortfall ? jobsToKeep(todays, shortfall) : []).map(({ serial }) => serial));
+  const listed = todayOnly ? todays : all;
+  const jobs = listed.filter(({ serial }) => !kept.includes(serial));
+  const staying = { taker: installer, stays: true, meters: listed.filter(({ serial }) => kept.includes(serial)) };
   const split = useSplit(jobs, colleagues, { today, todayOnly });
   const [changing, setChanging] = useState(null);
   const holdings = holdingsOf(team, jobs);
@@ -42,10 +45,22 @@ export default function Proposal({ installer, roster, openJobs, onClose }) {
     const { job, taker } = changing;
     const choose = (chosen) => {
       split.give(job, chosen);
+      setKept(kept.filter((serial) => serial !== job.serial));
+      setChanging(null);
+    };
+    const keep = () => {
+      split.settle();
+      setKept([...kept, job.serial]);
       setChanging(null);
     };
     return (
-      <Sheet title="Who takes it?" subtitle={job.customer.address} scrolls={false} onClose={() => setChanging(null)}>
+      <Sheet
+        title="Who takes it?"
+        subtitle={job.customer.address}
+        scrolls={false}
+        footer={<Button harmless kind="plain" label={`Keep with ${installer.displayName}`} onPress={keep} />}
+        onClose={() => setChanging(null)}
+      >
         <InstallerPicker
           roster={roster}
           candidates={colleagues}
@@ -90,7 +105,7 @@ export default function Proposal({ installer, roster, openJobs, onClose }) {
       <HandoverNotice holdings={holdings} />
       <Problem error={task.error} />
       <Button
-        meaning={`${meaning} ${split.shares.map(({ taker, meters }) => taker.uid + meters.length)} ${handoverWarnings(holdings)}`}
+        meaning={`${meaning} ${kept} ${split.shares.map(({ taker, meters }) => taker.uid + meters.length)} ${handoverWarnings(holdings)}`}
         label={`Hand over ${plural(jobs.length, 'job')}`}
         disabled={!jobs.length || !split.isWhole}
         busy={task.busy}
@@ -109,7 +124,7 @@ export default function Proposal({ installer, roster, openJobs, onClose }) {
         />
       </Column>
       <Shares
-        {...{ split, todayOnly, header, empty }}
+        {...{ split, staying, todayOnly, header, empty }}
         live={roster}
         locked={task.busy}
         onChange={(job, taker) => setChanging({ job, taker })}

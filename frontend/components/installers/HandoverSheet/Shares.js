@@ -6,29 +6,35 @@ import Avatar from '@/components/people/Avatar';
 import { AppText, Button, Card, Column, Icon, Row } from '@/components/ui';
 import styles from './styles';
 
-function Taker({ share: { taker, load, meters }, todayOnly, locked, onExcuse }) {
+function Taker({ share: { taker, load, meters, stays }, todayOnly, locked, onExcuse }) {
+  const count = meters.length.toLocaleString('en');
   return (
     <Row gap="ms" testID={`share-${taker.uid}`}>
       <Avatar name={taker.displayName} online={taker.presence.online} />
       <Column gap="xs" grow>
         <AppText kind="strong">{taker.displayName}</AppText>
         <AppText kind="small" tone="info">
-          Takes {meters.length.toLocaleString('en')}, has {todayOnly ? `${load} left today` : plural(load, 'open job')}
+          {stays
+            ? `Keeps ${count}`
+            : `Takes ${count}, has ${todayOnly ? `${load} left today` : plural(load, 'open job')}`}
         </AppText>
       </Column>
-      <Button
-        small
-        kind="quiet"
-        label="Leave out"
-        aria-label={`Leave out ${taker.displayName}`}
-        disabled={locked}
-        onPress={onExcuse}
-      />
+      {!stays && (
+        <Button
+          small
+          kind="quiet"
+          label="Leave out"
+          aria-label={`Leave out ${taker.displayName}`}
+          disabled={locked}
+          onPress={onExcuse}
+        />
+      )}
     </Row>
   );
 }
 
-function Job({ job: { customer, plannedDate, status }, taker: { displayName, lastLocation }, locked, onPress }) {
+function Job({ job: { customer, plannedDate, status }, share: { taker, stays }, locked, onPress }) {
+  const { displayName, lastLocation } = taker;
   const clock = useClock();
   const facts = [
     status === 'in_progress' && 'Started',
@@ -38,7 +44,7 @@ function Job({ job: { customer, plannedDate, status }, taker: { displayName, las
   ];
   return (
     <Card
-      aria-label={`${customer.address} goes to ${displayName}. Change`}
+      aria-label={`${customer.address} ${stays ? 'stays with' : 'goes to'} ${displayName}. Change`}
       disabled={locked}
       onPress={onPress}
       style={styles.job}
@@ -58,9 +64,10 @@ function Job({ job: { customer, plannedDate, status }, taker: { displayName, las
   );
 }
 
-/** Each taker of a `split`, followed by the jobs that they would get. */
-export default function Shares({ split, todayOnly, locked, onChange, ...list }) {
-  const rows = split.shares.flatMap((share) => [{ share }, ...share.meters.map((job) => ({ share, job }))]);
+/** Each taker of a `split`, followed by the jobs that they would get, and last the share that is `staying`. */
+export default function Shares({ split, staying, todayOnly, locked, onChange, ...list }) {
+  const shares = staying.meters.length ? [...split.shares, staying] : split.shares;
+  const rows = shares.flatMap((share) => [{ share }, ...share.meters.map((job) => ({ share, job }))]);
   return (
     <LiveList
       {...list}
@@ -71,7 +78,7 @@ export default function Shares({ split, todayOnly, locked, onChange, ...list }) 
       typeOf={({ job }) => (job ? 'job' : 'taker')}
       renderRow={({ share, job }) =>
         job ? (
-          <Job job={job} taker={share.taker} locked={locked} onPress={() => onChange(job, share.taker)} />
+          <Job job={job} share={share} locked={locked} onPress={() => onChange(job, share.taker)} />
         ) : (
           <Taker share={share} todayOnly={todayOnly} locked={locked} onExcuse={() => split.excuse(share.taker)} />
         )

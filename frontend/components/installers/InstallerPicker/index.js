@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { isOff, listInWords, metresBetween, offInWords, plural } from '@rules';
-import { useClock } from '@/components/hooks/useClock';
+import { isOff, listInWords, metresBetween, plural, REWORK_STATUSES, stateOf } from '@rules';
+import { useClock, useDataClock } from '@/components/hooks/useClock';
 import LiveList from '@/components/live/LiveList';
 import { distanceInWords } from '@/components/meters/distance';
 import Avatar from '@/components/people/Avatar';
 import { AppText, Blank, Card, Column, Row, SearchField } from '@/components/ui';
 import { openJobsOf, presenceInWords } from '../presence';
 import { matchesSearch } from '../rosterOrder';
+import StateLine from '../StateLine';
 import styles from './styles';
 
 function distanceTo(meters, { lastLocation }, clock) {
@@ -18,9 +19,13 @@ function distanceTo(meters, { lastLocation }, clock) {
   return `${distanceInWords(nearest)} away, as of ${clock.ago(lastLocation.at)}`;
 }
 
-function Candidate({ installer, meters, day, chosen, locked, onChoose }) {
+const madeLastVisit = ({ uid }, meters) =>
+  meters.every(({ status, installerId }) => REWORK_STATUSES.includes(status) && installerId === uid);
+
+function Candidate({ installer, meters, chosen, locked, onChoose }) {
   const clock = useClock();
-  const { displayName, presence, offUntil } = installer;
+  const { now, timeZone } = useDataClock();
+  const { displayName, presence } = installer;
   return (
     <Card
       role="radio"
@@ -39,17 +44,13 @@ function Candidate({ installer, meters, day, chosen, locked, onChoose }) {
               {plural(openJobsOf(installer), 'open job')}
             </AppText>
           </Row>
-          {isOff(installer, day) ? (
-            <AppText kind="small" tone="warning">
-              {offInWords(offUntil, clock.today)}
-            </AppText>
-          ) : (
-            <AppText kind="small" tone={presence.online ? 'good' : 'quiet'}>
-              {presenceInWords(installer, clock)}
-            </AppText>
-          )}
+          {madeLastVisit(installer, meters) && <AppText kind="smallStrong">Made the last visit</AppText>}
+          <StateLine state={stateOf(installer, now, timeZone)} numberOfLines={1} />
           <AppText kind="small" tone="quiet">
             {distanceTo(meters, installer, clock)}
+          </AppText>
+          <AppText kind="small" tone="quiet">
+            {presenceInWords(installer, clock)}
           </AppText>
         </Column>
       </Row>
@@ -57,11 +58,11 @@ function Candidate({ installer, meters, day, chosen, locked, onChoose }) {
   );
 }
 
-/** Least loaded first, as they stood when the picker opened, so that the choice does not shuffle. */
-function useLeastLoadedFirst(installers) {
+/** Least loaded first, as they stood when it opened, so that the choice does not shuffle. Rework's own installer leads. */
+function useLeastLoadedFirst(installers, meters) {
   const [loads, setLoads] = useState(null);
   if (installers && !loads) setLoads(new Map(installers.map((installer) => [installer.uid, openJobsOf(installer)])));
-  const loadOf = ({ uid }) => loads?.get(uid) ?? Number.MAX_SAFE_INTEGER;
+  const loadOf = (one) => (madeLastVisit(one, meters) ? -1 : (loads?.get(one.uid) ?? Number.MAX_SAFE_INTEGER));
   return installers?.slice().sort((a, b) => loadOf(a) - loadOf(b) || a.displayName.localeCompare(b.displayName));
 }
 
@@ -86,7 +87,7 @@ function Nobody({ meters, search, absent }) {
 export default function InstallerPicker({ roster, candidates, meters, day, chosenUid, locked, onChoose, children }) {
   const [typed, setTyped] = useState('');
   const search = typed.trim();
-  const ordered = useLeastLoadedFirst(candidates);
+  const ordered = useLeastLoadedFirst(candidates, meters);
   const isSuggested = (installer) => !isOff(installer, day) || installer.uid === chosenUid;
   const absent = (ordered ?? []).filter((one) => !search && !isSuggested(one)).map(({ displayName }) => displayName);
   const whoIsOff = (
@@ -110,7 +111,7 @@ export default function InstallerPicker({ roster, candidates, meters, day, chose
         footer={absent.length ? whoIsOff : undefined}
         renderRow={(installer) => (
           <Candidate
-            {...{ installer, meters, day, locked }}
+            {...{ installer, meters, locked }}
             chosen={installer.uid === chosenUid}
             onChoose={() => onChoose(installer)}
           />

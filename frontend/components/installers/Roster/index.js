@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useClock } from '@/components/hooks/useClock';
+import { useDataClock } from '@/components/hooks/useClock';
 import { useIsDesk } from '@/components/hooks/useIsDesk';
 import { useLive } from '@/components/hooks/useLive';
 import LiveList from '@/components/live/LiveList';
@@ -30,7 +30,7 @@ function Nobody({ hasTeam, group, search }) {
 export default function Roster({ orgId, header }) {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const clock = useClock();
+  const clock = useDataClock();
   const isDesk = useIsDesk();
   const roster = useLive(resources.roster(orgId));
   const [search, setSearch] = useState('');

@@ -73,12 +73,12 @@ export default function InstallerProfile({ uid, orgId }) {
   const navigation = useNavigation();
   const mayAssign = useMe().role === 'map_user';
   const [moving, setMoving] = useState(null);
-  const [handingOver, setHandingOver] = useState(false);
+  const [handingOver, setHandingOver] = useState(null);
   const [twoColumns, setTwoColumns] = useState(useIsDesk());
   const { live, period } = usePeriod((days) => resources.installer(uid, days, orgId));
   const day = useDay(uid, orgId);
   const assignAll = mayAssign ? (filter) => setMoving({ ...filter, installerId: uid }) : null;
-  const handOver = mayAssign ? () => setHandingOver(true) : null;
+  const handOver = mayAssign ? (shortfall) => setHandingOver({ shortfall }) : null;
   const showMeters = (params) => navigation.navigate('InstallerMeters', { uid, orgId, ...params });
 
   return (
@@ -87,7 +87,9 @@ export default function InstallerProfile({ uid, orgId }) {
         {(installer) => <Parts {...{ installer, day, period, twoColumns, assignAll, handOver, showMeters }} />}
       </LivePage>
       {moving && <AssignAllSheet filter={moving} onClose={() => setMoving(null)} />}
-      {handingOver && live.data && <HandoverSheet installer={live.data} onClose={() => setHandingOver(false)} />}
+      {handingOver && live.data && (
+        <HandoverSheet installer={live.data} {...handingOver} onClose={() => setHandingOver(null)} />
+      )}
     </Column>
   );
 }

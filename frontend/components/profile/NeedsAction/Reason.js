@@ -49,7 +49,7 @@ export default function Reason({ reason, installer, assignAll, showMeters, handO
   const list = SPECIAL_LISTS[kind];
   const buttons = {
     contact: <Contact installer={installer} />,
-    handOver: remedy('Hand over', handOver),
+    handOver: remedy('Hand over', () => handOver(kind === 'behind' ? reason.level : undefined)),
     markOff: remedy('Off until…', () => openSheet({ off: true })),
     giveWork: remedy('Assign jobs', () => navigation.navigate('Tabs', { screen: 'Stock' }, { pop: true })),
     reassignHeld: remedy('Reassign', () => assignAll({ statuses: UNFINISHED_STATUSES }), {

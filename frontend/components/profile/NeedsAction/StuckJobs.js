@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { isStuck, OPEN_STATUSES } from '@rules';
-import { useClock } from '@/components/hooks/useClock';
+import { useDataClock } from '@/components/hooks/useClock';
 import { useLive } from '@/components/hooks/useLive';
 import { Column } from '@/components/ui';
 import { resources } from '@/stores/resources';
@@ -13,7 +13,7 @@ const MORE = 20;
 /** Every job that was started too long ago, oldest first. `children` stand among the first one's remedies. */
 export default function StuckJobs({ installer, assignAll, children }) {
   const navigation = useNavigation();
-  const clock = useClock();
+  const clock = useDataClock();
   const [shown, setShown] = useState(AT_FIRST);
   const { uid, counts, started } = installer;
   // The profile brings only the first few.

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { photosOnPhoneInWords, plural, stateOf } from '@rules';
-import { useClock } from '@/components/hooks/useClock';
+import { useClock, useDataClock } from '@/components/hooks/useClock';
 import { useWorkspace } from '@/components/hooks/useWorkspace';
 import OffSheet from '@/components/installers/OffSheet';
 import { openJobsOf, presenceInWords } from '@/components/installers/presence';
@@ -37,6 +37,7 @@ function OnThePhone({ installer: { presence, photosOnPhone } }) {
 export default function Who({ installer, handOver }) {
   const { commands } = useWorkspace();
   const clock = useClock();
+  const { now, timeZone } = useDataClock();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const { uid, displayName, email, phone, presence, status, former } = installer;
@@ -53,7 +54,7 @@ export default function Who({ installer, handOver }) {
           <AppText kind="heading" role="heading" aria-level={2}>
             {displayName}
           </AppText>
-          {isActive && <AppText kind="smallStrong">{stateOf(installer, clock.now, clock.timeZone).text}</AppText>}
+          {isActive && <AppText kind="smallStrong">{stateOf(installer, now, timeZone).text}</AppText>}
         </Column>
         <Row style={styles.tools}>
           <IconButton label="E-mail" icon="mail-outline" tone="neutral" onPress={() => mailPerson(installer)} />
@@ -87,7 +88,7 @@ export default function Who({ installer, handOver }) {
           !former && <Action label="Add phone" onPress={() => setSheet('phone')} />
         )}
         {handOver && isActive && <Action label="Off until…" onPress={() => setSheet('off')} />}
-        {mayHandOver && <Action label="Hand over" onPress={handOver} />}
+        {mayHandOver && <Action label="Hand over" onPress={() => handOver()} />}
       </Row>
       {status === 'invited' && <ResendInvite user={installer} />}
       {sheet === 'account' && <PersonSheet user={installer} onRemoved={leaveProfile} onClose={close} />}
