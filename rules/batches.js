@@ -3,6 +3,9 @@ import { Refusal } from './refusals.js';
 
 const SHOWN = 20;
 
+export const inGroupsOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
+
 export const listInWords = (values, most = SHOWN) =>
   values.slice(0, most).join(', ') + (values.length > most ? ` and ${values.length - most} more` : '');
 

@@ -1,5 +1,5 @@
-import { LIMITS, listInWords, plural, RECORD_PERIODS, STEP_WORDS } from '@rules';
-import { fetchPages, inGroupsOf } from './paging';
+import { inGroupsOf, LIMITS, listInWords, plural, RECORD_PERIODS, STEP_WORDS } from '@rules';
+import { fetchPages } from './paging';
 import { asParams } from './resources';
 import { withdrawFailures } from './toasts';
 

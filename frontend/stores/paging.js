@@ -1,10 +1,7 @@
-import { LIMITS } from '@rules';
+import { inGroupsOf, LIMITS } from '@rules';
 
 // Keeps a URL of serials or uids under the 8 KB that proxies commonly allow.
 const NAMES_PER_REQUEST = 200;
-
-export const inGroupsOf = (size, items) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, index) => items.slice(index * size, (index + 1) * size));
 
 /** Fetches pages until there are `count` items, or no more. */
 export async function fetchPages(http, path, params, count = Infinity) {

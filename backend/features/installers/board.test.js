@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { USUAL_HOURS } from '#rules';
 import { FIRST_ID } from '#platform/http/paging.js';
 import { correct, install, move } from '#testing/rollout.js';
-import { refusalOf, sharedRollout } from '#testing/shared-rollout.js';
+import { everyPage, refusalOf, sharedRollout } from '#testing/shared-rollout.js';
 import { listInstallers } from './roster.js';
 
 const world = sharedRollout();
@@ -121,4 +121,16 @@ test('under a supervisor’s policies, the board reads no table that grows from 
   const scans = plan.match(/ on (meters|status_events|job_revisions|work_tallies) .*\n.*/g);
   expect(scans.length).toBeGreaterThan(3);
   expect(scans.filter((scan) => !/(Index|Recheck) Cond/.test(scan))).toEqual([]);
+});
+
+test('a long roster comes whole and in order, whatever its pages', async () => {
+  const { staff } = world;
+  const { id: orgId } = await staff.post('/organisations', { name: 'Many Hands' });
+  const uids = [];
+  for (let n = 0; n < 150; n += 1)
+    uids.push((await staff.post('/users', { displayName: `Hand ${n}`, email: `hand${n}@people.example`, orgId })).uid);
+  for (const limit of [69, 70, 500]) {
+    const roster = await everyPage(staff, `/installers?mapOrgId=${orgId}&limit=${limit}`);
+    expect(roster.map(({ uid }) => uid)).toEqual(uids.sort());
+  }
 });

@@ -13,9 +13,15 @@ const PREVIEW = 5;
 const ACTIVITY_PAGE = 20;
 const MOST_FLAGGED = 50;
 
-const partsOf = (installer, days, today = days.at(-1)) => ({
+const periodParts = (installer, days) => ({
   tallies: talliesOf(installer, days),
   companyTallies: talliesOf({ ...installer, uid: WHOLE_COMPANY }, days),
+  flagged: sql`select id, serial, flags, captured_at as "capturedAt", review_status as "reviewStatus", count(*) over () as total
+    from installations where ${workOf(installer)} and work_day >= ${days[0]} and flags <> '{}'
+    order by review_status <> 'pending', captured_at desc limit ${constant(MOST_FLAGGED)}`,
+});
+
+const presentParts = (installer, today) => ({
   visits: visitsOn(installer, today),
   started: sql`select ${METER_COLUMNS} from meters m
     where ${workOf(installer)} and status = 'in_progress' order by started_at limit ${constant(MOST_STOPS)}`,
@@ -24,13 +30,9 @@ const partsOf = (installer, days, today = days.at(-1)) => ({
     from open_job_counts where ${workOf(installer)} and planned_date = ${shiftDay(today, 1)}`,
   refused: sql`select id, serial, captured_at as "capturedAt", arrived_at as "arrivedAt"
     from refused_records where ${workOf(installer)} and checked_at is null order by arrived_at`,
-  flagged: sql`select id, serial, flags, captured_at as "capturedAt", review_status as "reviewStatus", count(*) over () as total
-    from installations where ${workOf(installer)} and work_day >= ${days[0]} and flags <> '{}'
-    order by review_status <> 'pending', captured_at desc limit ${constant(MOST_FLAGGED)}`,
   pending: sql`select serial from installations where ${workOf(installer)} and review_status = 'pending' order by synced_at limit 1`,
   awaited: sql`select coalesce(sum(cardinality(awaited_photos)), 0) as count
     from installations where ${workOf(installer)} and awaited_photos <> '{}'`,
-  ...activitySelects(installer, NEWEST, constant(ACTIVITY_PAGE + 1)),
 });
 
 export const periodEndingToday = ({ now }, account, length) => daysEnding(dayIn(now(), account.timeZone), length);
@@ -45,7 +47,13 @@ export async function installerProfile(platform, account, uid, { days: length, m
   const { db, cipher } = platform;
   const installer = await requireInstaller(platform, account, uid, mapOrgId);
   const days = periodEndingToday(platform, account, length);
-  const parts = await readTogether(db.as(account), partsOf(installer, days));
+  // Three statements of about equal cost, side by side.
+  const reads = [
+    presentParts(installer, days.at(-1)),
+    periodParts(installer, days),
+    activitySelects(installer, NEWEST, constant(ACTIVITY_PAGE + 1)),
+  ].map((selects) => readTogether(db.as(account), selects));
+  const parts = Object.assign(...(await Promise.all(reads)));
   const activity = toActivity(cipher, parts, ACTIVITY_PAGE);
   return {
     ...installer,

@@ -1,5 +1,15 @@
 import sql, { empty } from 'sql-template-tag';
-import { dayIn, everyStatus, isOff, momentAt, shiftDay, THRESHOLDS, USUAL_HOURS, VISIT_OUTCOMES } from '#rules';
+import {
+  dayIn,
+  everyStatus,
+  inGroupsOf,
+  isOff,
+  momentAt,
+  shiftDay,
+  THRESHOLDS,
+  USUAL_HOURS,
+  VISIT_OUTCOMES,
+} from '#rules';
 import { openDetails } from '../jobs/rows.js';
 import { nameIn, personOf, PROFILE_COLUMNS, profileTables, toProfile } from '../users/profiles.js';
 import { countLeftOn } from './left-today.js';
@@ -16,6 +26,7 @@ const FORMER = sql`(
   from former_members f left join users now using (uid) where was_installer)`;
 
 const PACE_DAYS = 14;
+const ROWS_PER_QUERY = 70;
 
 // Only running totals and single index probes, so that a row costs the same however much its installer holds.
 // The place's job is worked out apart, since under a policy a condition with coalesce cannot use an index.
@@ -86,7 +97,6 @@ const toMark = (cipher, { by, until, at, ...mark }) => ({
 });
 
 const toInstaller = (cipher, row, today) => ({
-  ...toProfile(cipher, row),
   former: row.former,
   workingHours: row.working_hours ?? USUAL_HOURS,
   counts: everyStatus(row.counts),
@@ -98,6 +108,8 @@ const toInstaller = (cipher, row, today) => ({
   },
   workload: toWorkload(cipher, row, today),
   handled: (row.handled ?? []).map((mark) => toMark(cipher, mark)),
+  // Last, because V8 is several times slower to add fields to a copy.
+  ...toProfile(cipher, row),
 });
 
 async function select(platform, account, people, condition) {
@@ -108,10 +120,22 @@ async function select(platform, account, people, condition) {
   return rows.map((row) => toInstaller(platform.cipher, row, today));
 }
 
-export function listInstallers(platform, account, { mapOrgId, uids, cursor, limit }) {
+/** A long page is read in parts at once, so that the database works on the rest while the server opens the first. */
+export async function listInstallers(platform, account, { mapOrgId, uids, cursor, limit }) {
   const scope = mapOrgId ? sql`u.org_id = ${mapOrgId} and` : empty;
   const named = uids ? sql`u.uid = any (${uids}::uuid[]) and` : empty;
-  return select(platform, account, CURRENT, sql`${scope} ${named} u.uid > ${cursor} order by u.uid limit ${limit}`);
+  const page = sql`${scope} ${named} u.uid > ${cursor} order by u.uid limit ${limit}`;
+  if (uids?.length <= ROWS_PER_QUERY) return select(platform, account, CURRENT, page);
+  const people = await platform.db.as(account).query(sql`select uid from ${CURRENT} u where ${page}`);
+  const parts = inGroupsOf(ROWS_PER_QUERY, people).map((part) =>
+    select(
+      platform,
+      account,
+      CURRENT,
+      sql`${scope} u.uid = any (${part.map(({ uid }) => uid)}::uuid[]) order by u.uid`,
+    ),
+  );
+  return (await Promise.all(parts)).flat();
 }
 
 /** An installer at one company: `mapOrgId`, or else where they work now, or else where they last did. */
