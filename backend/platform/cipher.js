@@ -5,7 +5,7 @@ export const KEY_VERSION = 1;
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
 // The same few names recur on every row of a list.
-const RECURRING = ['person', 'organisation'];
+const RECURRING = ['person', 'organisation', 'batch'];
 
 /** Sealed bytes are: key version (1), IV (12), ciphertext, tag (16). `purpose` binds a value to its column. */
 export function createCipher(masterKey) {

@@ -2,7 +2,7 @@ import { GIVEN, ROLES, VERDICTS, VISIT_OUTCOMES } from '#rules';
 import { CALLER_SEES, defineRoutine } from './define.js';
 import { RECIPIENTS } from './notices.js';
 import { claimPhotos } from './photos.js';
-import { METER_MAY, NEW_STATUS, newValue, ROLE_MAY, stepIs } from './step-sql.js';
+import { effectsOf, forTheStep, meterMay, ROLE_MAY, stepIs } from './step-sql.js';
 
 /** All that a step can be given. Whatever else it writes follows from the rows that it changes. */
 const PLAN = {
@@ -69,35 +69,26 @@ const CHECK_REQUEST = `
     select planned_date into given_date from job_revisions r where r.job_id = given_job and r.revision = seen;
   end if;`;
 
+const takeStep = (step) => `
+  earlier := array(
+    select m from meters m join unnest(serials, revisions) judged (serial, revision)
+      on m.serial = judged.serial collate "C" and m.revision = judged.revision
+    where m.serial = any (serials) and ${CALLER_SEES} and ${meterMay(step)} order by m.serial
+  );
+  if cardinality(earlier) <> cardinality(serials) then raise serialization_failure; end if;
+  with changed as (
+    update meters target set ${effectsOf(step)}, updated_at = moment, version = m.version + 1, revision = m.revision + 1
+    from unnest(earlier) m ${step.toByOther ? 'join unnest(earlier) other on other.serial <> m.serial' : ''}
+    where target.serial = any (serials) and target.serial = m.serial and target.revision = m.revision
+    returning target
+  )
+  select array_agg(target order by (target).serial) into later from changed;`;
+
 const CHANGE_METERS = `
   if cardinality(serials) > 1 then
     perform from meters m where m.serial = any (serials) and ${CALLER_SEES} order by m.serial for no key update;
   end if;
-  earlier := array(
-    select m from meters m join unnest(serials, revisions) judged (serial, revision)
-      on m.serial = judged.serial collate "C" and m.revision = judged.revision
-    where m.serial = any (serials) and ${CALLER_SEES} and ${METER_MAY} order by m.serial
-  );
-  if cardinality(earlier) <> cardinality(serials) then raise serialization_failure; end if;
-  with changed as (
-    update meters target set
-      status = ${NEW_STATUS},
-      map_org_id = ${newValue('mapOrgId', 'map_org_id', 'given_company')},
-      installer_id = ${newValue('installerId', 'installer_id', 'given_installer')},
-      job_id = ${newValue('jobId', 'job_id', 'given_job')},
-      job_revision = ${newValue('jobId', 'job_revision', 'seen')},
-      planned_date = ${newValue('jobId', 'planned_date', 'given_date')},
-      job_since = case when ${stepIs(({ sets = {} }) => 'jobId' in sets)} then m.revision + 1 else m.job_since end,
-      started_at = ${newValue('startedAt', 'started_at', 'least(captured, moment)')},
-      start_trusted = coalesce(${newValue('startedAt', 'start_trusted', 'is_trusted')}, false),
-      delivered_at = ${newValue('deliveredAt', 'delivered_at', 'coalesce(m.delivered_at, case seen when m.job_revision then moment end)')},
-      withdrawn = ${newValue('withdrawn', 'withdrawn')},
-      updated_at = moment, version = m.version + 1, revision = m.revision + 1
-    from unnest(earlier) m left join unnest(earlier[:2]) other on ${IS_EXCHANGE} and other.serial <> m.serial
-    where target.serial = any (serials) and target.serial = m.serial and target.revision = m.revision
-    returning target
-  )
-  select array_agg(target order by (target).serial) into later from changed;
+  ${forTheStep(takeStep)}
   if later is null or cardinality(later) <> cardinality(serials) then raise serialization_failure; end if;
 
   if ${stepIs(({ sets = {} }) => 'jobId' in sets)} then

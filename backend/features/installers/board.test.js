@@ -117,7 +117,7 @@ test('under a supervisor’s policies, the board reads no table that grows from 
     return [];
   }
   const explaining = { ...platform, db: { as: () => ({ query: explain }) } };
-  await listInstallers(explaining, world.supervisor, { cursor: FIRST_ID, limit: 200 });
+  await listInstallers(explaining, world.supervisor, { uids: [world.installer.uid], cursor: FIRST_ID, limit: 200 });
   const scans = plan.match(/ on (meters|status_events|job_revisions|work_tallies) .*\n.*/g);
   expect(scans.length).toBeGreaterThan(3);
   expect(scans.filter((scan) => !/(Index|Recheck) Cond/.test(scan))).toEqual([]);

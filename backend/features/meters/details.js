@@ -67,8 +67,8 @@ export async function meterDetails({ db, cipher }, account, serials) {
       .map(revisionsOfJob)
       .filter(({ length }) => length);
     return {
-      ...toNamedMeter(cipher, meter),
       manufacturer,
+      ...toNamedMeter(cipher, meter),
       batchReference: reference,
       history: asRead(eventsOf(serial)).map((row) => toStatusEvent(cipher, row)),
       installations: asRead(installationsOf(serial)).map((row) => toInstallation(cipher, row)),

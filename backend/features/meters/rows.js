@@ -31,10 +31,10 @@ export const toMeter = (cipher, row) => ({
 });
 
 export const toNamedMeter = (cipher, row) => ({
-  ...toMeter(cipher, row),
   installerName: nameIn(cipher, row.installer),
   carrierName: nameIn(cipher, row.carrier),
   companyName: cipher.open('organisation', row.company),
+  ...toMeter(cipher, row),
 });
 
 /** What `toStatusEvent` needs of the event `e`. */
