@@ -122,8 +122,10 @@ test('a supervisor’s own lack of signal makes nobody late', async ({ rollout, 
   await rollout.meterIn('assigned', FOR_TODAY);
   const app = await openAt({ backend, open }, '08:10', rollout.supervisor, '/installers', { viewport: LAPTOP });
   await rollout.installer.listen();
+  // Coming online moves the line.
+  await expect(line(app, 'Ife Fitter')).toHaveAccessibleName(/Not started Online now/);
   await line(app, 'Ife Fitter').click();
-  for (const part of [line(app, 'Ife Fitter'), app.region('Who')]) await expect(part).toContainText('Not started');
+  await expect(app.region('Who')).toContainText('Not started');
   await expect(app.connection()).toHaveText('Live');
   await goOffline(app);
   await app.page.clock.setSystemTime(at('13:30'));
