@@ -55,7 +55,7 @@ test('the profile’s map takes in the installer’s new position', async ({ rol
   const app = await open(supervisor, `/installers/${installer.uid}`, { viewport: DESK });
   await expect(pin(app, meter)).toBeInViewport();
   await move(installer, meter, 'in_progress', { location: { ...IBADAN, accuracyM: 9, at: new Date().toISOString() } });
-  await expect(app.button('Ife Fitter, last known position')).toBeInViewport();
+  await expect(app.button(/^Ife Fitter, last known position/)).toBeInViewport();
   await expect(pin(app, meter)).toBeInViewport();
 });
 
@@ -78,7 +78,7 @@ test('the supervisor’s map follows the team, and a person opens their profile'
   const app = await open(supervisor, '/map');
   await expect(app.text('Nothing to show')).toBeVisible();
   const meter = await startAt(installer, await meterIn('assigned', { customer: IBADAN }), IBADAN);
-  const ife = app.button('Ife Fitter, last known position');
+  const ife = app.button(/^Ife Fitter, last known position/);
   await expect(ife).toContainText(/Ife F · \d min/);
   await pin(app, meter).click();
   await expect(app.page.getByRole('heading', { name: meter.serial })).toBeVisible();

@@ -42,7 +42,7 @@ test('markup, quotes and line breaks in a name stay text in the roster and on th
   const installer = await rollout.join(displayName, 'installer', rollout.company.id);
   await rollout.meterIn('installed', { installer });
   const app = await open(rollout.supervisor, `/installers/${installer.uid}`);
-  await app.button(/last known position$/).hover();
+  await app.button(/last known position/).hover();
   await expect(app.page.getByRole('tooltip')).toContainText(displayName);
   await expect(app.region('Who')).toContainText(displayName);
   await expect(app.page.locator('img[src=x]')).toHaveCount(0);

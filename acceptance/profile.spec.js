@@ -138,7 +138,7 @@ test('a profile is accessible, on a narrow phone with large text and at a desk',
   ]) {
     const app = await open(rollout.supervisor, path, { viewport, reducedMotion: 'reduce' });
     await expect(app.text(last).first()).toBeAttached();
-    if (last === 'Started') await expect(app.button('Zoom in')).toBeAttached();
+    if (last === 'Started') await expect(app.button(/last known position/)).toBeAttached();
     expect(await seriousViolations(app)).toEqual([]);
     expect(await cutOffWithLargeText(app)).toEqual([]);
   }

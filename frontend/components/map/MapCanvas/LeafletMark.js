@@ -29,7 +29,7 @@ export default function LeafletMark({ map, mark, onMark }) {
 
   // An age moves on by itself, and must not cost the marker its focus.
   useEffect(() => {
-    if (age) html.parentElement?.setAttribute('aria-description', age);
+    if (age) html.parentElement?.setAttribute('aria-label', `${label}: ${caption ?? age}`);
   });
 
   return createPortal(<SteadyMark mark={mark} />, html);
