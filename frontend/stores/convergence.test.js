@@ -12,7 +12,8 @@ const RUNS = Number(process.env.SCHEDULES ?? 12);
 const PATIENCE_MS = 60_000;
 const SEED = process.env.SEED === 'fresh' ? randomInt(2 ** 31) : Number(process.env.SEED ?? 1);
 
-const world = sharedRollout({ SIGN_INS_PER_HOUR: '1000000' });
+// The oracle's own token must outlast a long run.
+const world = sharedRollout({ SIGN_INS_PER_HOUR: '1000000', ACCESS_TOKEN_SECONDS: '86400' });
 withPhoneDisk();
 beforeAll(async () => {
   world.secondStaff = await world.join('Second Reviewer', 'staff', world.staff.orgId);
